@@ -1,0 +1,74 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+const MOBILE_ALIAS = { '^@/(.*)$': '<rootDir>/mobile/$1' };
+
+/** Packages that ship JSX, Flow or ES modules, which the React Native presets must transform. */
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+	'react-native',
+	'@react-native',
+	'expo',
+	'@expo',
+	'nativewind',
+	'standard-navigation',
+	'@rn-primitives',
+	'@shopify/flash-list',
+];
+
+/** Returns a project that runs native ES modules on Node, with no transform. */
+function createNodeProject(displayName, testMatch, testPathIgnorePatterns = []) {
+	return {
+		displayName,
+		testEnvironment: 'node',
+		transform: {},
+		moduleNameMapper: MOBILE_ALIAS,
+		testMatch,
+		testPathIgnorePatterns: ['/node_modules/', ...testPathIgnorePatterns],
+	};
+}
+
+/** Returns a project that renders screens under the jest-expo preset of `platform`. */
+function createScreenProject(platform, testMatch) {
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		runtime: '<rootDir>/test/support/jest/CommonJsRuntime.cjs',
+		testMatch,
+		transform: {
+			'\\.m?[jt]sx?$': [
+				'babel-jest',
+				{
+					configFile: require.resolve('./mobile/babel.config.cjs'),
+					caller: { name: 'metro', bundler: 'metro', platform },
+				},
+			],
+		},
+		transformIgnorePatterns: [
+			`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+			'/node_modules/.*(babel|/plugin/)',
+		],
+		moduleNameMapper: {
+			'\\.css$': '<rootDir>/test/support/jest/emptyModule.cjs',
+			...MOBILE_ALIAS,
+			// The presets stub fetch and XMLHttpRequest, so requests use the Node build of axios.
+			'^axios$': require.resolve('axios'),
+		},
+	};
+}
+
+export default {
+	testTimeout: 60_000,
+	projects: [
+		createNodeProject('domain', ['<rootDir>/domain/**/*.test.js']),
+		createNodeProject('server', ['<rootDir>/server/**/*.test.js']),
+		createNodeProject(
+			'node',
+			['<rootDir>/{test,mobile,dev}/**/*.test.{js,mjs}'],
+			['<rootDir>/test/browser/'],
+		),
+		createScreenProject('ios', ['<rootDir>/test/screens/*.test.jsx']),
+		createScreenProject('android', ['<rootDir>/test/screens/*.acceptance.test.jsx']),
+		createNodeProject('browser', ['<rootDir>/test/browser/*.test.js']),
+	],
+};
