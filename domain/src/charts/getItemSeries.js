@@ -1,0 +1,72 @@
+import { getGroupKey } from '../evaluations/groupEvaluations.js';
+import { compareByClinicalDate } from '../patients/clinicalOrder.js';
+
+/** Item keys that mean the same measurement in every template. */
+const SHARED_ITEM_KEYS = new Set([
+	'weight',
+	'height',
+	'systolic',
+	'diastolic',
+	'heartRate',
+	'creatinine',
+	'sodium',
+	'chloride',
+	'bicarbonate',
+	'ast',
+	'alt',
+	'platelets',
+]);
+
+/** Leaves out age, and an item whose curve would repeat the total's. */
+function listChartedItems(template) {
+	const scoredItems = template.items.filter(
+		(item) => item.type !== 'text' && item.isScored !== false,
+	);
+	const repeatsTotal = (item) =>
+		!template.formula && scoredItems.length === 1 && scoredItems[0] === item;
+	return template.items
+		.filter((item) => item.type === 'number' && item.key !== 'age')
+		.filter((item) => SHARED_ITEM_KEYS.has(item.key) || !repeatsTotal(item));
+}
+
+function getSeriesIdentity(item, evaluation, template) {
+	if (SHARED_ITEM_KEYS.has(item.key)) {
+		return { key: `item.${item.key}.${item.unit}`, template: null, side: null };
+	}
+	return {
+		key: `${getGroupKey(evaluation, template)}.item.${item.key}`,
+		template,
+		side: evaluation.side ?? null,
+	};
+}
+
+/**
+ * Returns one series per answered number item. A shared measurement has one series across all
+ * templates that use the same unit, and its `template` is null.
+ */
+export function getItemSeries(evaluations, getTemplate) {
+	const seriesByKey = new Map();
+	for (const evaluation of [...evaluations].sort(compareByClinicalDate)) {
+		const template = getTemplate(evaluation.templateId, evaluation.templateVersion);
+		if (!template) continue;
+
+		for (const item of listChartedItems(template)) {
+			const value = evaluation.answers[item.key];
+			if (!Number.isFinite(value)) continue;
+
+			const identity = getSeriesIdentity(item, evaluation, template);
+			const earlierPoints = seriesByKey.get(identity.key)?.points ?? [];
+			const point = { evaluationId: evaluation.id, date: evaluation.date, value, band: null };
+			seriesByKey.set(identity.key, {
+				...identity,
+				label: item.label,
+				unit: item.unit,
+				scoreDirection: 'neutral',
+				range: null,
+				bands: [],
+				points: [...earlierPoints, point],
+			});
+		}
+	}
+	return [...seriesByKey.values()];
+}
