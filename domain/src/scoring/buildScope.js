@@ -1,0 +1,42 @@
+import { evaluateExpression } from './evaluateExpression.js';
+import { sumValues } from './expressionOperations.js';
+import { readAnswer } from './readAnswer.js';
+import { roundDecimal } from './roundDecimal.js';
+import { hasTotal, listSubscales, listSummedItems, MAX_DECIMAL_PLACES } from './scales.js';
+
+export const TOTAL_KEY = 'total';
+
+function roundScore(value, decimalPlaces = MAX_DECIMAL_PLACES) {
+	if (value === null) return null;
+	const score = roundDecimal(value, decimalPlaces);
+	return Number.isFinite(score) ? score : NaN;
+}
+
+/** A plain sum is provisional while answers are missing, whereas a formula has no value. */
+function computeTotal(template, answers, scope) {
+	if (!hasTotal(template)) return null;
+	if (template.formula) return evaluateExpression(template.formula, scope);
+	const values = listSummedItems(template)
+		.map((item) => readAnswer(item, answers))
+		.filter(({ value, errorCode }) => value !== null && errorCode !== 'required')
+		.map(({ value }) => value);
+	return values.length > 0 ? sumValues(values) : null;
+}
+
+/**
+ * Returns a Map from the key of each item, variable and subscale, and from TOTAL_KEY, to its
+ * value as `evaluateExpression` defines it. Formulas read unrounded values. The returned scores
+ * are rounded, so that alerts and band conditions agree with the displayed score.
+ */
+export function buildScope(template, answers) {
+	const scope = new Map(template.items.map((item) => [item.key, readAnswer(item, answers).value]));
+	const subscales = listSubscales(template);
+	for (const { key, formula } of [...(template.variables ?? []), ...subscales]) {
+		scope.set(key, evaluateExpression(formula, scope));
+	}
+	scope.set(TOTAL_KEY, roundScore(computeTotal(template, answers, scope), template.decimalPlaces));
+	for (const { key, decimalPlaces } of subscales) {
+		scope.set(key, roundScore(scope.get(key), decimalPlaces));
+	}
+	return scope;
+}
