@@ -1,0 +1,13 @@
+/** Browser stand-in for NetInfo. It follows the Offline switch of the browser's developer tools. */
+export const network = {
+	subscribe(listener) {
+		const notifyListener = () => listener(navigator.onLine);
+		window.addEventListener('online', notifyListener);
+		window.addEventListener('offline', notifyListener);
+		notifyListener();
+		return () => {
+			window.removeEventListener('online', notifyListener);
+			window.removeEventListener('offline', notifyListener);
+		};
+	},
+};

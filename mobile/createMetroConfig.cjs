@@ -1,0 +1,14 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Returns the Metro config of the Expo project in `projectRoot`. */
+function createMetroConfig(projectRoot) {
+	return withNativeWind(getDefaultConfig(projectRoot), {
+		input: path.join(__dirname, 'global.css'),
+		inlineRem: 16,
+		disableTypeScriptGeneration: true,
+	});
+}
+
+module.exports = { createMetroConfig };
