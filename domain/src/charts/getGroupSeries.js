@@ -1,5 +1,6 @@
 import { getApplicableBands } from '../scoring/getApplicableBands.js';
 import { getScoreRange } from '../scoring/getScoreRange.js';
+import { listScales } from '../scoring/scales.js';
 import { scoreEvaluation } from '../scoring/scoreEvaluation.js';
 
 function scoreGroup(group, getTemplate) {
@@ -11,9 +12,9 @@ function scoreGroup(group, getTemplate) {
 	});
 }
 
-function getPoints(scoredEvaluations, subscale) {
+function getPoints(scoredEvaluations, subscaleKey) {
 	return scoredEvaluations.flatMap(({ evaluation, template, result }) => {
-		const score = subscale ? result.subscales.find(({ key }) => key === subscale.key) : result;
+		const score = subscaleKey ? result.subscales.find(({ key }) => key === subscaleKey) : result;
 		if (!Number.isFinite(score?.total)) return [];
 		return {
 			evaluationId: evaluation.id,
@@ -25,19 +26,20 @@ function getPoints(scoredEvaluations, subscale) {
 	});
 }
 
-function buildSeries({ key, template, side, evaluations }, scoredEvaluations, subscale) {
+function buildSeries({ key, template, side, evaluations }, scoredEvaluations, scale) {
 	return {
-		key: subscale ? `${key}.subscale.${subscale.key}` : key,
+		key: scale.key ? `${key}.subscale.${scale.key}` : key,
 		template,
-		label: subscale?.label ?? null,
+		subscaleKey: scale.key,
+		label: scale.key ? scale.label : null,
 		side,
-		unit: template.unit,
-		decimalPlaces: template.decimalPlaces,
-		scoreDirection: template.scoreDirection,
-		// The limits of a measured quantity only validate input; they are not a scale to draw.
-		range: template.unit ? null : getScoreRange(template, subscale?.key),
-		bands: getApplicableBands(template, evaluations.at(-1).answers, subscale?.key),
-		points: getPoints(scoredEvaluations, subscale),
+		unit: scale.unit,
+		decimalPlaces: scale.decimalPlaces,
+		scoreDirection: scale.scoreDirection,
+		// The item limits of a measured quantity only validate input; they are not an axis to draw.
+		range: scale.unit ? (scale.range ?? null) : getScoreRange(template, scale.key),
+		bands: getApplicableBands(template, evaluations.at(-1).answers, scale.key),
+		points: getPoints(scoredEvaluations, scale.key),
 	};
 }
 
@@ -49,9 +51,7 @@ export function getGroupSeries(group, getTemplate) {
 	if (!group.template) return [];
 
 	const scoredEvaluations = scoreGroup(group, getTemplate);
-	const subscales = group.template.subscales ?? [];
-	return [
-		buildSeries(group, scoredEvaluations, null),
-		...subscales.map((subscale) => buildSeries(group, scoredEvaluations, subscale)),
-	].filter((series) => series.points.length > 0);
+	return listScales(group.template)
+		.map((scale) => buildSeries(group, scoredEvaluations, scale))
+		.filter((series) => series.points.length > 0);
 }

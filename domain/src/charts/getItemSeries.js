@@ -1,5 +1,6 @@
 import { getGroupKey } from '../evaluations/groupEvaluations.js';
 import { compareByClinicalDate } from '../patients/clinicalOrder.js';
+import { hasTotal, listSummedItems } from '../scoring/scales.js';
 
 /** Item keys that mean the same measurement in every template. */
 const SHARED_ITEM_KEYS = new Set([
@@ -17,16 +18,16 @@ const SHARED_ITEM_KEYS = new Set([
 	'platelets',
 ]);
 
+function isItemEqualToTotal(item, template) {
+	if (template.formula) return template.formula === item.key;
+	return hasTotal(template) && listSummedItems(template).every((summedItem) => summedItem === item);
+}
+
 /** Leaves out age, and an item whose curve would repeat the total's. */
 function listChartedItems(template) {
-	const scoredItems = template.items.filter(
-		(item) => item.type !== 'text' && item.isScored !== false,
-	);
-	const repeatsTotal = (item) =>
-		!template.formula && scoredItems.length === 1 && scoredItems[0] === item;
 	return template.items
 		.filter((item) => item.type === 'number' && item.key !== 'age')
-		.filter((item) => SHARED_ITEM_KEYS.has(item.key) || !repeatsTotal(item));
+		.filter((item) => SHARED_ITEM_KEYS.has(item.key) || !isItemEqualToTotal(item, template));
 }
 
 function getSeriesIdentity(item, evaluation, template) {

@@ -1,3 +1,5 @@
+import { removeFloatError } from '../scoring/roundDecimal.js';
+
 const TARGET_INTERVAL_COUNT = 5;
 const PADDING_SHARE = 0.2;
 // Keeps 70.0 kg to 70.1 kg from looking like a steep rise, and gives a flat series a height.
@@ -10,10 +12,6 @@ function getTickStep(span) {
 	return (
 		[1, 2, 5].map((factor) => factor * magnitude).find((step) => step >= minStep) ?? 10 * magnitude
 	);
-}
-
-function multiplyExactly(count, step) {
-	return Number((count * step).toPrecision(12));
 }
 
 /** Returns the band limits directly below and above the values, where there are any. */
@@ -54,5 +52,7 @@ export function getTickValues([min, max], intervals) {
 	const step = getTickStep(max - min);
 	const firstIndex = Math.ceil(min / step);
 	const tickCount = Math.floor(max / step) - firstIndex + 1;
-	return Array.from({ length: tickCount }, (_, index) => multiplyExactly(firstIndex + index, step));
+	return Array.from({ length: tickCount }, (_, index) =>
+		removeFloatError((firstIndex + index) * step),
+	);
 }

@@ -1,10 +1,10 @@
+import { roundDecimal } from '../scoring/roundDecimal.js';
+import { MAX_DECIMAL_PLACES } from '../scoring/scales.js';
+
 const OUTCOMES = {
 	higherIsWorse: { up: 'worse', down: 'better' },
 	higherIsBetter: { up: 'better', down: 'worse' },
 };
-
-// Removes binary floating-point error: 12 - 9.8 is 2.1999999999999993.
-const DIFFERENCE_DECIMAL_PLACES = 9;
 
 function getDirection(difference) {
 	if (difference === 0) return 'same';
@@ -19,7 +19,7 @@ function getDirection(difference) {
 export function getScoreChange(previousValue, currentValue, scoreDirection) {
 	if (!Number.isFinite(previousValue) || !Number.isFinite(currentValue)) return null;
 
-	const difference = Number((currentValue - previousValue).toFixed(DIFFERENCE_DECIMAL_PLACES));
+	const difference = roundDecimal(currentValue - previousValue, MAX_DECIMAL_PLACES);
 	const direction = getDirection(difference);
 	return {
 		amount: Math.abs(difference),
