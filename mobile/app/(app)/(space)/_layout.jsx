@@ -1,0 +1,12 @@
+import { Redirect } from 'expo-router';
+import { AppStack } from '@/components/navigation/AppStack';
+import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+
+// A link to a record or a sheet opens with the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SpaceLayout() {
+	const space = useCurrentSpace();
+	if (!space) return <Redirect href="/spaces" />;
+	return <AppStack key={space.id} />;
+}

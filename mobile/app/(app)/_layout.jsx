@@ -1,0 +1,12 @@
+import { Redirect } from 'expo-router';
+import { AppStack } from '@/components/navigation/AppStack';
+import { LaunchScreen } from '@/components/navigation/LaunchScreen';
+import { useSession } from '@/hooks/useSession';
+
+export default function SignedInLayout() {
+	const { status, user } = useSession();
+	if (status === 'loading') return <LaunchScreen />;
+	if (status !== 'signedIn') return <Redirect href="/sign-in" />;
+	if (!user.displayName) return <Redirect href="/profile-setup" />;
+	return <AppStack key={user.id} />;
+}

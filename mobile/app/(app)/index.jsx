@@ -1,0 +1,7 @@
+import { Redirect } from 'expo-router';
+import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+
+export default function StartRoute() {
+	const space = useCurrentSpace();
+	return <Redirect href={space ? '/patients' : '/spaces'} />;
+}

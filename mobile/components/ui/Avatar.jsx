@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TONES } from '@/constants/tones';
+
+const SIZES = {
+	medium: { circle: 'h-10 w-10', text: 'text-sm', iconSize: 20 },
+	large: { circle: 'h-12 w-12', text: 'text-lg', iconSize: 24 },
+	huge: { circle: 'h-[72px] w-[72px]', text: 'text-2xl', iconSize: 32 },
+};
+
+function getInitials(name) {
+	const initials = name
+		.trim()
+		.split(/\s+/)
+		.map(([firstCharacter = '']) => firstCharacter);
+	return (initials.length > 1 ? initials[0] + initials.at(-1) : initials[0]).toUpperCase();
+}
+
+/** A circle with the initials of `name` ("Hélène Moreau"), or with `icon` when there is no name. */
+export function Avatar({ name, icon = 'person', size = 'medium', tone = 'tint' }) {
+	const { circle, text, iconSize } = SIZES[size];
+	return (
+		<View
+			aria-hidden
+			className={twMerge('items-center justify-center rounded-full', circle, TONES[tone].surface)}
+		>
+			{name ? (
+				<Text allowFontScaling={false} className={twMerge('font-semibold', text, TONES[tone].text)}>
+					{getInitials(name)}
+				</Text>
+			) : (
+				<Icon name={icon} size={iconSize} color={TONES[tone].color} />
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,47 @@
+import { Pressable } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { TONES } from '@/constants/tones';
+
+const VARIANTS = {
+	primary: { color: 'primary-foreground', text: 'text-primary-foreground', surface: 'bg-primary' },
+	secondary: { ...TONES.tint, surface: 'bg-card' },
+	tinted: TONES.tint,
+	destructive: TONES.destructive,
+	plain: { ...TONES.tint, surface: 'min-h-11 min-w-11 px-0' },
+};
+
+export function Button({
+	label,
+	icon,
+	variant = 'primary',
+	isLoading = false,
+	disabled = false,
+	className,
+	...props
+}) {
+	const { color, text, surface } = VARIANTS[variant];
+	return (
+		<Pressable
+			role="button"
+			aria-label={label}
+			aria-busy={isLoading}
+			disabled={disabled || isLoading}
+			className={twMerge(
+				'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-5 py-2 active:opacity-70',
+				surface,
+				disabled && 'opacity-50',
+				className,
+			)}
+			{...props}
+		>
+			{isLoading ? <Spinner color={color} /> : null}
+			{icon && !isLoading ? <Icon name={icon} color={color} /> : null}
+			<Text variant="rowTitle" className={twMerge('shrink text-center', text)}>
+				{label}
+			</Text>
+		</Pressable>
+	);
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { getErrorMessage } from '@/lib/errorMessages';
+
+/** An icon, one sentence and the next action. The button shows only with `onAction`. */
+export function EmptyState({ icon, tone, title, message, actionLabel, onAction, children }) {
+	return (
+		<View className="w-full max-w-sm items-center gap-4 self-center px-4 py-12">
+			<Avatar icon={icon} tone={tone} size="huge" />
+			<View className="gap-1.5">
+				<Text variant="heading" role="heading" className="text-center">
+					{title}
+				</Text>
+				{message ? <Text className="text-center text-muted-foreground">{message}</Text> : null}
+			</View>
+			{onAction ? <Button label={actionLabel} onPress={() => onAction()} /> : null}
+			{children}
+		</View>
+	);
+}
+
+export function ErrorState({ error, onRetry }) {
+	const { t } = useTranslation();
+	return (
+		<EmptyState
+			icon={error.code === 'network_error' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+			tone="warning"
+			title={t('common.loadFailed')}
+			message={getErrorMessage(error)}
+			actionLabel={t('common.retry')}
+			onAction={onRetry}
+		/>
+	);
+}
+
+export function NotSharedState() {
+	const { t } = useTranslation();
+	return (
+		<EmptyState
+			icon="eye-off-outline"
+			tone="neutral"
+			title={t('common.notShared.title')}
+			message={t('common.notShared.message')}
+		/>
+	);
+}

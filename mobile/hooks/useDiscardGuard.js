@@ -1,0 +1,41 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@/hooks/useConfirm';
+import { navigateBack } from '@/lib/navigateBack';
+import { showErrorToast } from '@/lib/toast';
+
+/**
+ * Asks before the close button, a swipe or Android back leaves a form while `isDirty`.
+ * Returns `leaveForm(navigate = navigateBack)`, which leaves without asking, for use after a save.
+ */
+export function useDiscardGuard(isDirty, { onDiscard } = {}) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const confirm = useConfirm();
+	const isExitAllowedRef = useRef(false);
+
+	async function confirmDiscard(action) {
+		const isConfirmed = await confirm({
+			title: t('common.discard.title'),
+			message: t('common.discard.message'),
+			confirmLabel: t('common.discard.confirm'),
+			cancelLabel: t('common.discard.cancel'),
+			isDestructive: true,
+		});
+		if (!isConfirmed) return;
+		await onDiscard?.();
+		navigation.dispatch(action);
+	}
+
+	usePreventRemove(isDirty, ({ data }) => {
+		if (isExitAllowedRef.current) navigation.dispatch(data.action);
+		else confirmDiscard(data.action).catch(showErrorToast);
+	});
+
+	return function leaveForm(navigate = navigateBack) {
+		isExitAllowedRef.current = true;
+		navigate();
+	};
+}

@@ -1,0 +1,11 @@
+import { i18n } from '@/lib/i18n';
+
+/** Returns the user's text for an error's `code`. `error.message` is for programmers only. */
+export function getErrorMessage(error) {
+	return i18n.t([`errors.${error.code}`, 'errors.unknown']);
+}
+
+/** Returns the user's text for a schema message such as `too_long`. */
+export function getValidationMessage(code) {
+	return i18n.t([`validation.${code}`, 'validation.invalid'], { nsSeparator: false });
+}

@@ -1,0 +1,25 @@
+import accounts from './accounts.json';
+import charts from './charts.json';
+import common from './common.json';
+import errors from './errors.json';
+import evaluations from './evaluations.json';
+import navigation from './navigation.json';
+import patients from './patients.json';
+import scores from './scores.json';
+import spaces from './spaces.json';
+import sync from './sync.json';
+import validation from './validation.json';
+
+export const en = {
+	accounts,
+	charts,
+	common,
+	errors,
+	evaluations,
+	navigation,
+	patients,
+	scores,
+	spaces,
+	sync,
+	validation,
+};
