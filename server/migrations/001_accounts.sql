@@ -1,0 +1,55 @@
+-- Up Migration
+
+CREATE TABLE users (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	email text NOT NULL UNIQUE CHECK (email = lower(email)),
+	-- Both are null until the user completes the profile.
+	display_name text,
+	profession text,
+	created_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE TABLE sessions (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+	token_hash bytea NOT NULL UNIQUE,
+	device_name text,
+	created_at timestamptz NOT NULL,
+	last_used_at timestamptz NOT NULL,
+	revoked_at timestamptz
+);
+
+CREATE INDEX sessions_user_id_index ON sessions (user_id);
+
+-- One row per address: a new code replaces the previous one.
+CREATE TABLE sign_in_codes (
+	email text PRIMARY KEY,
+	code_hash bytea NOT NULL,
+	attempt_count integer NOT NULL DEFAULT 0,
+	expires_at timestamptz NOT NULL
+);
+
+-- The column names and their order are those that rate-limiter-flexible expects.
+CREATE TABLE rate_limits (
+	key text PRIMARY KEY,
+	points integer NOT NULL DEFAULT 0,
+	expire bigint
+);
+
+CREATE TABLE subscriptions (
+	user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+	plan text NOT NULL,
+	status text NOT NULL CHECK (status IN ('none', 'active', 'grace', 'expired')),
+	-- In the grace status, the end of the grace period.
+	expires_at timestamptz
+);
+
+CREATE VIEW premium_users AS
+SELECT user_id
+FROM subscriptions
+WHERE status IN ('active', 'grace') AND (expires_at IS NULL OR expires_at > now());
+
+-- Down Migration
+
+DROP VIEW premium_users;
+DROP TABLE subscriptions, rate_limits, sign_in_codes, sessions, users;

@@ -1,0 +1,37 @@
+-- Up Migration
+
+CREATE TABLE spaces (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	name text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 60),
+	owner_id uuid NOT NULL REFERENCES users,
+	-- Without a subscription, only the space that its owner has owned longest is writable.
+	owned_since timestamptz NOT NULL DEFAULT now(),
+	created_at timestamptz NOT NULL DEFAULT now(),
+	deleted_at timestamptz
+);
+
+CREATE INDEX spaces_owner_id_index ON spaces (owner_id);
+
+-- A writing transaction locks its space's row and numbers each changed record from it.
+CREATE TABLE space_counters (
+	space_id uuid PRIMARY KEY REFERENCES spaces ON DELETE CASCADE,
+	value bigint NOT NULL DEFAULT 0
+);
+
+CREATE TABLE memberships (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	space_id uuid NOT NULL REFERENCES spaces ON DELETE CASCADE,
+	user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+	role text NOT NULL CHECK (role IN ('owner', 'member', 'readonly')),
+	permissions jsonb NOT NULL,
+	-- Replacing it makes the member's devices pull the space again from zero.
+	sync_epoch uuid NOT NULL DEFAULT gen_random_uuid(),
+	created_at timestamptz NOT NULL DEFAULT now(),
+	UNIQUE (space_id, user_id)
+);
+
+CREATE INDEX memberships_user_id_index ON memberships (user_id);
+
+-- Down Migration
+
+DROP TABLE memberships, space_counters, spaces;

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+const MIN_AUTH_SECRET_LENGTH = 32;
+
+const requiredText = z.string('is required').min(1, 'is required');
+const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+const commaSeparatedList = z
+	.string()
+	.transform((value) => value.split(',').map((item) => item.trim()))
+	.default([]);
+
+const databaseSettingsSchema = z.object({
+	DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+});
+
+const settingsSchema = databaseSettingsSchema.extend({
+	SMTP_URL: requiredText.pipe(
+		z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+	),
+	MAIL_FROM: requiredText.includes('@', 'must contain an e-mail address'),
+	PUBLIC_URL: requiredText.pipe(httpUrl),
+	AUTH_SECRET: requiredText.min(
+		MIN_AUTH_SECRET_LENGTH,
+		`must have at least ${MIN_AUTH_SECRET_LENGTH} characters`,
+	),
+	PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
+	RXNAV_URL: httpUrl.default('https://rxnav.nlm.nih.gov/REST'),
+	ALLOWED_ORIGINS: commaSeparatedList.pipe(z.array(httpUrl)),
+	TRUSTED_PROXIES: commaSeparatedList.pipe(
+		z.array(
+			z.union(
+				[z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+				'must list IP addresses or CIDR ranges',
+			),
+		),
+	),
+});
+
+/** Treats an empty variable as unset. The error names each invalid variable, never its value. */
+function parseSettings(schema, environment) {
+	const entries = Object.entries(environment).filter(([, value]) => value !== '');
+	const result = schema.safeParse(Object.fromEntries(entries));
+	if (!result.success) {
+		const problems = result.error.issues.map(({ path, message }) => `${path[0]} ${message}`);
+		throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+	}
+	return result.data;
+}
+
+export function readDatabaseUrl(environment) {
+	return parseSettings(databaseSettingsSchema, environment).DATABASE_URL;
+}
+
+export function readConfig(environment) {
+	const settings = parseSettings(settingsSchema, environment);
+	return {
+		databaseUrl: settings.DATABASE_URL,
+		smtpUrl: settings.SMTP_URL,
+		mailFrom: settings.MAIL_FROM,
+		publicUrl: new URL(settings.PUBLIC_URL).origin,
+		authSecret: settings.AUTH_SECRET,
+		port: settings.PORT,
+		rxnavUrl: settings.RXNAV_URL,
+		allowedOrigins: settings.ALLOWED_ORIGINS.map((url) => new URL(url).origin),
+		trustedProxies: settings.TRUSTED_PROXIES,
+	};
+}

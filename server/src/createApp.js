@@ -1,0 +1,44 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { createAuthenticate } from './auth/authenticate.js';
+import { createSessionRouter } from './auth/sessionRoutes.js';
+import { createSignInRouter } from './auth/signInRoutes.js';
+import { createHealthRouter } from './health/healthRoutes.js';
+import { createRequestLogger } from './http/createRequestLogger.js';
+import { disableCaching } from './http/disableCaching.js';
+import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
+import { createSpaceRouter } from './spaces/spaceRoutes.js';
+import { createUserRouter } from './users/userRoutes.js';
+
+const ANONYMOUS_BODY_LIMIT = '16kb';
+const AUTHENTICATED_BODY_LIMIT = '10mb';
+
+export function createApp(dependencies) {
+	const { config, logger } = dependencies;
+	const app = express();
+	app.set('trust proxy', config.trustedProxies);
+	app.set('etag', false);
+
+	app.use(createRequestLogger(logger));
+	app.use(helmet());
+	app.use(cors({ origin: config.allowedOrigins }));
+	app.use(compression());
+	app.use(disableCaching);
+
+	app.use('/auth', express.json({ limit: ANONYMOUS_BODY_LIMIT }));
+	app.use(createHealthRouter(dependencies));
+	app.use(createSignInRouter(dependencies));
+
+	// Every route below requires a session, and a large body is read only once there is one.
+	app.use(createAuthenticate(dependencies));
+	app.use(express.json({ limit: AUTHENTICATED_BODY_LIMIT }));
+	app.use(createSessionRouter(dependencies));
+	app.use(createUserRouter(dependencies));
+	app.use(createSpaceRouter(dependencies));
+
+	app.use(handleUnknownRoute);
+	app.use(handleError);
+	return app;
+}

@@ -1,0 +1,20 @@
+import { loadCatalogue } from './catalogue/loadCatalogue.js';
+import { createLogger } from './createLogger.js';
+import { createPool } from './database/createPool.js';
+import { createMailer } from './mail/createMailer.js';
+
+/** Builds what `createApp` needs. Each property of `overrides` replaces that dependency. */
+export function createDependencies(config, overrides = {}) {
+	const logger = overrides.logger ?? createLogger();
+	return {
+		config,
+		logger,
+		pool: createPool({ databaseUrl: config.databaseUrl, logger }),
+		mailer: createMailer(config),
+		clock: { now: () => new Date() },
+		catalogue: loadCatalogue(),
+		// Aborted when the server stops, so that waiting requests and listeners end at once.
+		shutdown: new AbortController(),
+		...overrides,
+	};
+}

@@ -1,0 +1,17 @@
+import { Router } from 'express';
+import { HttpError } from '../http/HttpError.js';
+
+export function createHealthRouter({ pool }) {
+	const router = Router();
+
+	router.get('/health', async (request, response) => {
+		try {
+			await pool.query('SELECT 1');
+		} catch (cause) {
+			throw new HttpError(503, 'database_unavailable', 'The database does not answer', { cause });
+		}
+		response.json({ status: 'ok' });
+	});
+
+	return router;
+}

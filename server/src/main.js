@@ -1,0 +1,14 @@
+import { readConfig } from './config.js';
+import { createDependencies } from './createDependencies.js';
+import { startServer } from './startServer.js';
+
+const dependencies = createDependencies(readConfig(process.env));
+const server = await startServer(dependencies);
+dependencies.logger.info({ port: server.port }, 'server listening');
+
+for (const signal of ['SIGTERM', 'SIGINT']) {
+	process.once(signal, async () => {
+		dependencies.logger.info({ signal }, 'draining requests');
+		await server.stop();
+	});
+}

@@ -1,0 +1,34 @@
+import { SECTIONS } from '@curvalis/domain/permissions/permissions';
+import { withTransaction } from '../database/withTransaction.js';
+import { HttpError } from '../http/HttpError.js';
+import { hasPremium } from '../subscriptions/subscriptionQueries.js';
+import { lockUser } from '../users/userQueries.js';
+import { countOwnedSpaces, insertMembership, insertSpace, listSpaces } from './spaceQueries.js';
+
+const MAX_FREE_OWNED_SPACES = 1;
+const OWNER_PERMISSIONS = Object.fromEntries(SECTIONS.map((section) => [section, 'edit']));
+
+async function assertCanOwnAnotherSpace(client, userId) {
+	await lockUser(client, userId);
+	const ownedSpaceCount = await countOwnedSpaces(client, userId);
+	if (ownedSpaceCount >= MAX_FREE_OWNED_SPACES && !(await hasPremium(client, userId))) {
+		const message = `Owning more than ${MAX_FREE_OWNED_SPACES} space requires a subscription`;
+		throw new HttpError(402, 'subscription_required', message);
+	}
+}
+
+/** Returns the new space as `listSpaces` gives it to its owner. */
+export function createSpace(pool, { name, ownerId }) {
+	return withTransaction(pool, async (client) => {
+		await assertCanOwnAnotherSpace(client, ownerId);
+		const spaceId = await insertSpace(client, { name, ownerId });
+		await insertMembership(client, {
+			spaceId,
+			userId: ownerId,
+			role: 'owner',
+			permissions: OWNER_PERMISSIONS,
+		});
+		const spaces = await listSpaces(client, ownerId);
+		return spaces.find((space) => space.id === spaceId);
+	});
+}

@@ -1,0 +1,20 @@
+import { profileSchema } from '@curvalis/domain/schemas/user';
+import { Router } from 'express';
+import { updateProfile } from './userQueries.js';
+
+const profileUpdateSchema = profileSchema.partial();
+
+export function createUserRouter({ pool }) {
+	const router = Router();
+
+	router.get('/me', (request, response) => {
+		response.json({ user: request.user });
+	});
+
+	router.patch('/me', async (request, response) => {
+		const profile = profileUpdateSchema.parse(request.body);
+		response.json({ user: await updateProfile(pool, request.user.id, profile) });
+	});
+
+	return router;
+}
