@@ -1,0 +1,115 @@
+import {
+	createApiClient,
+	createUniqueEmail,
+	requestSignInCode,
+	signInUser,
+} from '../../../test/support/apiUsers.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+import { createLogger, serializeError } from '../createLogger.js';
+
+const ALLOWED_ORIGIN = 'https://app.curvalis.test';
+const logEntries = [];
+let server;
+let anonymous;
+
+beforeAll(async () => {
+	server = await startTestServer({
+		environment: { ALLOWED_ORIGINS: ALLOWED_ORIGIN },
+		logger: createLogger({ write: (line) => logEntries.push(JSON.parse(line)) }),
+	});
+	anonymous = createApiClient(server);
+});
+afterAll(() => server.stop());
+
+describe('GET /health', () => {
+	test('answers 200 when the database answers', async () => {
+		expect(await anonymous.get('/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
+	});
+
+	test('answers 503 when the database does not exist', async () => {
+		const unhealthyServer = await startTestServer({
+			environment: { DATABASE_URL: new URL('/curvalis_missing', server.databaseUrl).href },
+			logger: createLogger({ write() {} }),
+		});
+
+		const response = await createApiClient(unhealthyServer).get('/health');
+		await unhealthyServer.stop();
+
+		expect(response.status).toBe(503);
+	});
+});
+
+describe('errors', () => {
+	test('answers 400 to malformed JSON without quoting it', async () => {
+		const response = await anonymous.post('/auth/request').type('json').send('{"email": Moreau');
+
+		expect(response.status).toBe(400);
+		expect(response.text).not.toContain('Moreau');
+	});
+
+	test('answers 400 to a request without a body', async () => {
+		const response = await anonymous.post('/auth/request');
+
+		expect(response.body.error.code).toBe('validation_failed');
+	});
+
+	test('answers 413 to a large body without a session', async () => {
+		const response = await anonymous.post('/auth/request', { email: 'a'.repeat(20_000) });
+
+		expect(response).toMatchObject({ status: 413, body: { error: { code: 'payload_too_large' } } });
+	});
+
+	test('answers 404 to an unknown route', async () => {
+		const apiUser = await signInUser(server);
+
+		const response = await apiUser.get('/unknown');
+
+		expect(response).toMatchObject({ status: 404, body: { error: { code: 'not_found' } } });
+	});
+});
+
+describe('headers', () => {
+	test('forbids caching', async () => {
+		const response = await anonymous.get('/health');
+
+		expect(response.headers['cache-control']).toBe('no-store');
+	});
+
+	test('allows a configured origin', async () => {
+		const response = await anonymous.get('/health').set('Origin', ALLOWED_ORIGIN);
+
+		expect(response.headers['access-control-allow-origin']).toBe(ALLOWED_ORIGIN);
+	});
+
+	test('does not allow another origin', async () => {
+		const response = await anonymous.get('/health').set('Origin', 'https://other.test');
+
+		expect(response.headers['access-control-allow-origin']).toBeUndefined();
+	});
+});
+
+describe('logs', () => {
+	test('omit the query string and the headers of a request', async () => {
+		const apiUser = await signInUser(server);
+
+		await apiUser.get('/me?name=Moreau');
+
+		expect(logEntries.at(-1).req).toEqual({ id: expect.anything(), method: 'GET', path: '/me' });
+	});
+
+	test('omit the body of a request', async () => {
+		const email = createUniqueEmail();
+		const code = await requestSignInCode(server, email);
+
+		await anonymous.post('/auth/verify', { email, code });
+
+		expect(JSON.stringify(logEntries)).not.toContain(email);
+	});
+
+	test('omit the values that a database error quotes', async () => {
+		const error = await server.pool.query('SELECT $1::uuid', ['Moreau']).catch((cause) => cause);
+
+		expect(error.message).toContain('Moreau');
+		expect(JSON.stringify(serializeError(error))).not.toContain('Moreau');
+	});
+});

@@ -1,0 +1,12 @@
+import { add } from 'date-fns/add';
+
+/** A clock that moves only on `advance(duration)`, where `duration` is like `{ minutes: 10 }`. */
+export function createManualClock() {
+	let currentTime = new Date();
+	return {
+		now: () => currentTime,
+		advance(duration) {
+			currentTime = add(currentTime, duration);
+		},
+	};
+}
