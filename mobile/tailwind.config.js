@@ -1,12 +1,13 @@
-const path = require('node:path');
-const { PALETTES } = require('./constants/palette');
+import { fileURLToPath } from 'node:url';
+import nativewindPreset from 'nativewind/preset';
+import { PALETTES } from './constants/palette.js';
 
-module.exports = {
-	content: ['app', 'components', 'constants'].map((directory) =>
-		path.join(__dirname, directory, '**/*.{js,jsx}'),
+export default {
+	content: ['app', 'components', 'constants'].map(
+		(directory) => `${fileURLToPath(new URL(directory, import.meta.url))}/**/*.{js,jsx}`,
 	),
 	darkMode: 'class',
-	presets: [require('nativewind/preset')],
+	presets: [nativewindPreset],
 	theme: {
 		colors: {
 			transparent: 'transparent',
