@@ -10,6 +10,7 @@ import { createRequestLogger } from './http/createRequestLogger.js';
 import { disableCaching } from './http/disableCaching.js';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
 import { createSpaceRouter } from './spaces/spaceRoutes.js';
+import { createSyncRouter } from './sync/syncRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
 
 const ANONYMOUS_BODY_LIMIT = '16kb';
@@ -37,6 +38,7 @@ export function createApp(dependencies) {
 	app.use(createSessionRouter(dependencies));
 	app.use(createUserRouter(dependencies));
 	app.use(createSpaceRouter(dependencies));
+	app.use(createSyncRouter(dependencies));
 
 	app.use(handleUnknownRoute);
 	app.use(handleError);

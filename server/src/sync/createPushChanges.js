@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { changeSchema } from '@curvalis/domain/schemas/change';
+import { applyChanges } from '@curvalis/domain/sync/applyChanges';
+import { ChangeError, buildRejection } from '@curvalis/domain/sync/ChangeError';
+import { parseWithSchema } from '@curvalis/domain/sync/parseValues';
+import { withTransaction } from '../database/withTransaction.js';
+import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
+import { hasPremium } from '../subscriptions/subscriptionQueries.js';
+import { createKeyedQueue } from './createKeyedQueue.js';
+import { loadBatchRecords } from './loadBatchRecords.js';
+import { findMemberships, findOutcomes, insertOutcomes } from './pushQueries.js';
+
+/** Returns `{ change }`, or `{ result }` for a malformed change, which must not block the others. */
+function parseEntry(input) {
+	try {
+		return { change: parseWithSchema(changeSchema, input, 'change') };
+	} catch (error) {
+		return { result: buildRejection(input.id, error) };
+	}
+}
+
+function rejectAsNonMember(spaceId, changes) {
+	const error = new ChangeError('forbidden', `the user is not a member of space ${spaceId}`);
+	return changes.map((change) => buildRejection(change.id, error));
+}
+
+/** Returns `pushChanges(userId, changes)`, which resolves to one result per change, in order. */
+export function createPushChanges({ pool, clock, catalogue }) {
+	// Pushes to one space wait here and not on its row lock, where each would hold a connection.
+	const spaceQueue = createKeyedQueue();
+
+	async function applyBatch(client, { userId, spaceId, changes }) {
+		const counter = await lockSpaceCounter(client, spaceId);
+		// A separate statement sees a permission change that committed while this waited for the lock.
+		const [membership] = await findMemberships(client, userId, [spaceId]);
+		if (!membership) return rejectAsNonMember(spaceId, changes);
+
+		const changeIds = changes.map((change) => change.id);
+		const hasTemplate = changes.some((change) => change.entity === 'template');
+		const batch = applyChanges({
+			changes,
+			records: await loadBatchRecords(client, spaceId, changes),
+			counter,
+			storedOutcomes: await findOutcomes(client, spaceId, changeIds),
+			userId,
+			membership,
+			canPublishTemplates: hasTemplate && (await hasPremium(client, userId)),
+			catalogue,
+			currentTime: clock.now().toISOString(),
+			createId: randomUUID,
+		});
+
+		// Every write of a push happens here. `batch.revisions` lists each change that took effect.
+		await writeSpaceRecords(client, spaceId, batch);
+		await insertOutcomes(client, spaceId, batch.newOutcomes);
+		return batch.results;
+	}
+
+	function enqueueBatch(batchRequest) {
+		return spaceQueue.runTask(batchRequest.spaceId, () =>
+			withTransaction(pool, (client) => applyBatch(client, batchRequest)),
+		);
+	}
+
+	return async function pushChanges(userId, inputs) {
+		const entries = inputs.map(parseEntry);
+		const validEntries = entries.filter((entry) => entry.change);
+		const spaceIds = [...new Set(validEntries.map((entry) => entry.change.spaceId))];
+		// Checked before the transaction too, so that a non-member never takes a space's lock.
+		const memberships = await findMemberships(pool, userId, spaceIds);
+
+		for (const spaceId of spaceIds) {
+			const spaceEntries = validEntries.filter((entry) => entry.change.spaceId === spaceId);
+			const changes = spaceEntries.map((entry) => entry.change);
+			const results = memberships.some((membership) => membership.spaceId === spaceId)
+				? await enqueueBatch({ userId, spaceId, changes })
+				: rejectAsNonMember(spaceId, changes);
+			for (const [index, entry] of spaceEntries.entries()) entry.result = results[index];
+		}
+		return entries.map((entry) => entry.result);
+	};
+}
