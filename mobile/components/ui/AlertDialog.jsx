@@ -10,9 +10,11 @@ export function AlertDialog({
 	title,
 	message,
 	confirmLabel,
+	alternativeLabel,
 	cancelLabel,
 	isDestructive = false,
 	onConfirm,
+	onAlternative,
 	onCancel,
 	children,
 }) {
@@ -44,6 +46,13 @@ export function AlertDialog({
 									label={confirmLabel}
 									onPress={() => onConfirm()}
 								/>
+								{onAlternative ? (
+									<Button
+										variant="secondary"
+										label={alternativeLabel}
+										onPress={() => onAlternative()}
+									/>
+								) : null}
 								<Button
 									variant="secondary"
 									label={cancelLabel ?? t('common.cancel')}
