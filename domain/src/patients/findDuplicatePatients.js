@@ -2,14 +2,28 @@ import { getPatientKeys } from './patientKeys.js';
 
 /**
  * Returns `[{ patient, reason }]` for each of `patients` that may be the same person as
- * `candidate`. `reason` is 'nameAndBirthDate' or 'recordNumber'. The record whose id is
- * `candidate.id` is excluded.
+ * `candidate`. `reason` is 'nameAndBirthDate' or 'recordNumber'.
  */
 export function findDuplicatePatients(patients, candidate) {
 	return patients
-		.filter((patient) => patient.id !== candidate.id)
 		.map((patient) => ({ patient, reason: getDuplicateReason(patient, candidate) }))
 		.filter(({ reason }) => reason !== null);
+}
+
+/**
+ * Returns the duplicates of `values` that were not already duplicates of `originalPatient`, so that
+ * an edit warns neither about its own record nor twice about a namesake. `originalPatient` is
+ * undefined for a new patient.
+ */
+export function findNewDuplicatePatients(patients, values, originalPatient) {
+	const duplicates = findDuplicatePatients(patients, values);
+	if (!originalPatient) {
+		return duplicates;
+	}
+	return duplicates.filter(
+		({ patient }) =>
+			patient.id !== originalPatient.id && getDuplicateReason(patient, originalPatient) === null,
+	);
 }
 
 function getDuplicateReason(patient, candidate) {

@@ -1,3 +1,4 @@
+import { getGroupKey } from '../evaluations/groupEvaluations.js';
 import { compareByClinicalDate } from './clinicalOrder.js';
 
 /**
@@ -6,16 +7,14 @@ import { compareByClinicalDate } from './clinicalOrder.js';
  * resolves the family that the versions of a custom template share.
  */
 export function getEvaluationsNeedingReview(evaluations, getTemplate) {
-	function getFamilyId({ templateId, templateVersion }) {
-		return getTemplate(templateId, templateVersion)?.familyId ?? templateId;
+	function getScoreKey(evaluation) {
+		return getGroupKey(evaluation, getTemplate(evaluation.templateId, evaluation.templateVersion));
 	}
 
 	function isSuperseded(evaluation) {
+		const scoreKey = getScoreKey(evaluation);
 		return evaluations.some(
-			(other) =>
-				other.side === evaluation.side &&
-				compareByClinicalDate(other, evaluation) > 0 &&
-				getFamilyId(other) === getFamilyId(evaluation),
+			(other) => compareByClinicalDate(other, evaluation) > 0 && getScoreKey(other) === scoreKey,
 		);
 	}
 

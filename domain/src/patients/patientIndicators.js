@@ -2,12 +2,17 @@ import { getEvaluationsNeedingReview } from './getEvaluationsNeedingReview.js';
 import { getLastConsultationDate } from './getLastConsultationDate.js';
 import { getPatientPriority } from './getPatientPriority.js';
 
+/** Returns `{ priority, needsReview }` for one patient's `evaluations`. */
+export function getPatientFlags(evaluations, getTemplate) {
+	return {
+		priority: getPatientPriority(evaluations),
+		needsReview: getEvaluationsNeedingReview(evaluations, getTemplate).length > 0,
+	};
+}
+
 /** Maps the id of each evaluated patient to `{ priority, needsReview }`. */
 export function getFlagsByPatientId(evaluations, getTemplate) {
-	return summarizeByPatientId(evaluations, (patientEvaluations) => ({
-		priority: getPatientPriority(patientEvaluations),
-		needsReview: getEvaluationsNeedingReview(patientEvaluations, getTemplate).length > 0,
-	}));
+	return summarizeByPatientId(evaluations, (group) => getPatientFlags(group, getTemplate));
 }
 
 /** Maps the id of each patient with a consultation to the instant of the latest one. */

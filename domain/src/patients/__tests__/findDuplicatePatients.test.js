@@ -1,4 +1,4 @@
-import { findDuplicatePatients } from '../findDuplicatePatients.js';
+import { findDuplicatePatients, findNewDuplicatePatients } from '../findDuplicatePatients.js';
 
 const patient = {
 	id: 'existing',
@@ -38,5 +38,17 @@ test('twins without record numbers are not duplicates', () => {
 });
 
 test('an edited patient is not a duplicate of its own record', () => {
-	expect(findDuplicatePatients([patient], { ...patient })).toEqual([]);
+	expect(findNewDuplicatePatients([patient], candidate, patient)).toEqual([]);
+});
+
+test('an edit does not report a duplicate that existed before it', () => {
+	const namesake = { ...candidate, id: 'namesake' };
+
+	expect(findNewDuplicatePatients([patient, namesake], candidate, namesake)).toEqual([]);
+});
+
+test('an edit reports a duplicate that it creates', () => {
+	const original = { ...candidate, id: 'edited', birthDate: '1950-02-04' };
+
+	expect(findNewDuplicatePatients([patient, original], candidate, original)).toHaveLength(1);
 });

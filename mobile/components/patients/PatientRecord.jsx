@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MissingPatient } from '@/components/patients/MissingPatient';
+import { PatientActionBar } from '@/components/patients/PatientActionBar';
+import { MENU_ACTIONS } from '@/components/patients/patientActions';
+import { PatientHeader } from '@/components/patients/PatientHeader';
+import { RECORD_TABS } from '@/components/patients/recordTabs';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TabStrip } from '@/components/ui/TabStrip';
+import { usePatientActions } from '@/hooks/usePatientActions';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { formatPatientLabel } from '@/lib/formatPatient';
+
+/** A patient's record. The `tab` parameter of the enclosing route selects the tab. */
+export function PatientRecord({ patientId }) {
+	const { t } = useTranslation();
+	const { tab: tabKey } = useLocalSearchParams();
+	const permissions = usePermissions();
+	const patient = useRecord('patient', patientId);
+	const menuActions = usePatientActions(MENU_ACTIONS, patientId);
+
+	if (!patient) {
+		return (
+			<Screen>
+				<ScreenHeader backLabel={t('patients.title')} />
+				<MissingPatient />
+			</Screen>
+		);
+	}
+
+	const tabs = RECORD_TABS.filter((tab) => tab.isPermitted(permissions));
+	const selectedTab = tabs.find((tab) => tab.key === tabKey) ?? tabs[0];
+	// The key discards all component state, so nothing of one patient shows under another.
+	return (
+		<Screen key={patientId}>
+			<ScreenHeader
+				backLabel={t('patients.title')}
+				action={<MenuButton title={formatPatientLabel(patient)} actions={menuActions} />}
+			/>
+			<PatientHeader patient={patient} />
+			<TabStrip
+				options={tabs.map(({ key }) => ({ value: key, label: t(`patients.record.tabs.${key}`) }))}
+				value={selectedTab.key}
+				onChange={(tab) => router.setParams({ tab })}
+			/>
+			<View className="flex-1">
+				<selectedTab.Content patientId={patientId} />
+			</View>
+			{selectedTab.isActionBarHidden ? null : <PatientActionBar patient={patient} />}
+		</Screen>
+	);
+}

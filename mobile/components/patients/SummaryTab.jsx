@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { LatestScores } from '@/components/evaluations/LatestScores';
+import { ContactsSection } from '@/components/patients/ContactsSection';
+import { NotSharedSection } from '@/components/patients/NotSharedSection';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRefresh } from '@/hooks/useRefresh';
+
+export function SummaryTab({ patientId }) {
+	const { t } = useTranslation();
+	const { canView } = usePermissions();
+	const { refreshing, onRefresh } = useRefresh();
+	return (
+		<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+			{canView('evaluations') ? (
+				<LatestScores patientId={patientId} />
+			) : (
+				<NotSharedSection title={t('patients.record.scores')} />
+			)}
+			<ContactsSection patientId={patientId} />
+		</ScrollBody>
+	);
+}

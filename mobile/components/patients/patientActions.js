@@ -1,0 +1,22 @@
+// An action opens `pathname` with the `patientId` parameter. `key` names its label under
+// `patients.record.actions`, and `isPermitted` receives the result of `usePermissions`.
+
+/** The entries of the record's "…" menu. */
+export const MENU_ACTIONS = [
+	{
+		key: 'editPatient',
+		icon: 'create-outline',
+		pathname: '/patient-form',
+		isPermitted: ({ canEdit }) => canEdit('identity'),
+	},
+];
+
+/** The bottom bar: the first permitted action is the wide button, and the others are under "+". */
+export const BAR_ACTIONS = [
+	{
+		key: 'runScore',
+		icon: 'clipboard-outline',
+		pathname: '/score-picker',
+		isPermitted: ({ canEdit }) => canEdit('evaluations'),
+	},
+];

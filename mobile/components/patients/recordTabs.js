@@ -1,0 +1,17 @@
+import { ChartsTab } from '@/components/charts/ChartsTab';
+import { SummaryTab } from '@/components/patients/SummaryTab';
+
+/**
+ * The tabs of a patient record, in order. `key` is the `tab` route parameter and names the label
+ * under `patients.record.tabs`. `Content` receives `patientId` and does its own scrolling.
+ * `isPermitted` receives the result of `usePermissions`.
+ */
+export const RECORD_TABS = [
+	{ key: 'summary', Content: SummaryTab, isPermitted: () => true },
+	{
+		key: 'charts',
+		Content: ChartsTab,
+		isPermitted: ({ canView }) => canView('evaluations'),
+		isActionBarHidden: true,
+	},
+];

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { usePermissions } from '@/hooks/usePermissions';
+
+/** Returns `{ label, icon, onPress }` for each permitted entry of a list in patientActions.js. */
+export function usePatientActions(actions, patientId) {
+	const { t } = useTranslation();
+	const permissions = usePermissions();
+	return actions
+		.filter((action) => action.isPermitted(permissions))
+		.map(({ key, icon, pathname }) => ({
+			label: t(`patients.record.actions.${key}`),
+			icon,
+			onPress: () => router.navigate({ pathname, params: { patientId } }),
+		}));
+}

@@ -1,0 +1,44 @@
+import {
+	getFlagsByPatientId,
+	getLastConsultationDatesByPatientId,
+	groupPatientsByFilter,
+} from '@curvalis/domain/patients/patientIndicators';
+import { searchPatients } from '@curvalis/domain/patients/searchPatients';
+import { sortPatients } from '@curvalis/domain/patients/sortPatients';
+import { useMemo } from 'react';
+import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useSpaceRecords } from '@/hooks/useSpaceRecords';
+
+/**
+ * Returns `patientsByFilter`, the sorted matches of `query` under each filter, and
+ * `getIndicators(patientId)`, which gives `{ priority, needsReview, lastConsultationDate }`.
+ * Each step is memoised separately, so that a keystroke repeats only the search.
+ */
+export function usePatientList(query) {
+	const patients = useSpaceRecords('patient');
+	const evaluations = useSpaceRecords('evaluation');
+	const consultations = useSpaceRecords('consultation');
+	const getTemplate = useGetTemplate();
+	const { canView } = usePermissions();
+	const areConsultationsKnown = useIsLoaded('consultation') && canView('consultations');
+
+	const sortedPatients = useMemo(() => sortPatients(patients), [patients]);
+	const flags = useMemo(
+		() => getFlagsByPatientId(evaluations, getTemplate),
+		[evaluations, getTemplate],
+	);
+	const dates = useMemo(() => getLastConsultationDatesByPatientId(consultations), [consultations]);
+	const patientsByFilter = useMemo(
+		() => groupPatientsByFilter(searchPatients(sortedPatients, query), flags),
+		[sortedPatients, query, flags],
+	);
+
+	function getIndicators(patientId) {
+		const lastConsultationDate = areConsultationsKnown ? (dates.get(patientId) ?? null) : undefined;
+		return { ...flags.get(patientId), lastConsultationDate };
+	}
+
+	return { patientsByFilter, getIndicators };
+}
