@@ -1,0 +1,5 @@
+import { ProfileForm } from '@/components/account/ProfileForm';
+
+export default function ProfileFormRoute() {
+	return <ProfileForm />;
+}

@@ -1,0 +1,5 @@
+import { SpaceForm } from '@/components/spaces/SpaceForm';
+
+export default function SpaceFormRoute() {
+	return <SpaceForm />;
+}

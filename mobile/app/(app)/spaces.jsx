@@ -1,0 +1,5 @@
+import { SpacesScreen } from '@/components/spaces/SpacesScreen';
+
+export default function SpacesRoute() {
+	return <SpacesScreen />;
+}

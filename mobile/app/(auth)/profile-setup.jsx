@@ -1,0 +1,5 @@
+import { ProfileSetupScreen } from '@/components/account/ProfileSetupScreen';
+
+export default function ProfileSetupRoute() {
+	return <ProfileSetupScreen />;
+}

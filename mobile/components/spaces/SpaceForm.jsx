@@ -1,0 +1,75 @@
+import { MAX_SPACE_NAME_LENGTH, spaceSchema } from '@curvalis/domain/schemas/space';
+import { useTranslation } from 'react-i18next';
+import { createSpace } from '@/api/spacesApi';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
+import { FormField } from '@/components/ui/FormField';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Sheet } from '@/components/ui/Sheet';
+import { useApi } from '@/hooks/useApi';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useServices } from '@/hooks/useServices';
+import { useSyncNow } from '@/hooks/useSyncNow';
+import { showSuccessToast } from '@/lib/toast';
+
+function SpaceFormNotice({ error }) {
+	const { t } = useTranslation();
+	if (!error) return <OfflineNotice title={t('spaces.form.connectionNeeded')} />;
+	if (error.code !== 'subscription_required') return <ErrorNotice error={error} />;
+	return (
+		<Notice
+			role="alert"
+			aria-live="assertive"
+			tone="warning"
+			title={t('spaces.form.limit.title')}
+			message={t('spaces.form.limit.message')}
+		/>
+	);
+}
+
+export function SpaceForm() {
+	const { t } = useTranslation();
+	const api = useApi();
+	const syncNow = useSyncNow();
+	const { haptics } = useServices();
+	const { control, isDirty, submit, isSubmitting, submitError } = useSchemaForm({
+		schema: spaceSchema,
+		defaultValues: { name: '' },
+		onSubmit: saveSpace,
+	});
+	const leaveForm = useDiscardGuard(isDirty);
+
+	async function saveSpace(values) {
+		await createSpace(api, values);
+		await syncNow();
+		haptics.notifySuccess();
+		leaveForm();
+		showSuccessToast(t('spaces.form.created'));
+	}
+
+	return (
+		<Sheet
+			title={t('spaces.newSpace')}
+			saveLabel={t('spaces.form.submit')}
+			onSave={submit}
+			isSaving={isSubmitting}
+		>
+			<ScrollBody>
+				<SpaceFormNotice error={submitError} />
+				<FormField
+					autoFocus
+					control={control}
+					name="name"
+					label={t('spaces.form.name')}
+					placeholder={t('spaces.form.namePlaceholder')}
+					hint={t('spaces.form.nameHint')}
+					maxLength={MAX_SPACE_NAME_LENGTH}
+					autoCapitalize="words"
+					returnKeyType="done"
+					onSubmitEditing={submit}
+				/>
+			</ScrollBody>
+		</Sheet>
+	);
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { GroupedCard } from '@/components/ui/Card';
+import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useSpaces } from '@/hooks/useSpaces';
+import { useSyncNow } from '@/hooks/useSyncNow';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { showErrorToast } from '@/lib/toast';
+
+function SpaceRow({ space, onPress }) {
+	const { t } = useTranslation();
+	const details = [
+		t('spaces.memberCount', { count: space.memberCount }),
+		!space.isWritable && t('spaces.notWritable'),
+	];
+	return (
+		<ListRow
+			leading={<Avatar icon="people" size="large" />}
+			title={space.name}
+			subtitle={details.filter(Boolean).join(' · ')}
+			trailing={
+				<Badge
+					label={t(`spaces.roles.${space.role}`)}
+					tone={space.role === 'owner' ? 'tint' : 'neutral'}
+				/>
+			}
+			onPress={onPress}
+		/>
+	);
+}
+
+export function SpaceList({ onCreate }) {
+	const { t } = useTranslation();
+	const { spaces, isLoaded, selectSpace } = useSpaces();
+	const { isOnline, error } = useSyncStatus();
+	const syncNow = useSyncNow();
+	const { run: openSpace } = useAsyncAction(
+		async (spaceId) => {
+			await selectSpace(spaceId);
+			router.navigate('/patients');
+		},
+		{ onError: showErrorToast },
+	);
+
+	if (!isLoaded) {
+		const loadError = isOnline ? error : { code: 'network_error' };
+		return loadError ? (
+			<ErrorState error={loadError} onRetry={syncNow} />
+		) : (
+			<SkeletonList rowCount={2} />
+		);
+	}
+	if (spaces.length === 0) {
+		return (
+			<EmptyState
+				icon="people-outline"
+				title={t('spaces.empty.title')}
+				message={t('spaces.empty.message')}
+				actionLabel={t('spaces.newSpace')}
+				onAction={onCreate}
+			/>
+		);
+	}
+	return (
+		<Section footnote={t('spaces.footnote')}>
+			<GroupedCard>
+				{spaces.map((space) => (
+					<SpaceRow key={space.id} space={space} onPress={() => openSpace(space.id)} />
+				))}
+			</GroupedCard>
+		</Section>
+	);
+}

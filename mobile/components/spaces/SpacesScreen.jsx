@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { SpaceList } from '@/components/spaces/SpaceList';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useSession } from '@/hooks/useSession';
+import { useSpaces } from '@/hooks/useSpaces';
+
+function openSpaceForm() {
+	router.push('/space-form');
+}
+
+export function SpacesScreen() {
+	const { t } = useTranslation();
+	const { user } = useSession();
+	const { spaces } = useSpaces();
+	const refreshProps = useRefresh();
+
+	return (
+		<Screen>
+			<View className="px-4 pt-2">
+				<View className="flex-row items-center gap-2">
+					<Logo size={24} />
+					<Text variant="rowTitle" className="flex-1">
+						{t('common.appName')}
+					</Text>
+					<Pressable
+						role="button"
+						aria-label={t('accounts.title')}
+						onPress={() => router.push('/account')}
+						className="h-11 w-11 items-end justify-center active:opacity-60"
+					>
+						<Avatar name={user.displayName} />
+					</Pressable>
+				</View>
+				<Text variant="title" role="heading">
+					{t('spaces.title')}
+				</Text>
+			</View>
+			<ScrollBody {...refreshProps}>
+				<SyncBanner />
+				<SpaceList onCreate={openSpaceForm} />
+				{spaces.length > 0 ? (
+					<Button
+						variant="tinted"
+						icon="add"
+						label={t('spaces.newSpace')}
+						onPress={openSpaceForm}
+						className="mt-2"
+					/>
+				) : null}
+			</ScrollBody>
+		</Screen>
+	);
+}
