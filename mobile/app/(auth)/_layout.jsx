@@ -14,6 +14,7 @@ export default function AuthLayout() {
 			<Stack screenOptions={{ headerShown: false }}>
 				<Stack.Protected guard={!isSignedIn}>
 					<Stack.Screen name="sign-in" />
+					<Stack.Screen name="sign-in-code" />
 				</Stack.Protected>
 				<Stack.Protected guard={isSignedIn}>
 					<Stack.Screen name="profile-setup" />
