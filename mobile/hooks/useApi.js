@@ -1,0 +1,6 @@
+import { useSessionState } from '@/hooks/useSessionState';
+
+/** Returns the axios instance of the current session. Its requests reject with ApiError. */
+export function useApi() {
+	return useSessionState(({ api }) => api);
+}

@@ -1,0 +1,7 @@
+import { use } from 'react';
+
+import { ClientContext } from '@/components/providers/ClientProvider';
+
+export function useClient() {
+	return use(ClientContext);
+}

@@ -1,0 +1,28 @@
+import { appState } from '@/services/appState';
+import { createBundledCatalogue } from '@/services/catalogue';
+import { cipher } from '@/services/cipher';
+import { clock } from '@/services/clock';
+import { createId } from '@/services/createId';
+import { haptics } from '@/services/haptics';
+import { keyStore } from '@/services/keyStore';
+import { keyValueStore } from '@/services/keyValueStore';
+import { network } from '@/services/network';
+
+/** Returns the adapters through which the app reaches the device and the server at `apiUrl`. */
+export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}) {
+	if (!apiUrl) {
+		throw new Error('apiUrl is missing: set EXPO_PUBLIC_API_URL when building the app');
+	}
+	return {
+		apiUrl,
+		appState,
+		catalogue: createBundledCatalogue(),
+		cipher,
+		clock,
+		createId,
+		haptics,
+		keyStore,
+		keyValueStore,
+		network,
+	};
+}

@@ -1,0 +1,24 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createRecordStore } from './createRecordStore.js';
+
+/** Returns the empty in-memory state of one account. Screens read nothing else. */
+export function createAccountStores({ userId, catalogue }) {
+	return {
+		records: createRecordStore({ userId, catalogue }),
+		queue: createStore(() => ({ items: [] })),
+		rejected: createStore(() => ({ items: [] })),
+		drafts: createStore(() => ({ items: [] })),
+		preferences: createStore(() => ({})),
+		sync: createStore(() => ({
+			/** Null until the first pull. */
+			spaces: null,
+			/** The spaces that have been pulled to the end at least once. */
+			pulledSpaceIds: [],
+			lastSyncedAt: null,
+			isOnline: true,
+			isSyncing: false,
+			error: null,
+		})),
+	};
+}

@@ -1,0 +1,141 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createApi } from '../api/createApi.js';
+import { deleteCurrentSession } from '../api/sessionApi.js';
+import {
+	openAccountStorage,
+	wipeAccountStorage,
+	wipeConfirmedRecords,
+} from '../storage/accountStorage.js';
+import { createMutex } from '../storage/createMutex.js';
+import { deleteCredentials, readCredentials, writeCredentials } from '../storage/credentials.js';
+import { createAccountStores } from '../stores/createAccountStores.js';
+import { openAccount } from './openAccount.js';
+
+const PROFILE_ENTRY_NAME = 'profile';
+
+/**
+ * Returns the root of the app's data layer, which owns the session and its account.
+ * Without `start` nothing runs by itself: call `restoreSession` or `signIn`, then drive
+ * `sessionStore.getState().account.engine` step by step.
+ */
+export function createClient(services) {
+	const { apiUrl, httpAdapter, keyStore, catalogue } = services;
+	const runExclusive = createMutex();
+	const signedOutSession = {
+		status: 'signedOut',
+		signOutReason: null,
+		user: null,
+		account: null,
+		api: createApi({ apiUrl, httpAdapter }),
+		stores: createAccountStores({ userId: null, catalogue }),
+	};
+	const sessionStore = createStore(() => ({ ...signedOutSession, status: 'loading' }));
+	const getAccount = () => sessionStore.getState().account;
+	let isStarted = false;
+
+	async function openSession({ storage, token, user }) {
+		const api = createApi({
+			apiUrl,
+			httpAdapter,
+			token,
+			onError: (error, path) => handleApiError({ api, error, path }),
+		});
+		const account = await openAccount({ services, storage, api, userId: user.id });
+		const { stores } = account;
+		sessionStore.setState({ status: 'signedIn', signOutReason: null, user, account, api, stores });
+		if (isStarted) account.scheduler.start();
+	}
+
+	async function closeSession(sessionFields) {
+		const account = getAccount();
+		sessionStore.setState({ ...signedOutSession, ...sessionFields });
+		await account?.close();
+	}
+
+	/** Signs out but keeps the unsent work, which resumes when the same user signs in. */
+	async function expireSession(api, signOutReason) {
+		if (sessionStore.getState().api !== api) return;
+		const { userId } = getAccount();
+		await closeSession({ signOutReason });
+		if (signOutReason === 'session_revoked') await wipeConfirmedRecords(services, userId);
+		await deleteCredentials(keyStore);
+	}
+
+	async function handleApiError({ api, error, path }) {
+		if (error.code === 'unauthenticated' || error.code === 'session_revoked') {
+			await runExclusive(() => expireSession(api, error.code));
+		} else if (error.code === 'forbidden' && !path.startsWith('/sync')) {
+			getAccount()?.scheduler.requestSync();
+		}
+	}
+
+	async function restoreSession() {
+		const credentials = await readCredentials(keyStore);
+		if (!credentials) return closeSession();
+
+		const storage = await openAccountStorage(services, credentials.userId);
+		const user = await storage.readValue(PROFILE_ENTRY_NAME);
+		if (user) return openSession({ storage, token: credentials.token, user });
+
+		// The iOS keychain outlives a reinstall, unlike the profile. So does an interrupted sign-out.
+		await deleteCredentials(keyStore);
+		return closeSession();
+	}
+
+	async function signIn({ token, user }) {
+		if (getAccount()) await closeSession();
+		const storage = await openAccountStorage(services, user.id);
+		await storage.writeValue(PROFILE_ENTRY_NAME, user);
+		await writeCredentials(keyStore, { userId: user.id, token });
+		await openSession({ storage, token, user });
+	}
+
+	async function wipeSession(userId) {
+		await closeSession();
+		await wipeAccountStorage(services, userId);
+		await deleteCredentials(keyStore);
+	}
+
+	async function updateUser(user) {
+		const account = getAccount();
+		if (account?.userId !== user.id) return;
+		await account.storage.writeValue(PROFILE_ENTRY_NAME, user);
+		sessionStore.setState({ user });
+		account.scheduler.requestSync();
+	}
+
+	return {
+		sessionStore,
+		restoreSession: () => runExclusive(restoreSession),
+		signIn: (session) => runExclusive(() => signIn(session)),
+		updateUser: (user) => runExclusive(() => updateUser(user)),
+
+		/** Erases the account from the device, unsent work included. */
+		async signOut() {
+			const { account, api } = sessionStore.getState();
+			if (!account) return;
+			await runExclusive(() => wipeSession(account.userId));
+			// Signing out must work offline. The only copy of the token is gone in either case.
+			await Promise.allSettled([deleteCurrentSession(api)]);
+		},
+
+		/** Never rejects. A failure is published as the `error` of the sync store. */
+		async syncNow() {
+			await getAccount()?.scheduler.syncNow();
+		},
+
+		/** Opens the cached session, with no network, and syncs automatically from then on. */
+		start: () =>
+			runExclusive(() => {
+				isStarted = true;
+				return restoreSession();
+			}),
+
+		stop: () =>
+			runExclusive(() => {
+				isStarted = false;
+				return closeSession({ status: 'loading' });
+			}),
+	};
+}

@@ -1,0 +1,56 @@
+import { buildCreateChange, buildUpdateChange } from '@curvalis/domain/sync/buildChange';
+
+import { createMutex } from '../storage/createMutex.js';
+import { buildQueueItem } from './buildQueueItem.js';
+
+/** Returns whether `item` of the rejected list can be sent again. A draft can only be copied. */
+export function canRetryItem(item) {
+	return item.kind === 'change' || item.kind === 'record';
+}
+
+/** Returns the user's actions on the rejected list. */
+export function createRejectedActions({
+	services,
+	storage,
+	cache,
+	queue,
+	rejected,
+	unreadableNames,
+}) {
+	const runExclusive = createMutex();
+
+	/** Returns the change that writes a record lost by the server, or null if it is back. */
+	function buildRecoveryChange({ spaceId, entity, record }, id) {
+		const openedRecord = cache.getCollection(spaceId, entity).getRecord(record.id);
+		const fields = { id, spaceId, entity, entityId: record.id, values: record };
+		return openedRecord
+			? buildUpdateChange({ ...fields, openedRecord, createdAt: record.updatedAt })
+			: buildCreateChange({ ...fields, createdAt: record.createdAt });
+	}
+
+	async function retryItem(id) {
+		const item = rejected.getItem(id);
+		if (!item) return;
+		if (!canRetryItem(item)) throw new Error(`Item ${id} of kind ${item.kind} cannot be retried`);
+
+		// The server replays its answer to a known change id, so a retry needs a new one.
+		const changeId = services.createId();
+		const change =
+			item.kind === 'change'
+				? { ...item.change, id: changeId }
+				: buildRecoveryChange(item, changeId);
+		if (change) await queue.putItems([{ ...buildQueueItem(change, item), retriedItemId: id }]);
+		await rejected.removeItems([id]);
+	}
+
+	async function discardItem(id) {
+		if (unreadableNames.includes(id)) await storage.removeEntries([id]);
+		await rejected.removeItems([id]);
+	}
+
+	// One at a time, so that a double tap cannot queue an item twice.
+	return {
+		retryItem: (id) => runExclusive(() => retryItem(id)),
+		discardItem: (id) => runExclusive(() => discardItem(id)),
+	};
+}

@@ -1,0 +1,68 @@
+import { createMutex } from '../storage/createMutex.js';
+import { createPuller } from './createPuller.js';
+import { createRestoreDetector } from './createRestoreDetector.js';
+import { pushBatch } from './pushBatch.js';
+import { buildUnreadableEntry } from './rejectedItems.js';
+
+/**
+ * Returns the steps that sync one account. They run one at a time, use no timer, and can be
+ * repeated after a failure or a kill at any point. `createSyncScheduler` decides when they run.
+ */
+export function createSyncEngine(accountContext) {
+	const { services, stores, cache, checkpoint, queue, rejected, unreadableNames } = accountContext;
+	const context = { ...accountContext, restoreDetector: createRestoreDetector(accountContext) };
+	const pullPage = createPuller(context);
+	const runExclusive = createMutex();
+	let isCacheLoaded = false;
+	let queuedSync = null;
+
+	async function loadCache() {
+		if (isCacheLoaded) return;
+		await cache.loadRecords({ resetCursor: () => checkpoint.saveFields({ cursor: null }) });
+		const rejectedAt = services.clock.now().toISOString();
+		const unreportedNames = unreadableNames.filter((name) => !rejected.getItem(name));
+		await rejected.putItems(unreportedNames.map((name) => buildUnreadableEntry(name, rejectedAt)));
+		isCacheLoaded = true;
+	}
+
+	async function syncAll() {
+		stores.sync.setState({ isSyncing: true });
+		let hasMore = true;
+		while (hasMore) {
+			// Checked before each page, so that a long pull does not hold back a save.
+			while (queue.listItems().length > 0) await pushBatch(context);
+			({ hasMore } = await pullPage());
+		}
+	}
+
+	/** Runs `step` on the loaded cache, and publishes its outcome. */
+	async function runStep(step) {
+		try {
+			await loadCache();
+			const result = await step();
+			stores.sync.setState({ isSyncing: false, error: null });
+			return result;
+		} catch (error) {
+			if (error.code !== 'canceled') stores.sync.setState({ isSyncing: false, error });
+			throw error;
+		}
+	}
+
+	const queueStep = (step) => runExclusive(() => runStep(step));
+
+	return {
+		/** Reads the cached records into memory. Every other step does so first if needed. */
+		loadCache: () => queueStep(loadCache),
+		pushBatch: () => queueStep(() => pushBatch(context)),
+		pullPage: (options) => queueStep(() => pullPage(options)),
+
+		/** Pushes and pulls everything. Calls made before it starts share one run. */
+		sync() {
+			queuedSync ??= runExclusive(() => {
+				queuedSync = null;
+				return runStep(syncAll);
+			});
+			return queuedSync;
+		},
+	};
+}

@@ -1,0 +1,66 @@
+import { createRecordCache } from '../storage/createRecordCache.js';
+import { loadCheckpoint } from '../storage/loadCheckpoint.js';
+import { loadPreferences } from '../storage/loadPreferences.js';
+import { loadStoredList } from '../storage/loadStoredList.js';
+import { createAccountStores } from '../stores/createAccountStores.js';
+import { createRecordActions } from './createRecordActions.js';
+import { createRejectedActions } from './createRejectedActions.js';
+import { createSyncEngine } from './createSyncEngine.js';
+import { createSyncScheduler } from './createSyncScheduler.js';
+import { loadQueue } from './loadQueue.js';
+
+/** A move between the two lists writes first and removes second, so a kill can leave both. */
+async function finishInterruptedMoves({ queue, rejected }) {
+	const items = queue.listItems();
+	await rejected.removeItems(items.map((item) => item.retriedItemId).filter(rejected.getItem));
+	await queue.removeItems(items.map((item) => item.id).filter(rejected.getItem));
+}
+
+/** Loads all of an account's data except its records, which the engine's first step reads. */
+export async function openAccount({ services, storage, api, userId }) {
+	const stores = createAccountStores({ userId, catalogue: services.catalogue });
+	const allNames = await storage.listNames();
+	const [checkpoint, preferences, queue, rejected, drafts] = await Promise.all([
+		loadCheckpoint({ storage, store: stores.sync }),
+		loadPreferences({ storage, store: stores.preferences }),
+		loadQueue({ storage, allNames, stores }),
+		loadStoredList({ storage, allNames, directory: 'rejected', store: stores.rejected }),
+		loadStoredList({ storage, allNames, directory: 'drafts', store: stores.drafts }),
+	]);
+	await finishInterruptedMoves({ queue, rejected });
+
+	const lists = [queue, rejected, drafts];
+	const context = {
+		services,
+		api,
+		storage,
+		stores,
+		checkpoint,
+		queue,
+		rejected,
+		drafts,
+		cache: createRecordCache({ storage, allNames, store: stores.records }),
+		unreadableNames: lists.flatMap((list) => list.unreadableNames),
+	};
+	const engine = createSyncEngine(context);
+	const scheduler = createSyncScheduler({ services, engine, stores });
+
+	return {
+		userId,
+		storage,
+		stores,
+		engine,
+		scheduler,
+		preferences,
+		drafts,
+		rejectedActions: createRejectedActions(context),
+		getRecordActions: (spaceId) => createRecordActions({ services, queue, stores, spaceId }),
+
+		/** Once this resolves, nothing of this account object writes to storage again. */
+		async close() {
+			scheduler.stop();
+			await Promise.all(lists.map((list) => list.waitForWrites()));
+			await storage.close();
+		},
+	};
+}

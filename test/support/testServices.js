@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import { loadCatalogue } from '@curvalis/server/catalogue/loadCatalogue';
+import axios from 'axios';
+
+import { createMemoryKeyStore, createMemoryKeyValueStore } from './memoryStores.js';
+import { nodeCipher } from './nodeCipher.js';
+
+/** Returns a boolean, initially true, that tells each subscriber its value and every change. */
+function createObservableFlag() {
+	const listeners = new Set();
+	let value = true;
+	return {
+		getValue: () => value,
+		setValue(newValue) {
+			value = newValue;
+			for (const listener of listeners) listener(value);
+		},
+		subscribe(listener) {
+			listeners.add(listener);
+			listener(value);
+			return () => listeners.delete(listener);
+		},
+	};
+}
+
+/** Returns the `network` service and an axios adapter whose requests fail while it is offline. */
+function createSwitchableNetwork() {
+	const online = createObservableFlag();
+	const sendRequest = axios.getAdapter('http');
+	const createNetworkError = (config) =>
+		new axios.AxiosError('Network Error', 'ERR_NETWORK', config);
+	let shouldDropResponse = false;
+
+	async function httpAdapter(config) {
+		if (!online.getValue()) throw createNetworkError(config);
+		const isResponseDropped = shouldDropResponse;
+		shouldDropResponse = false;
+		const response = await sendRequest(config);
+		if (isResponseDropped || !online.getValue()) throw createNetworkError(config);
+		return response;
+	}
+
+	const network = {
+		subscribe: online.subscribe,
+		setOnline: online.setValue,
+		/** The next request reaches the server, and then fails. */
+		dropNextResponse() {
+			shouldDropResponse = true;
+		},
+	};
+	return { network, httpAdapter };
+}
+
+/** Returns the services of one device on Node. A new client on the same services is a relaunch. */
+export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...overrides }) {
+	const active = createObservableFlag();
+	return {
+		apiUrl,
+		catalogue,
+		...createSwitchableNetwork(),
+		appState: { subscribe: active.subscribe, setActive: active.setValue },
+		cipher: nodeCipher,
+		clock: { now: () => new Date() },
+		createId: () => randomUUID(),
+		haptics: { notifySelection() {}, notifySuccess() {}, notifyError() {} },
+		keyStore: createMemoryKeyStore(),
+		keyValueStore: createMemoryKeyValueStore(),
+		...overrides,
+	};
+}
