@@ -2,25 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { MIGRATIONS_DIRECTORY, runMigrations } from '@curvalis/server/database/runMigrations';
-import pg from 'pg';
-
-const ADMIN_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432';
-
-function getDatabaseUrl(databaseName) {
-	const url = new URL(ADMIN_URL);
-	url.pathname = `/${databaseName}`;
-	return url.href;
-}
-
-async function withAdminClient(callback) {
-	const client = new pg.Client(ADMIN_URL);
-	await client.connect();
-	try {
-		return await callback(client);
-	} finally {
-		await client.end();
-	}
-}
+import { dropDatabase, getDatabaseUrl, withAdminClient } from '../../dev/backend/database.mjs';
 
 function hashMigrations() {
 	const hash = createHash('sha256');
@@ -56,6 +38,6 @@ export async function createTestDatabase() {
 	);
 	return {
 		url: getDatabaseUrl(name),
-		drop: () => withAdminClient((client) => client.query(`DROP DATABASE ${name} WITH (FORCE)`)),
+		drop: () => dropDatabase(name),
 	};
 }

@@ -1,0 +1,42 @@
+import { randomBytes } from 'node:crypto';
+import { readConfig } from '@curvalis/server/config';
+import { createDependencies } from '@curvalis/server/createDependencies';
+import { createLogger } from '@curvalis/server/createLogger';
+import { startServer } from '@curvalis/server/startServer';
+import { seedDemoPractice } from '../seed/seedDemoPractice.mjs';
+import { startInbox } from './inbox.mjs';
+
+/**
+ * Starts the real API and an SMTP inbox on the migrated database at `databaseUrl`, and seeds the
+ * demo practice. `allowedOrigins` lists the preview's addresses.
+ */
+export async function startBackend({ databaseUrl, hostname, port, allowedOrigins, onMessage }) {
+	const inbox = await startInbox({ onMessage });
+	const config = readConfig({
+		DATABASE_URL: databaseUrl,
+		SMTP_URL: inbox.smtpUrl,
+		MAIL_FROM: 'Curvalis <no-reply@curvalis.test>',
+		PUBLIC_URL: `http://${hostname}:${port}`,
+		AUTH_SECRET: randomBytes(32).toString('hex'),
+		PORT: String(port),
+		ALLOWED_ORIGINS: allowedOrigins.join(','),
+	});
+	const logger = createLogger().child({}, { level: 'error' });
+	const dependencies = createDependencies(config, { logger });
+	const server = await startServer(dependencies);
+	const url = `http://localhost:${port}`;
+
+	async function stop() {
+		await server.stop();
+		await inbox.stop();
+	}
+
+	try {
+		const { pool, catalogue } = dependencies;
+		const practice = await seedDemoPractice({ pool, catalogue, apiUrl: url });
+		return { url, pool, messages: inbox.messages, practice, stop };
+	} catch (error) {
+		await stop();
+		throw error;
+	}
+}

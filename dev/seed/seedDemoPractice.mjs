@@ -1,0 +1,23 @@
+import { buildEvaluations } from './evaluations.mjs';
+import { buildPatients } from './patients.mjs';
+import { seedPractice } from './practice.mjs';
+import { pushRecords } from './pushRecords.mjs';
+
+/**
+ * Pushed in this order. Each returns `[{ entity, key, payload, createdAt, author }]`: the record's
+ * id is `getSeedId(entity, key)`, and `author` names a test login (default 'owner').
+ */
+export const RECORD_BUILDERS = [buildPatients, buildEvaluations];
+
+/** Adds whatever the demo practice lacks, and leaves edited and deleted records as they are. */
+export async function seedDemoPractice({ pool, catalogue, apiUrl }) {
+	const practice = await seedPractice(pool);
+	for (const buildRecords of RECORD_BUILDERS) {
+		const records = buildRecords({ catalogue, users: practice.users });
+		// Not fatal: a developer may have deleted the record's patient or removed its author.
+		for (const { entity, key, error } of await pushRecords({ pool, apiUrl }, practice, records)) {
+			console.warn(`Seed record ${entity} ${key} was rejected: ${error.code} (${error.message})`);
+		}
+	}
+	return practice;
+}

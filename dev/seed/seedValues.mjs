@@ -1,0 +1,20 @@
+import { createHash } from 'node:crypto';
+import { format, min, set, subDays } from 'date-fns';
+
+/** Returns the UUID derived from `names`, so that every run of the seed uses the same ids. */
+export function getSeedId(...names) {
+	const digest = createHash('sha256').update(names.join('/')).digest('hex');
+	return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+}
+
+/** Returns the calendar date `dayCount` days before today, as YYYY-MM-DD. */
+export function getPastDate(dayCount) {
+	return format(subDays(new Date(), dayCount), 'yyyy-MM-dd');
+}
+
+/** Returns the ISO instant of a morning visit `dayCount` days ago, never later than now. */
+export function getPastInstant(dayCount) {
+	const now = new Date();
+	const visitTime = { hours: 9, minutes: 30, seconds: 0, milliseconds: 0 };
+	return min([set(subDays(now, dayCount), visitTime), now]).toISOString();
+}

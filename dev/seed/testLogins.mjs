@@ -1,0 +1,35 @@
+import { SECTIONS } from '@curvalis/domain/permissions/permissions';
+
+/** The members of the demo practice. They sign in like anyone else, with an e-mailed code. */
+export const TEST_LOGINS = {
+	owner: {
+		email: 'sofia@example.org',
+		displayName: 'Dr Sofia Marin',
+		profession: 'physician',
+		description: 'owner',
+	},
+	member: {
+		email: 'jonas@example.org',
+		displayName: 'Jonas Lind',
+		profession: 'physiotherapist',
+		description: 'member: treatments hidden, identity and notes view only',
+		role: 'member',
+		permissions: {
+			identity: 'view',
+			treatments: 'none',
+			consultations: 'edit',
+			notes: 'view',
+			evaluations: 'edit',
+			documents: 'edit',
+			calendar: 'edit',
+		},
+	},
+	readonly: {
+		email: 'amira@example.org',
+		displayName: 'Amira Benali',
+		profession: 'nurse',
+		description: 'read-only member',
+		role: 'readonly',
+		permissions: Object.fromEntries(SECTIONS.map((section) => [section, 'view'])),
+	},
+};

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { spawnExpo } from './expoCli.mjs';
+import { SetupError } from './SetupError.mjs';
+
+const POLL_INTERVAL_MS = 250;
+
+function isServing(port) {
+	return fetch(`http://localhost:${port}/status`).then(
+		(response) => response.ok,
+		() => false,
+	);
+}
+
+/** Starts Expo's bundler for the dev entry, and resolves with its process once it answers. */
+export async function startMetro({ hostname, port, apiPort }) {
+	const metroProcess = spawnExpo({
+		workspace: 'dev',
+		args: ['start', '--port', String(port)],
+		environment: {
+			EXPO_PUBLIC_API_PORT: String(apiPort),
+			REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
+		},
+	});
+	process.once('exit', () => metroProcess.kill());
+	await once(metroProcess, 'spawn');
+
+	while (!(await isServing(port))) {
+		const exitStatus = metroProcess.exitCode ?? metroProcess.signalCode;
+		if (exitStatus !== null) throw new SetupError(`Expo exited with status ${exitStatus}.`);
+		await setTimeout(POLL_INTERVAL_MS);
+	}
+	return metroProcess;
+}
