@@ -2,6 +2,7 @@ import { SECTIONS } from '@curvalis/domain/permissions/permissions';
 import { withTransaction } from '../database/withTransaction.js';
 import { HttpError } from '../http/HttpError.js';
 import { hasPremium } from '../subscriptions/subscriptionQueries.js';
+import { notifyUserChanged } from '../sync/notifications.js';
 import { lockUser } from '../users/userQueries.js';
 import { countOwnedSpaces, insertMembership, insertSpace, listSpaces } from './spaceQueries.js';
 
@@ -28,6 +29,7 @@ export function createSpace(pool, { name, ownerId }) {
 			role: 'owner',
 			permissions: OWNER_PERMISSIONS,
 		});
+		await notifyUserChanged(client, ownerId);
 		const spaces = await listSpaces(client, ownerId);
 		return spaces.find((space) => space.id === spaceId);
 	});

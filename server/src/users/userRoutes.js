@@ -1,5 +1,7 @@
 import { profileSchema } from '@curvalis/domain/schemas/user';
 import { Router } from 'express';
+import { listSpaces } from '../spaces/spaceQueries.js';
+import { notifySpaceChanged } from '../sync/notifications.js';
 import { updateProfile } from './userQueries.js';
 
 const profileUpdateSchema = profileSchema.partial();
@@ -13,7 +15,10 @@ export function createUserRouter({ pool }) {
 
 	router.patch('/me', async (request, response) => {
 		const profile = profileUpdateSchema.parse(request.body);
-		response.json({ user: await updateProfile(pool, request.user.id, profile) });
+		const user = await updateProfile(pool, request.user.id, profile);
+		// A pulled space carries the names of its members.
+		for (const space of await listSpaces(pool, user.id)) await notifySpaceChanged(pool, space.id);
+		response.json({ user });
 	});
 
 	return router;
