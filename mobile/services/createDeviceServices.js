@@ -3,6 +3,7 @@ import { createBundledCatalogue } from '@/services/catalogue';
 import { cipher } from '@/services/cipher';
 import { clock } from '@/services/clock';
 import { createId } from '@/services/createId';
+import { deviceName } from '@/services/deviceName';
 import { haptics } from '@/services/haptics';
 import { keyStore } from '@/services/keyStore';
 import { keyValueStore } from '@/services/keyValueStore';
@@ -20,6 +21,7 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
 		cipher,
 		clock,
 		createId,
+		deviceName,
 		haptics,
 		keyStore,
 		keyValueStore,
