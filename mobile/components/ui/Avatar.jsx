@@ -10,9 +10,12 @@ const SIZES = {
 	huge: { circle: 'h-[72px] w-[72px]', text: 'text-2xl', iconSize: 32 },
 };
 
+const TITLE_PATTERN = /^(dr|prof|pr)\.?\s+/i;
+
 function getInitials(name) {
 	const initials = name
 		.trim()
+		.replace(TITLE_PATTERN, '')
 		.split(/\s+/)
 		.map(([firstCharacter = '']) => firstCharacter);
 	return (initials.length > 1 ? initials[0] + initials.at(-1) : initials[0]).toUpperCase();
