@@ -16,6 +16,7 @@ function convertError({ response, code, message }) {
 		code: serverError?.code ?? 'unexpected_response',
 		status: response.status,
 		message: serverError?.message ?? message,
+		retryAfterSeconds: Number(response.headers['retry-after']) || null,
 	});
 }
 

@@ -24,7 +24,7 @@ export function createApp(dependencies) {
 
 	app.use(createRequestLogger(logger));
 	app.use(helmet());
-	app.use(cors({ origin: config.allowedOrigins }));
+	app.use(cors({ origin: config.allowedOrigins, exposedHeaders: 'Retry-After' }));
 	app.use(compression());
 	app.use(disableCaching);
 
