@@ -18,9 +18,11 @@ export function hasCurve(series) {
 	return series.points.length >= 2;
 }
 
-/** Returns the series with `key`; failing that, the first with a curve, then the first of all. */
+/**
+ * Returns the series with `key`. The key of a group that has no total selects its first subscale.
+ * Without a match, returns the first series with a curve, or else the first of all.
+ */
 export function selectSeries(seriesList, key) {
-	return (
-		seriesList.find((series) => series.key === key) ?? seriesList.find(hasCurve) ?? seriesList[0]
-	);
+	const matchesKey = (series) => series.key === key || series.key.startsWith(`${key}.`);
+	return seriesList.find(matchesKey) ?? seriesList.find(hasCurve) ?? seriesList[0];
 }

@@ -60,6 +60,7 @@ export function getItemSeries(evaluations, getTemplate) {
 			const point = { evaluationId: evaluation.id, date: evaluation.date, value, band: null };
 			seriesByKey.set(identity.key, {
 				...identity,
+				itemKey: item.key,
 				label: item.label,
 				unit: item.unit,
 				scoreDirection: 'neutral',

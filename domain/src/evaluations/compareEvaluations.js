@@ -31,7 +31,7 @@ function listScores({ template, answers }) {
 	const result = scoreEvaluation(template, answers);
 	return listScales(template).map((scale) => {
 		const { total, band } = result.subscales.find(({ key }) => key === scale.key) ?? result;
-		return { key: scale.key, scale, total, band };
+		return { key: scale.key, template, scale, total, band };
 	});
 }
 

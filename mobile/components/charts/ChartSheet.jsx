@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EvaluationsGate } from '@/components/charts/EvaluationsGate';
+import { PointRow } from '@/components/charts/PointRow';
+import { SeriesCard } from '@/components/charts/SeriesCard';
+import { GroupedCell } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Sheet } from '@/components/ui/Sheet';
+import { useChartSeries } from '@/hooks/useChartSeries';
+import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { formatSeriesTitle } from '@/lib/formatSeries';
+
+const CHART_HEIGHT_RATIO = 0.55;
+const MIN_CHART_HEIGHT = 260;
+const LIST_PADDING = 16;
+
+// Replacing closes the sheet, which would otherwise cover the evaluation.
+function openPoint({ evaluationId }) {
+	router.replace(`/evaluation/${evaluationId}`);
+}
+
+function SeriesHistory({ series }) {
+	const { height } = useWindowDimensions();
+	const insets = useSafeAreaInsets();
+	const chartHeight = Math.max(MIN_CHART_HEIGHT, height * CHART_HEIGHT_RATIO);
+	return (
+		<FlashList
+			data={[...series.points].reverse()}
+			keyExtractor={(point) => point.evaluationId}
+			contentContainerStyle={{
+				paddingHorizontal: LIST_PADDING,
+				paddingBottom: insets.bottom + LIST_PADDING,
+			}}
+			ListHeaderComponent={
+				<View className="pb-2.5 pt-1">
+					<SeriesCard series={series} chartHeight={chartHeight} onOpenPoint={openPoint} />
+				</View>
+			}
+			renderItem={({ item: point, index }) => (
+				<GroupedCell isFirst={index === 0} isLast={index === series.points.length - 1}>
+					<PointRow series={series} point={point} onOpenPoint={openPoint} />
+				</GroupedCell>
+			)}
+		/>
+	);
+}
+
+/** A larger chart of one series, above all its evaluations. */
+export function ChartSheet({ patientId, seriesKey }) {
+	const { t } = useTranslation();
+	const patientLabel = usePatientLabel(patientId);
+	const series = useChartSeries(patientId).find(({ key }) => key === seriesKey);
+	return (
+		<Sheet title={series ? formatSeriesTitle(series) : t('charts.title')} subtitle={patientLabel}>
+			<EvaluationsGate>
+				{series ? (
+					<SeriesHistory series={series} />
+				) : (
+					<EmptyState
+						icon="analytics-outline"
+						title={t('charts.empty.title')}
+						message={t('charts.empty.readOnlyMessage')}
+					/>
+				)}
+			</EvaluationsGate>
+		</Sheet>
+	);
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BottomDialog } from '@/components/ui/BottomDialog';
+import { GroupedCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { PickerField } from '@/components/ui/PickerField';
+import { formatDistinctDate } from '@/lib/formatSeries';
+
+/** Selects one of `evaluations` other than `excludedEvaluation`. */
+export function EvaluationPicker({ label, evaluations, excludedEvaluation, value, onChange }) {
+	const [isOpen, setIsOpen] = useState(false);
+	const options = evaluations.filter((evaluation) => evaluation !== excludedEvaluation).reverse();
+
+	function selectEvaluation(evaluation) {
+		setIsOpen(false);
+		onChange(evaluation);
+	}
+
+	return (
+		<View className="flex-1">
+			<PickerField
+				label={label}
+				valueLabel={formatDistinctDate(value, evaluations)}
+				onPress={() => setIsOpen(true)}
+			/>
+			<BottomDialog title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+				<GroupedCard role="radiogroup">
+					{options.map((evaluation) => (
+						<ListRow
+							key={evaluation.id}
+							role="radio"
+							aria-checked={evaluation === value}
+							title={formatDistinctDate(evaluation, evaluations)}
+							value={evaluation.bandLabel}
+							leading={
+								evaluation === value ? (
+									<Icon name="checkmark-circle" size={22} color="tint" />
+								) : (
+									<Icon name="ellipse-outline" size={22} />
+								)
+							}
+							hasChevron={false}
+							onPress={() => selectEvaluation(evaluation)}
+						/>
+					))}
+				</GroupedCard>
+			</BottomDialog>
+		</View>
+	);
+}

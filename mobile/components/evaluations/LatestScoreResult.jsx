@@ -1,0 +1,73 @@
+import { hasCurve } from '@curvalis/domain/charts/chartSeries';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Sparkline } from '@/components/charts/Sparkline';
+import { BandBadge } from '@/components/evaluations/BandBadge';
+import { ScoreValue } from '@/components/evaluations/ScoreValue';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+import { formatRelativeDate } from '@/lib/formatDate';
+import { formatSeriesTitle } from '@/lib/formatSeries';
+
+/** Returns the band saved with `evaluation`, for a template that this device lacks. */
+function getStoredBand({ bandLabel, bandPriority }) {
+	return bandLabel ? { label: bandLabel, priority: bandPriority } : null;
+}
+
+function AlertLine({ label }) {
+	return (
+		<View className="mt-2 flex-row gap-1.5">
+			<Icon name="warning" size={16} color="destructive" />
+			<Text className="flex-1 text-sm font-medium text-destructive">{label}</Text>
+		</View>
+	);
+}
+
+/** The top of a score card: it opens the latest result, and its sparkline opens the curve. */
+export function LatestScoreResult({ group, totalSeries, isScored, onOpenCurve }) {
+	const { t } = useTranslation();
+	const { clock } = useServices();
+	const evaluation = group.evaluations.at(-1);
+	const { id, date, total, alerts } = evaluation;
+	const title = group.template ? formatSeriesTitle(group) : t('charts.latest.unknownTemplate');
+	const hasSparkline = totalSeries !== undefined && hasCurve(totalSeries);
+
+	return (
+		<Pressable
+			role="button"
+			accessibilityHint={t('charts.latest.openResult')}
+			onPress={() => router.push(`/evaluation/${id}`)}
+			className="px-3.5 py-3 active:bg-border"
+		>
+			<View className="flex-row items-baseline gap-3">
+				<Text variant="rowTitle" className="flex-1">
+					{title}
+				</Text>
+				<Text variant="secondary">{formatRelativeDate(date, clock.now())}</Text>
+			</View>
+			<View className="flex-row items-start gap-2">
+				<View className="flex-1 items-start gap-0.5">
+					{totalSeries ? <ScoreValue template={group.template} total={total} /> : null}
+					{isScored ? null : (
+						<Text className="text-muted-foreground">{t('charts.latest.completed')}</Text>
+					)}
+					<BandBadge band={totalSeries?.points.at(-1).band ?? getStoredBand(evaluation)} />
+				</View>
+				{hasSparkline ? (
+					<Pressable
+						aria-label={t('charts.latest.openCurve', { title })}
+						onPress={() => onOpenCurve(totalSeries)}
+						className="min-h-11 justify-center active:opacity-60"
+					>
+						<Sparkline series={totalSeries} />
+					</Pressable>
+				) : null}
+			</View>
+			{alerts.map((label) => (
+				<AlertLine key={label} label={label} />
+			))}
+		</Pressable>
+	);
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useMarkReviewed } from '@/hooks/useMarkReviewed';
+import { usePermissions } from '@/hooks/usePermissions';
+
+export function LatestScoreReview({ evaluation }) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+	const markReviewed = useMarkReviewed();
+	return (
+		<View className="min-h-11 flex-row flex-wrap items-center gap-x-1.5 bg-warning-surface px-3.5">
+			<Icon name="eye" size={16} color="warning" />
+			<Text className="grow text-sm font-semibold text-warning">{t('charts.review.needed')}</Text>
+			{canEdit('evaluations') ? (
+				<Button
+					variant="plain"
+					label={t('charts.review.mark')}
+					onPress={() => markReviewed(evaluation)}
+				/>
+			) : null}
+		</View>
+	);
+}

@@ -1,0 +1,58 @@
+import { getEvaluationsNeedingReview } from '@curvalis/domain/patients/getEvaluationsNeedingReview';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { LatestScoreCard } from '@/components/evaluations/LatestScoreCard';
+import { NotSharedSection } from '@/components/patients/NotSharedSection';
+import { GroupedCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useEvaluationGroups } from '@/hooks/useEvaluationGroups';
+import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePermissions } from '@/hooks/usePermissions';
+
+function NoScoresSection({ patientId }) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+
+	function openScorePicker() {
+		router.push({ pathname: '/score-picker', params: { patientId } });
+	}
+
+	return (
+		<Section title={t('charts.latest.title')}>
+			<GroupedCard>
+				<ListRow
+					icon="analytics-outline"
+					title={t('charts.latest.empty')}
+					subtitle={t('charts.latest.emptyMessage')}
+				/>
+				{canEdit('evaluations') ? (
+					<ListRow title={t('charts.runScore')} tone="tint" hasChevron onPress={openScorePicker} />
+				) : null}
+			</GroupedCard>
+		</Section>
+	);
+}
+
+/** One card per score and side. The parent sets the gap between cards. */
+export function LatestScores({ patientId }) {
+	const { t } = useTranslation();
+	const { canView } = usePermissions();
+	const isLoaded = useIsLoaded('evaluation');
+	const groups = useEvaluationGroups(patientId);
+	const getTemplate = useGetTemplate();
+
+	if (!canView('evaluations')) return <NotSharedSection title={t('charts.latest.title')} />;
+	if (!isLoaded) return <SkeletonList rowCount={2} />;
+	if (groups.length === 0) return <NoScoresSection patientId={patientId} />;
+
+	return groups.map((group) => (
+		<LatestScoreCard
+			key={group.key}
+			group={group}
+			needsReview={getEvaluationsNeedingReview(group.evaluations, getTemplate).length > 0}
+		/>
+	));
+}
