@@ -28,3 +28,21 @@ export const SPECIALTIES = [
 	'sleep',
 	'surgery-anaesthesia',
 ];
+
+const SPECIALTIES_BY_PROFESSION = {
+	physician: ['general-practice', 'cardiology', 'respiratory', 'psychiatry', 'geriatrics'],
+	nurse: ['nursing', 'pain', 'dermatology-wounds', 'geriatrics', 'emergency-critical-care'],
+	physiotherapist: ['rehabilitation', 'orthopaedics', 'pain', 'neurology', 'geriatrics'],
+	psychologist: ['psychiatry', 'addiction', 'sleep', 'pain'],
+	occupationalTherapist: ['rehabilitation', 'geriatrics', 'neurology', 'orthopaedics'],
+	speechTherapist: ['ent-speech', 'neurology', 'paediatrics'],
+	midwife: ['obstetrics-gynaecology', 'paediatrics', 'psychiatry'],
+	pharmacist: ['nephrology-urology', 'cardiology', 'addiction', 'pain'],
+	dietitian: ['endocrinology-nutrition', 'general-practice', 'gastroenterology'],
+	medicalAssistant: ['general-practice', 'nursing'],
+};
+
+/** Returns all specialties, starting with those that `profession` uses most. */
+export function rankSpecialties(profession) {
+	return [...new Set([...(SPECIALTIES_BY_PROFESSION[profession] ?? []), ...SPECIALTIES])];
+}

@@ -14,6 +14,8 @@ import {
 } from './templateParts.js';
 
 export const MAX_ITEM_COUNT = 200;
+// Keeps a custom template within one sync request and one entry of the device's cache.
+const MAX_JSON_LENGTH = 100_000;
 
 const definitionShape = {
 	...scaleShape,
@@ -38,6 +40,10 @@ const definitionShape = {
 };
 
 function checkDefinition(template, context) {
+	if (JSON.stringify(template).length > MAX_JSON_LENGTH) {
+		context.addIssue({ code: 'custom', path: ['items'], message: 'too_large' });
+		return;
+	}
 	for (const { path, code, detail } of findReferenceProblems(template)) {
 		context.addIssue({ code: 'custom', path, message: code, params: { detail } });
 	}
