@@ -1,16 +1,32 @@
+import { listCurrentTemplates } from '@curvalis/domain/catalogue/customTemplates';
 import { router } from 'expo-router';
+import { useCustomTemplates } from '@/hooks/useCustomTemplates';
+import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { usePermissions } from '@/hooks/usePermissions';
 
-/** Returns a function that opens a new evaluation of the same score and side, or null without edit rights. */
+function useCurrentTemplateVersion(templateId) {
+	const template = useGetTemplate()(templateId);
+	const customTemplates = useCustomTemplates();
+	if (!template?.familyId) return template;
+	return listCurrentTemplates(customTemplates).find(
+		({ familyId }) => familyId === template.familyId,
+	);
+}
+
+/**
+ * Returns a function that opens the current version of an evaluation's score for the same patient
+ * and side. Returns null without edit rights, or if the score is archived or missing.
+ */
 export function useRepeatEvaluation({ patientId, templateId, side }) {
 	const { canEdit } = usePermissions();
+	const template = useCurrentTemplateVersion(templateId);
 
 	function repeatEvaluation() {
 		router.push({
 			pathname: '/evaluation-form',
-			params: { patientId, templateId, ...(side && { side }) },
+			params: { patientId, templateId: template.id, ...(side && { side }) },
 		});
 	}
 
-	return canEdit('evaluations') ? repeatEvaluation : null;
+	return template && canEdit('evaluations') ? repeatEvaluation : null;
 }

@@ -13,7 +13,7 @@ function scoreGroup(group, getTemplate) {
 }
 
 function getPoints(scoredEvaluations, subscaleKey) {
-	return scoredEvaluations.flatMap(({ evaluation, template, result }) => {
+	return scoredEvaluations.flatMap(({ evaluation, result }) => {
 		const score = subscaleKey ? result.subscales.find(({ key }) => key === subscaleKey) : result;
 		if (!Number.isFinite(score?.total)) return [];
 		return {

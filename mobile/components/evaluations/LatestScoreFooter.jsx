@@ -26,7 +26,7 @@ export function LatestScoreFooter({ group, totalSeries }) {
 			<Text variant="secondary" className="flex-1 py-2">
 				{describeHistory()}
 			</Text>
-			{repeatEvaluation && group.template ? (
+			{repeatEvaluation ? (
 				<Button
 					variant="plain"
 					label={t('charts.repeat')}

@@ -2,7 +2,6 @@ import { getEvaluationsNeedingReview } from '@curvalis/domain/patients/getEvalua
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LatestScoreCard } from '@/components/evaluations/LatestScoreCard';
-import { NotSharedSection } from '@/components/patients/NotSharedSection';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -39,12 +38,10 @@ function NoScoresSection({ patientId }) {
 /** One card per score and side. The parent sets the gap between cards. */
 export function LatestScores({ patientId }) {
 	const { t } = useTranslation();
-	const { canView } = usePermissions();
 	const isLoaded = useIsLoaded('evaluation');
 	const groups = useEvaluationGroups(patientId);
 	const getTemplate = useGetTemplate();
 
-	if (!canView('evaluations')) return <NotSharedSection title={t('charts.latest.title')} />;
 	if (!isLoaded) return <SkeletonList rowCount={2} />;
 	if (groups.length === 0) return <NoScoresSection patientId={patientId} />;
 
