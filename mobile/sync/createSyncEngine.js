@@ -25,14 +25,27 @@ export function createSyncEngine(accountContext) {
 		isCacheLoaded = true;
 	}
 
+	/** Returns a server error instead of throwing it, so that a failing push does not stop pulls. */
+	async function pushAll() {
+		try {
+			while (queue.listItems().length > 0) await pushBatch(context);
+			return null;
+		} catch (error) {
+			if (error.status >= 500) return error;
+			throw error;
+		}
+	}
+
 	async function syncAll() {
 		stores.sync.setState({ isSyncing: true });
+		let pushError = null;
 		let hasMore = true;
 		while (hasMore) {
-			// Checked before each page, so that a long pull does not hold back a save.
-			while (queue.listItems().length > 0) await pushBatch(context);
+			// Before each page, so that a long pull does not hold back a save.
+			pushError ??= await pushAll();
 			({ hasMore } = await pullPage());
 		}
+		if (pushError) throw pushError;
 	}
 
 	/** Runs `step` on the loaded cache, and publishes its outcome. */

@@ -1,0 +1,18 @@
+import { addMember, createSpace, signInUser } from './apiUsers.js';
+import { pushRecord } from './changes.js';
+import { buildPatient } from './factories.js';
+
+/** Creates a new owner with a space that holds one patient. */
+export async function createPractice(server) {
+	const owner = await signInUser(server);
+	const space = await createSpace(owner);
+	const patient = await pushRecord(owner, space, 'patient', buildPatient());
+	return { owner, space, patient };
+}
+
+/** Creates a new user who is a member of `space`. */
+export async function createMember(server, space, permissions, role = 'member') {
+	const member = await signInUser(server);
+	await addMember(server, space, member, { role, permissions });
+	return member;
+}
