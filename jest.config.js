@@ -34,6 +34,7 @@ function createScreenProject(platform, testMatch) {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
 		runtime: '<rootDir>/test/support/jest/CommonJsRuntime.cjs',
+		setupFilesAfterEnv: ['<rootDir>/test/support/jest/setupScreens.js'],
 		testMatch,
 		transform: {
 			'\\.m?[jt]sx?$': [
@@ -41,6 +42,7 @@ function createScreenProject(platform, testMatch) {
 				{
 					configFile: require.resolve('./mobile/babel.config.cjs'),
 					caller: { name: 'metro', bundler: 'metro', platform },
+					plugins: ['babel-plugin-transform-import-meta'],
 				},
 			],
 		},

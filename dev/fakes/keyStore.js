@@ -1,4 +1,4 @@
-const KEY_PREFIX = 'keyStore:';
+export const KEY_PREFIX = 'keyStore:';
 
 /** Browser stand-in for the keychain. localStorage does not protect the values. */
 export const keyStore = {

@@ -12,14 +12,17 @@ export function useAppearanceSetting() {
 
 	useEffect(() => {
 		keyValueStore
-			.getItem(APPEARANCE_KEY)
-			.then((storedAppearance) => setAppearance(storedAppearance ?? 'system'), showErrorToast);
+			.multiGet([APPEARANCE_KEY])
+			.then(
+				([[, storedAppearance]]) => setAppearance(storedAppearance ?? 'system'),
+				showErrorToast,
+			);
 	}, [keyValueStore]);
 
 	const saveAppearance = useCallback(
 		(nextAppearance) => {
 			setAppearance(nextAppearance);
-			keyValueStore.setItem(APPEARANCE_KEY, nextAppearance).catch(showErrorToast);
+			keyValueStore.multiSet([[APPEARANCE_KEY, nextAppearance]]).catch(showErrorToast);
 		},
 		[keyValueStore],
 	);

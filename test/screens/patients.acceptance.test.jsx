@@ -1,8 +1,9 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addMember, createSpace, signInUser } from '../support/apiUsers.js';
 import { pullAll, pushRecord } from '../support/changes.js';
 import { buildEvaluation, buildPatient, buildPhq9Answers } from '../support/factories.js';
 import { renderApp } from '../support/renderApp.jsx';
+import { fillField, pressControl } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { restoreTimeZone, setTimeZone } from '../support/timeZone.js';
 
@@ -45,14 +46,6 @@ async function signInMember(membership) {
 
 function renderPatientList(user = owner) {
 	return renderApp({ server, user, space });
-}
-
-async function pressControl(role, name) {
-	await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-async function fillField(label, text) {
-	await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 async function fillNewPatient({ birthDate = '02041950' } = {}) {

@@ -37,7 +37,6 @@ function NoScoresSection({ patientId }) {
 
 /** One card per score and side. The parent sets the gap between cards. */
 export function LatestScores({ patientId }) {
-	const { t } = useTranslation();
 	const isLoaded = useIsLoaded('evaluation');
 	const groups = useEvaluationGroups(patientId);
 	const getTemplate = useGetTemplate();

@@ -1,0 +1,7 @@
+export const scenes = [
+	{
+		name: 'more',
+		location: '/more',
+		run: ({ page }) => page.getByText('Dr Sofia Marin').waitFor(),
+	},
+];

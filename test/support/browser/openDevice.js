@@ -1,0 +1,71 @@
+import { KEY_PREFIX } from '../../../dev/fakes/keyStore.js';
+import { TEST_LOGINS } from '../../../dev/seed/testLogins.mjs';
+import { signInUser } from '../apiUsers.js';
+import { createTestDevice } from '../testDevice.js';
+
+const SCREEN_SIZES = {
+	small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+	phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+	tablet: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 } },
+};
+const ACTION_TIMEOUT_MS = 20_000;
+// Metro builds the bundle during the first navigation.
+const NAVIGATION_TIMEOUT_MS = 180_000;
+
+/** Signs `login` in on Node, and returns that device's storage as localStorage entries. */
+async function createSignedInStorage(server, login) {
+	const user = typeof login === 'string' ? await signInUser(server, TEST_LOGINS[login]) : login;
+	const { keyStore, keyValueStore } = (await createTestDevice({ server, user })).services;
+	return [
+		...[...keyStore.entries].map(([name, value]) => ({ name: KEY_PREFIX + name, value })),
+		...[...keyValueStore.entries].map(([name, value]) => ({ name, value })),
+	];
+}
+
+/**
+ * Opens the app at `location` in a browser context with its own storage, and returns the
+ * Playwright page. `login` is a key of TEST_LOGINS or an API user; without it, nobody is signed in.
+ * `onError` receives the text of each uncaught exception and console error.
+ */
+export async function openDevice({
+	browser,
+	server,
+	previewUrl,
+	login,
+	location = '/',
+	size = 'phone',
+	colorScheme = 'light',
+	onError = console.error,
+}) {
+	if (!SCREEN_SIZES[size]) {
+		throw new Error(`size ${size} is not one of ${Object.keys(SCREEN_SIZES).join(', ')}`);
+	}
+	const { viewport, insets } = SCREEN_SIZES[size];
+	const localStorage = login ? await createSignedInStorage(server, login) : [];
+	const context = await browser.newContext({
+		baseURL: previewUrl,
+		viewport,
+		deviceScaleFactor: 2,
+		colorScheme,
+		storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
+	});
+	context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+	context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+	await context.addInitScript((apiUrl) => {
+		globalThis.previewApiUrl = apiUrl;
+	}, server.url);
+	// Without Metro's sockets, saving a source file does not reload the page.
+	await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+
+	const page = await context.newPage();
+	page.on('pageerror', (error) => onError(error.stack));
+	page.on('console', (message) => {
+		// Chromium logs each failed request, including those that the app handles.
+		const isFailedRequest = message.text().startsWith('Failed to load resource');
+		if (message.type() === 'error' && !isFailedRequest) onError(message.text());
+	});
+	const devToolsSession = await context.newCDPSession(page);
+	await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+	await page.goto(location);
+	return page;
+}

@@ -1,0 +1,44 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import pg from 'pg';
+import { findLatestCode } from './mailbox.js';
+
+function waitUntilListening(child) {
+	return new Promise((resolve, reject) => {
+		child.once('message', resolve);
+		child.once('exit', (exitCode) => reject(new Error(`Test server exited with code ${exitCode}`)));
+	});
+}
+
+/**
+ * Runs `startTestServer({ environment })` in a child process, for screen tests: the React Native
+ * presets cannot load the server's ES modules. Returns `{ url, pool, mailbox, stop }`.
+ */
+export async function startServerProcess({ environment = {} } = {}) {
+	const child = fork('test/support/serverProcessMain.js', [JSON.stringify(environment)]);
+	const { url, databaseUrl } = await waitUntilListening(child);
+	const pool = new pg.Pool({ connectionString: databaseUrl });
+
+	// The child answers in order, so each answer belongs to the oldest request.
+	const pendingResolvers = [];
+	child.on('message', (messages) => pendingResolvers.shift()(messages));
+
+	function getMessages() {
+		child.send('getMessages');
+		return new Promise((resolve) => pendingResolvers.push(resolve));
+	}
+
+	return {
+		url,
+		pool,
+		mailbox: {
+			getMessages,
+			getLatestCode: async (email) => findLatestCode(await getMessages(), email),
+		},
+		async stop() {
+			await pool.end();
+			child.disconnect();
+			await once(child, 'exit');
+		},
+	};
+}
