@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { runMigrations } from '@curvalis/server/database/runMigrations';
+import { startJobs } from '@curvalis/server/jobs/startJobs';
 import { findFreePort, getLanHostname } from './addresses.mjs';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './backend/database.mjs';
 import { startInboxPage } from './backend/inboxPage.mjs';
@@ -34,6 +35,7 @@ async function runServers(databaseUrl) {
 		allowedOrigins: [previewUrl, `http://127.0.0.1:${metroPort}`],
 		onMessage: printMessage,
 	});
+	await startJobs(backend.dependencies);
 	const inboxPage = await startInboxPage({
 		messages: backend.messages,
 		port: await findFreePort(4001),

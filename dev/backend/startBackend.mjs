@@ -34,7 +34,7 @@ export async function startBackend({ databaseUrl, hostname, port, allowedOrigins
 	try {
 		const { pool, catalogue } = dependencies;
 		const practice = await seedDemoPractice({ pool, catalogue, apiUrl: url });
-		return { url, pool, messages: inbox.messages, practice, stop };
+		return { url, pool, dependencies, messages: inbox.messages, practice, stop };
 	} catch (error) {
 		await stop();
 		throw error;

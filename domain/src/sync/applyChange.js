@@ -64,7 +64,8 @@ function applyDelete(storedRecord, change, context) {
 function applyRestore(patient, change, context) {
 	if (!patient.deletedAt) return 'applied';
 	const { recordSet, currentTime } = context;
-	if (!isWithinRestorePeriod(patient.deletedAt, currentTime)) {
+	// A server process whose clock is ahead may already have erased the patient.
+	if (!patient.lastName || !isWithinRestorePeriod(patient.deletedAt, currentTime)) {
 		throw new ChangeError(
 			'restore_expired',
 			`patient ${patient.id} was deleted more than ${RESTORE_PERIOD_DAYS} days ago`,

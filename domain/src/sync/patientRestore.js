@@ -1,5 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 export const RESTORE_PERIOD_DAYS = 30;
-const RESTORE_PERIOD_MS = RESTORE_PERIOD_DAYS * 24 * 60 * 60 * 1000;
+const RESTORE_PERIOD_MS = RESTORE_PERIOD_DAYS * millisecondsInDay;
 
 /** A restore is a patient update whose whole payload is `{ deletedAt: null }`. */
 export function isPatientRestore({ entity, op, payload }) {
@@ -14,4 +16,9 @@ export function isPatientRestore({ entity, op, payload }) {
 /** `deletedAt` and `currentTime` are ISO instants. */
 export function isWithinRestorePeriod(deletedAt, currentTime) {
 	return Date.parse(currentTime) - Date.parse(deletedAt) <= RESTORE_PERIOD_MS;
+}
+
+/** Returns the ISO instant before which a deleted patient or space is due for erasure. */
+export function getErasureCutoff(currentTime) {
+	return new Date(Date.parse(currentTime) - RESTORE_PERIOD_MS).toISOString();
 }

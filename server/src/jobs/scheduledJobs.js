@@ -1,0 +1,10 @@
+import { eraseExpiredPatients } from './eraseExpiredPatients.js';
+import { eraseExpiredSpaces } from './eraseExpiredSpaces.js';
+
+const HOURLY = '0 * * * *';
+
+/** `run` receives the server's dependencies. It must be idempotent: a failed run is retried. */
+export const SCHEDULED_JOBS = [
+	{ name: 'erase-expired-patients', cron: HOURLY, run: eraseExpiredPatients },
+	{ name: 'erase-expired-spaces', cron: HOURLY, run: eraseExpiredSpaces },
+];
