@@ -8,9 +8,10 @@ import { showErrorToast } from '@/lib/toast';
 
 /**
  * Asks before the close button, a swipe or Android back leaves a form while `isDirty`.
+ * With `canKeepDraft`, the user may also leave without calling `onDiscard`.
  * Returns `leaveForm(navigate = navigateBack)`, which leaves without asking, for use after a save.
  */
-export function useDiscardGuard(isDirty, { onDiscard } = {}) {
+export function useDiscardGuard(isDirty, { onDiscard, canKeepDraft = false } = {}) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const confirm = useConfirm();
@@ -23,6 +24,8 @@ export function useDiscardGuard(isDirty, { onDiscard } = {}) {
 			confirmLabel: t('common.discard.confirm'),
 			cancelLabel: t('common.discard.cancel'),
 			isDestructive: true,
+			alternativeLabel: t('common.discard.keepDraft'),
+			onAlternative: canKeepDraft ? () => navigation.dispatch(action) : undefined,
 		});
 		if (!isConfirmed) return;
 		await onDiscard?.();

@@ -20,6 +20,11 @@ export function OverlayHost({ children }) {
 		confirmation.resolve(isConfirmed);
 	}
 
+	function chooseAlternative() {
+		resolveConfirmation(false);
+		confirmation.dialogProps.onAlternative();
+	}
+
 	return (
 		<OverlayHostNameContext value={hostName}>
 			<ConfirmContext value={confirm}>
@@ -28,6 +33,7 @@ export function OverlayHost({ children }) {
 					<AlertDialog
 						{...confirmation.dialogProps}
 						onConfirm={() => resolveConfirmation(true)}
+						onAlternative={confirmation.dialogProps.onAlternative && chooseAlternative}
 						onCancel={() => resolveConfirmation(false)}
 					/>
 				) : null}

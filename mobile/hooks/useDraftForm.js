@@ -1,0 +1,89 @@
+import cloneDeep from 'lodash/cloneDeep';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
+import { useEffect, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDraft } from '@/hooks/useDraft';
+import { useRecord } from '@/hooks/useRecord';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showErrorToast } from '@/lib/toast';
+
+export const NEW_RECORD_DRAFT_KEY = 'new';
+
+/**
+ * A `useSchemaForm` with a discard guard, whose changed fields are kept in an encrypted draft.
+ * Mount it once the record `recordId` (undefined for a new one) is loaded, keyed by both ids.
+ *
+ * `openedRecord` is that record as it was when editing began, before a restart too. An incoming
+ * change alters neither it nor the form, so `updateRecord` detects a conflict against it.
+ *
+ * - `getFormValues(openedRecord)` returns the values of the unchanged form.
+ * - `onSubmit(values, openedRecord)` saves. A form that stays open returns the saved record, which
+ *   becomes the next `openedRecord`.
+ * - `onSaved(savedRecord)` runs after the draft is removed, and usually calls `leaveForm`.
+ */
+export function useDraftForm({
+	entity,
+	patientId,
+	recordId,
+	draftKey = recordId ?? NEW_RECORD_DRAFT_KEY,
+	schema,
+	getFormValues,
+	onSubmit,
+	onSaved,
+}) {
+	const record = useRecord(entity, recordId);
+	const storedDraft = useDraft({ entity, patientId, key: draftKey });
+	const { draft, saveDraft, clearDraft } = storedDraft;
+	const buildBase = (openedRecord) => ({ openedRecord, values: getFormValues(openedRecord) });
+	const [base, setBase] = useState(() => buildBase(storedDraft.openedRecord ?? record));
+	const [isRestored, setIsRestored] = useState(draft !== null);
+	const [draftError, setDraftError] = useState(null);
+
+	const schemaForm = useSchemaForm({
+		schema,
+		defaultValues: { ...base.values, ...draft },
+		onSubmit: saveValues,
+	});
+	const formValues = useWatch({ control: schemaForm.control });
+	const changedValues = useMemo(
+		() => pickBy(formValues, (value, field) => !isEqual(value, base.values[field])),
+		[formValues, base],
+	);
+	const isDirty = Object.keys(changedValues).length > 0;
+	const leaveForm = useDiscardGuard(isDirty, { onDiscard: clearDraft, canKeepDraft: !draftError });
+
+	useEffect(() => {
+		const write = isDirty ? saveDraft(changedValues, base.openedRecord) : clearDraft();
+		write.then(() => setDraftError(null), setDraftError);
+	}, [isDirty, changedValues, base, saveDraft, clearDraft]);
+
+	async function saveValues(values) {
+		const submittedValues = cloneDeep(schemaForm.form.getValues());
+		const savedRecord = await onSubmit(values, base.openedRecord);
+		// Not reported as a failed save, because a second attempt would duplicate the record.
+		await clearDraft().catch(showErrorToast);
+		setBase({ openedRecord: savedRecord ?? base.openedRecord, values: submittedValues });
+		setIsRestored(false);
+		onSaved?.(savedRecord);
+	}
+
+	/** Discards the changes and starts again from the current record. */
+	function resetForm() {
+		const newBase = buildBase(record);
+		schemaForm.form.reset(newBase.values);
+		setBase(newBase);
+		setIsRestored(false);
+	}
+
+	return {
+		...schemaForm,
+		isDirty,
+		openedRecord: base.openedRecord,
+		isRestored,
+		draftError,
+		resetForm,
+		leaveForm,
+	};
+}
