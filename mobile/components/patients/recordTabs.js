@@ -1,5 +1,6 @@
 import { ChartsTab } from '@/components/charts/ChartsTab';
 import { SummaryTab } from '@/components/patients/SummaryTab';
+import { TreatmentsTab } from '@/components/treatments/TreatmentsTab';
 
 /**
  * The tabs of a patient record, in order. `key` is the `tab` route parameter and names the label
@@ -8,6 +9,11 @@ import { SummaryTab } from '@/components/patients/SummaryTab';
  */
 export const RECORD_TABS = [
 	{ key: 'summary', Content: SummaryTab, isPermitted: () => true },
+	{
+		key: 'treatments',
+		Content: TreatmentsTab,
+		isPermitted: ({ canView }) => canView('treatments'),
+	},
 	{
 		key: 'charts',
 		Content: ChartsTab,

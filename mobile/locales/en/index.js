@@ -8,6 +8,7 @@ import patients from './patients.json';
 import scores from './scores.json';
 import spaces from './spaces.json';
 import sync from './sync.json';
+import treatments from './treatments.json';
 import validation from './validation.json';
 
 export const en = {
@@ -21,5 +22,6 @@ export const en = {
 	scores,
 	spaces,
 	sync,
+	treatments,
 	validation,
 };
