@@ -9,6 +9,8 @@ import { createHealthRouter } from './health/healthRoutes.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { disableCaching } from './http/disableCaching.js';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
+import { createInvitationRouter } from './invitations/invitationRoutes.js';
+import { createMemberRouter } from './members/memberRoutes.js';
 import { createSpaceRouter } from './spaces/spaceRoutes.js';
 import { createSyncRouter } from './sync/syncRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
@@ -38,6 +40,8 @@ export function createApp(dependencies) {
 	app.use(createSessionRouter(dependencies));
 	app.use(createUserRouter(dependencies));
 	app.use(createSpaceRouter(dependencies));
+	app.use(createMemberRouter(dependencies));
+	app.use(createInvitationRouter(dependencies));
 	app.use(createSyncRouter(dependencies));
 
 	app.use(handleUnknownRoute);

@@ -17,6 +17,16 @@ export function getLevel({ role, permissions }, section) {
 	return role === 'readonly' && level === 'edit' ? 'view' : level;
 }
 
+/** Returns the effective level of every section. */
+export function getEffectivePermissions(membership) {
+	return Object.fromEntries(SECTIONS.map((section) => [section, getLevel(membership, section)]));
+}
+
+/** Returns the permissions that give `level` to every section. */
+export function buildUniformPermissions(level) {
+	return Object.fromEntries(SECTIONS.map((section) => [section, level]));
+}
+
 export function canView(membership, section) {
 	return getLevel(membership, section) !== 'none';
 }

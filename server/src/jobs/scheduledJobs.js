@@ -1,3 +1,4 @@
+import { deleteOldInvitations } from '../invitations/invitationQueries.js';
 import { eraseExpiredPatients } from './eraseExpiredPatients.js';
 import { eraseExpiredSpaces } from './eraseExpiredSpaces.js';
 
@@ -7,4 +8,5 @@ const HOURLY = '0 * * * *';
 export const SCHEDULED_JOBS = [
 	{ name: 'erase-expired-patients', cron: HOURLY, run: eraseExpiredPatients },
 	{ name: 'erase-expired-spaces', cron: HOURLY, run: eraseExpiredSpaces },
+	{ name: 'delete-old-invitations', cron: HOURLY, run: deleteOldInvitations },
 ];

@@ -1,15 +1,14 @@
-import { SECTIONS } from '@curvalis/domain/permissions/permissions';
+import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
 import { withTransaction } from '../database/withTransaction.js';
 import { HttpError } from '../http/HttpError.js';
 import { hasPremium } from '../subscriptions/subscriptionQueries.js';
 import { notifyUserChanged } from '../sync/notifications.js';
 import { lockUser } from '../users/userQueries.js';
-import { countOwnedSpaces, insertMembership, insertSpace, listSpaces } from './spaceQueries.js';
+import { countOwnedSpaces, findSpace, insertMembership, insertSpace } from './spaceQueries.js';
 
 const MAX_FREE_OWNED_SPACES = 1;
-const OWNER_PERMISSIONS = Object.fromEntries(SECTIONS.map((section) => [section, 'edit']));
 
-async function assertCanOwnAnotherSpace(client, userId) {
+export async function assertCanOwnAnotherSpace(client, userId) {
 	await lockUser(client, userId);
 	const ownedSpaceCount = await countOwnedSpaces(client, userId);
 	if (ownedSpaceCount >= MAX_FREE_OWNED_SPACES && !(await hasPremium(client, userId))) {
@@ -27,10 +26,9 @@ export function createSpace(pool, { name, ownerId }) {
 			spaceId,
 			userId: ownerId,
 			role: 'owner',
-			permissions: OWNER_PERMISSIONS,
+			permissions: buildUniformPermissions('edit'),
 		});
 		await notifyUserChanged(client, ownerId);
-		const spaces = await listSpaces(client, ownerId);
-		return spaces.find((space) => space.id === spaceId);
+		return findSpace(client, { spaceId, userId: ownerId });
 	});
 }

@@ -31,6 +31,12 @@ export async function listSpaces(database, userId) {
 	return rows.map((space) => ({ ...space, memberCount: space.members.length }));
 }
 
+/** Returns the space as `listSpaces` gives it to `userId`. */
+export async function findSpace(database, { spaceId, userId }) {
+	const spaces = await listSpaces(database, userId);
+	return spaces.find((space) => space.id === spaceId);
+}
+
 export async function countOwnedSpaces(database, userId) {
 	const { rows } = await database.query(
 		'SELECT count(*)::integer FROM spaces WHERE owner_id = $1 AND deleted_at IS NULL',

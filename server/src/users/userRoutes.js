@@ -1,7 +1,6 @@
 import { profileSchema } from '@curvalis/domain/schemas/user';
 import { Router } from 'express';
-import { listSpaces } from '../spaces/spaceQueries.js';
-import { notifySpaceChanged } from '../sync/notifications.js';
+import { notifyUserSpacesChanged } from '../spaces/notifyUserSpacesChanged.js';
 import { updateProfile } from './userQueries.js';
 
 const profileUpdateSchema = profileSchema.partial();
@@ -17,7 +16,7 @@ export function createUserRouter({ pool }) {
 		const profile = profileUpdateSchema.parse(request.body);
 		const user = await updateProfile(pool, request.user.id, profile);
 		// A pulled space carries the names of its members.
-		for (const space of await listSpaces(pool, user.id)) await notifySpaceChanged(pool, space.id);
+		await notifyUserSpacesChanged(pool, user.id);
 		response.json({ user });
 	});
 

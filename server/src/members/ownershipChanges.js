@@ -1,0 +1,67 @@
+import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
+import { HttpError } from '../http/HttpError.js';
+import { assertCanOwnAnotherSpace } from '../spaces/createSpace.js';
+import { notifyUserSpacesChanged } from '../spaces/notifyUserSpacesChanged.js';
+import { requireNonOwnerMember } from './memberChanges.js';
+import { findMember, setMemberAccess, setOwnershipOffer } from './memberQueries.js';
+import { requireMembership, withOwnedSpaceLock, withSpaceLock } from './spaceAccess.js';
+
+function withOfferedSpaceLock(pool, { spaceId, userId }, callback) {
+	async function authorize(database) {
+		await requireMembership(database, { spaceId, userId });
+		const member = await findMember(database, { spaceId, userId });
+		if (!member?.hasOwnershipOffer) {
+			throw new HttpError(404, 'not_found', `Space ${spaceId} is not offered to the user`);
+		}
+	}
+	return withSpaceLock(pool, { spaceId, authorize }, callback);
+}
+
+/** Returns the id of the previous owner. */
+async function replaceOwner(client, { spaceId, userId }) {
+	const { rows } = await client.query('SELECT owner_id FROM spaces WHERE id = $1', [spaceId]);
+	await client.query('UPDATE spaces SET owner_id = $2, owned_since = now() WHERE id = $1', [
+		spaceId,
+		userId,
+	]);
+	return rows[0].owner_id;
+}
+
+/** Replaces any earlier offer. Nobody's rights change until `userId` accepts. */
+export function offerOwnership(pool, { spaceId, actorId, userId }) {
+	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
+		await requireNonOwnerMember(client, { spaceId, userId });
+		await setOwnershipOffer(client, { spaceId, userId });
+	});
+}
+
+export function withdrawOwnershipOffer(pool, { spaceId, actorId }) {
+	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
+		await setOwnershipOffer(client, { spaceId, userId: null });
+	});
+}
+
+export function declineOwnership(pool, { spaceId, userId }) {
+	return withOfferedSpaceLock(pool, { spaceId, userId }, async (client) => {
+		await setOwnershipOffer(client, { spaceId, userId: null });
+	});
+}
+
+/** Makes `userId` the owner. The previous owner stays as a member who edits every section. */
+export function acceptOwnership(pool, { spaceId, userId }) {
+	return withOfferedSpaceLock(pool, { spaceId, userId }, async (client) => {
+		await assertCanOwnAnotherSpace(client, userId);
+		const previousOwnerId = await replaceOwner(client, { spaceId, userId });
+		const permissions = buildUniformPermissions('edit');
+		await setMemberAccess(client, {
+			spaceId,
+			userId: previousOwnerId,
+			role: 'member',
+			permissions,
+		});
+		await setMemberAccess(client, { spaceId, userId, role: 'owner', permissions });
+		await setOwnershipOffer(client, { spaceId, userId: null });
+		// Another space of the previous owner may have become writable.
+		await notifyUserSpacesChanged(client, previousOwnerId);
+	});
+}

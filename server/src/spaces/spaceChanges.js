@@ -1,0 +1,20 @@
+import { withOwnedSpaceLock } from '../members/spaceAccess.js';
+import { notifyUserSpacesChanged } from './notifyUserSpacesChanged.js';
+import { findSpace } from './spaceQueries.js';
+
+/** Returns the renamed space. */
+export function renameSpace(pool, { spaceId, actorId, name }) {
+	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
+		await client.query('UPDATE spaces SET name = $2 WHERE id = $1', [spaceId, name]);
+		return findSpace(client, { spaceId, userId: actorId });
+	});
+}
+
+/** Ends everyone's access at once. The content stays until `eraseExpiredSpaces` removes it. */
+export function deleteSpace(pool, { spaceId, actorId, now }) {
+	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
+		await client.query('UPDATE spaces SET deleted_at = $2 WHERE id = $1', [spaceId, now]);
+		// Another space of the owner may have become writable.
+		await notifyUserSpacesChanged(client, actorId);
+	});
+}
