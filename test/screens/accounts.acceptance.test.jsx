@@ -130,7 +130,7 @@ describe('spaces', () => {
 	test('opens the patient list of a pressed space', async () => {
 		const user = await signInUser(server);
 		await createSpace(user, 'Clinic A');
-		await renderApp({ server, user, space: null });
+		await renderApp({ server, user, location: '/spaces' });
 
 		await pressButton(/Clinic A/);
 

@@ -70,7 +70,7 @@ test('the picker starts with the scores already used for the patient', async () 
 	await pushRecord(owner, space, 'evaluation', buildEvaluation({ patientId: patient.id }));
 
 	await renderApp({ server, user: owner, location: `/score-picker?patientId=${patient.id}` });
-	await screen.findByText(PHQ9_TITLE);
+	await screen.findAllByText(PHQ9_TITLE);
 
 	expect(listHeadings().slice(0, 2)).toEqual(['Choose a score', 'Used for this patient']);
 });
