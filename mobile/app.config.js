@@ -1,3 +1,9 @@
+/** iOS offers passkeys only for the domains listed here, which must match the server's. */
+function getAssociatedDomains({ PASSKEY_RP_ID, EXPO_PUBLIC_API_URL }) {
+	const rpId = PASSKEY_RP_ID || (EXPO_PUBLIC_API_URL && new URL(EXPO_PUBLIC_API_URL).hostname);
+	return rpId ? [`webcredentials:${rpId}`] : undefined;
+}
+
 /** Returns the Expo config, with file paths under `mobileDirectory` (relative to the project). */
 export function createAppConfig(mobileDirectory) {
 	return {
@@ -11,11 +17,14 @@ export function createAppConfig(mobileDirectory) {
 		ios: {
 			bundleIdentifier: 'com.curvalis.app',
 			supportsTablet: true,
+			associatedDomains: getAssociatedDomains(process.env),
 		},
 		android: {
 			package: 'com.curvalis.app',
 			// The cache holds patient data, and its key never leaves the device.
 			allowBackup: false,
+			// expo-screen-capture asks for it to detect screenshots, which the app does not do.
+			blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
 			adaptiveIcon: {
 				foregroundImage: `${mobileDirectory}/assets/adaptive-icon.png`,
 				backgroundColor: '#0A6CDF',
@@ -24,6 +33,10 @@ export function createAppConfig(mobileDirectory) {
 		plugins: [
 			'expo-router',
 			'expo-secure-store',
+			[
+				'expo-local-authentication',
+				{ faceIDPermission: 'Curvalis uses Face ID to unlock your patient records.' },
+			],
 			[
 				'expo-splash-screen',
 				{

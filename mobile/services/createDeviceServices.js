@@ -1,4 +1,6 @@
+import { appFocus } from '@/services/appFocus';
 import { appState } from '@/services/appState';
+import { biometrics } from '@/services/biometrics';
 import { createBundledCatalogue } from '@/services/catalogue';
 import { cipher } from '@/services/cipher';
 import { clock } from '@/services/clock';
@@ -8,6 +10,7 @@ import { haptics } from '@/services/haptics';
 import { keyStore } from '@/services/keyStore';
 import { keyValueStore } from '@/services/keyValueStore';
 import { network } from '@/services/network';
+import { protectAppSwitcher } from '@/services/protectAppSwitcher';
 
 /** Returns the adapters through which the app reaches the device and the server at `apiUrl`. */
 export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}) {
@@ -16,7 +19,9 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
 	}
 	return {
 		apiUrl,
+		appFocus,
 		appState,
+		biometrics,
 		catalogue: createBundledCatalogue(),
 		cipher,
 		clock,
@@ -26,5 +31,6 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
 		keyStore,
 		keyValueStore,
 		network,
+		protectAppSwitcher,
 	};
 }

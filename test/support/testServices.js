@@ -5,6 +5,7 @@ import axios from 'axios';
 
 import { createMemoryKeyStore, createMemoryKeyValueStore } from './memoryStores.js';
 import { nodeCipher } from './nodeCipher.js';
+import { createTestBiometrics } from './testBiometrics.js';
 
 /** Returns a boolean, initially true, that tells each subscriber its value and every change. */
 function createObservableFlag() {
@@ -59,13 +60,17 @@ export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...ove
 		apiUrl,
 		catalogue,
 		...createSwitchableNetwork(),
+		appFocus: { subscribe: active.subscribe, isFocused: active.getValue },
 		appState: { subscribe: active.subscribe, setActive: active.setValue },
+		biometrics: createTestBiometrics(),
 		cipher: nodeCipher,
 		clock: { now: () => new Date() },
 		createId: () => randomUUID(),
+		getUptimeMs: () => Date.now(),
 		haptics: { notifySelection() {}, notifySuccess() {}, notifyError() {} },
 		keyStore: createMemoryKeyStore(),
 		keyValueStore: createMemoryKeyValueStore(),
+		protectAppSwitcher: async () => {},
 		...overrides,
 	};
 }

@@ -6,6 +6,7 @@ import evaluations from './evaluations.json';
 import navigation from './navigation.json';
 import patients from './patients.json';
 import scores from './scores.json';
+import security from './security.json';
 import spaces from './spaces.json';
 import sync from './sync.json';
 import treatments from './treatments.json';
@@ -20,6 +21,7 @@ export const en = {
 	navigation,
 	patients,
 	scores,
+	security,
 	spaces,
 	sync,
 	treatments,

@@ -53,6 +53,7 @@ export async function openDevice({
 	context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
 	await context.addInitScript((apiUrl) => {
 		globalThis.previewApiUrl = apiUrl;
+		globalThis.previewBiometrics = { hasPasscode: true, isRecognised: true };
 	}, server.url);
 	// Without Metro's sockets, saving a source file does not reload the page.
 	await context.routeWebSocket(/\/(hot|message)\b/, () => {});
