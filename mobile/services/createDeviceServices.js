@@ -3,6 +3,7 @@ import { appState } from '@/services/appState';
 import { biometrics } from '@/services/biometrics';
 import { createBundledCatalogue } from '@/services/catalogue';
 import { cipher } from '@/services/cipher';
+import { clipboard } from '@/services/clipboard';
 import { clock } from '@/services/clock';
 import { createId } from '@/services/createId';
 import { deviceName } from '@/services/deviceName';
@@ -24,6 +25,7 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
 		biometrics,
 		catalogue: createBundledCatalogue(),
 		cipher,
+		clipboard,
 		clock,
 		createId,
 		deviceName,

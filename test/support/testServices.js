@@ -53,6 +53,16 @@ function createSwitchableNetwork() {
 	return { network, httpAdapter };
 }
 
+function createMemoryClipboard() {
+	let content = null;
+	return {
+		getText: () => content,
+		async copyText(text) {
+			content = text;
+		},
+	};
+}
+
 /** Returns the services of one device on Node. A new client on the same services is a relaunch. */
 export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...overrides }) {
 	const active = createObservableFlag();
@@ -64,6 +74,7 @@ export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...ove
 		appState: { subscribe: active.subscribe, setActive: active.setValue },
 		biometrics: createTestBiometrics(),
 		cipher: nodeCipher,
+		clipboard: createMemoryClipboard(),
 		clock: { now: () => new Date() },
 		createId: () => randomUUID(),
 		getUptimeMs: () => Date.now(),

@@ -3,6 +3,7 @@ import charts from './charts.json';
 import common from './common.json';
 import errors from './errors.json';
 import evaluations from './evaluations.json';
+import fields from './fields.json';
 import navigation from './navigation.json';
 import patients from './patients.json';
 import scores from './scores.json';
@@ -18,6 +19,7 @@ export const en = {
 	common,
 	errors,
 	evaluations,
+	fields,
 	navigation,
 	patients,
 	scores,

@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { useMemberName } from '@/hooks/useMemberName';
+import { listFieldRows } from '@/lib/fieldRows';
+
+/**
+ * Returns `getFieldRows(entity, values, record?)`, which is `listFieldRows` for the current space.
+ * `record` names an evaluation's template when `values` does not.
+ */
+export function useFieldRows() {
+	const getMemberName = useMemberName();
+	const getTemplate = useGetTemplate();
+	return useCallback(
+		(entity, values, record) => {
+			const { templateId, templateVersion } = { ...record, ...values };
+			const template = templateId ? getTemplate(templateId, templateVersion) : undefined;
+			return listFieldRows(entity, values, { getMemberName, template });
+		},
+		[getMemberName, getTemplate],
+	);
+}
