@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ENTITY_NAMES } from '@curvalis/domain/entities';
 import { changeSchema } from '@curvalis/domain/schemas/change';
 import { applyChanges } from '@curvalis/domain/sync/applyChanges';
 import { loadCatalogue } from '@curvalis/server/catalogue/loadCatalogue';
@@ -6,16 +7,20 @@ import { buildCreate } from './changes.js';
 
 const catalogue = loadCatalogue();
 
-/** One space held in memory, on the same merge as the server. `records` maps entity -> array. */
-export function createMemorySpace() {
-	const records = {};
+/**
+ * One space held in memory, on the same merge as the server unless `applyBatch` replaces it.
+ * `records` maps entity -> array.
+ */
+export function createMemorySpace({ applyBatch = applyChanges } = {}) {
+	const records = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, []]));
 	const id = randomUUID();
-	const storedOutcomes = [];
+	let storedOutcomes = [];
+	let lostVersions = [];
 	let counter = 0;
 
 	/** `options` replace arguments of `applyChanges`, such as `userId` or `membership`. */
 	function pushChanges(changes, options) {
-		const batch = applyChanges({
+		const batch = applyBatch({
 			changes: changes.map((change) => changeSchema.parse(change)),
 			records,
 			counter,
@@ -33,7 +38,7 @@ export function createMemorySpace() {
 			records[entity] = [...new Map(versions.map((record) => [record.id, record])).values()];
 		}
 		counter = batch.counter;
-		storedOutcomes.push(...batch.newOutcomes);
+		storedOutcomes = [...storedOutcomes, ...batch.newOutcomes];
 		return batch.results;
 	}
 
@@ -47,5 +52,23 @@ export function createMemorySpace() {
 		return result.record;
 	}
 
-	return { id, records, pushChanges, pushChange, createRecord };
+	/** The counter does not go back, so a lost version is never given out again. */
+	function restoreBackup(backup) {
+		Object.assign(records, backup.records);
+		storedOutcomes = backup.storedOutcomes;
+		const lostRange = { spaceId: id, afterVersion: backup.counter, toVersion: counter };
+		lostVersions = [...backup.lostVersions, lostRange];
+	}
+
+	return {
+		id,
+		records,
+		pushChanges,
+		pushChange,
+		createRecord,
+		restoreBackup,
+		createBackup: () => ({ records: { ...records }, storedOutcomes, lostVersions, counter }),
+		getCounter: () => counter,
+		getLostVersions: () => lostVersions,
+	};
 }
