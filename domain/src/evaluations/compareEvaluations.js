@@ -1,8 +1,8 @@
 import { formatAnswer } from '../scoring/formatAnswer.js';
 import { readAnswer } from '../scoring/readAnswer.js';
 import { listScales } from '../scoring/scales.js';
-import { scoreEvaluation } from '../scoring/scoreEvaluation.js';
 import { getScoreChange } from './getScoreChange.js';
+import { listScores } from './listScores.js';
 
 // Here `earlier` and `later` are each `{ template, answers }`, possibly of different template versions.
 
@@ -25,14 +25,6 @@ function listAnswers({ template, answers }) {
 			item.type === 'number' || item.isScored !== false ? readAnswer(item, answers).value : null,
 		scoreDirection: isPlainSum && item.isScored !== false ? template.scoreDirection : 'neutral',
 	}));
-}
-
-function listScores({ template, answers }) {
-	const result = scoreEvaluation(template, answers);
-	return listScales(template).map((scale) => {
-		const { total, band } = result.subscales.find(({ key }) => key === scale.key) ?? result;
-		return { key: scale.key, template, scale, total, band };
-	});
 }
 
 /**

@@ -1,8 +1,10 @@
 import { endOfDay, parseISO } from 'date-fns';
 import { getAgeInYears } from '../patients/age.js';
 import { compareByClinicalDate } from '../patients/clinicalOrder.js';
+import { listScales } from '../scoring/scales.js';
 
 const SEX_OPTION_INDEXES = { f: 0, m: 1 };
+const IDENTITY_KEYS = ['age', 'sex'];
 const MEASUREMENT_KEYS = ['weight', 'height'];
 
 /**
@@ -10,19 +12,32 @@ const MEASUREMENT_KEYS = ['weight', 'height'];
  * as `{ [itemKey]: { answer, measuredAt? } }`. A patient stub gives no age or sex.
  */
 export function getPrefills({ template, ...record }) {
-	const entries = template.items.map((item) => [item.key, getPrefill(item, record)]);
+	const entries = template.items.map((item) => [item.key, getPrefill(template, item, record)]);
 	return Object.fromEntries(entries.filter(([, prefill]) => prefill !== null));
 }
 
-function getPrefill(item, { patient, evaluations, getTemplate, day }) {
-	if (item.key === 'age' && item.type === 'number' && patient.birthDate) {
+/** Returns the keys of the `answers` that differ from the age or sex in `prefills`. */
+export function findIdentityMismatches(prefills, answers) {
+	return IDENTITY_KEYS.filter(
+		(key) => key in prefills && key in answers && answers[key] !== prefills[key].answer,
+	);
+}
+
+function isAgeInYears({ key, type, unit = 'years' }) {
+	return key === 'age' && type === 'number' && unit === 'years';
+}
+
+function getPrefill(template, item, { patient, evaluations, getTemplate, day }) {
+	if (isAgeInYears(item) && patient.birthDate) {
 		return { answer: getAgeInYears(patient.birthDate, day) };
 	}
 	if (item.key === 'sex' && item.type === 'single' && patient.sex in SEX_OPTION_INDEXES) {
 		return { answer: SEX_OPTION_INDEXES[patient.sex] };
 	}
 	if (MEASUREMENT_KEYS.includes(item.key) && item.type === 'number') {
-		return findLatestMeasurement(item, { evaluations, getTemplate, day });
+		// An unscored form records measurements, so a prefill would be saved as a new one.
+		const isScored = listScales(template).length > 0;
+		return isScored ? findLatestMeasurement(item, { evaluations, getTemplate, day }) : null;
 	}
 	return null;
 }

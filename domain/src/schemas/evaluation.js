@@ -1,11 +1,17 @@
 import { z } from 'zod';
+import { MAX_TEXT_ANSWER_LENGTH } from '../scoring/readAnswer.js';
 import { createRequiredTextSchema, idSchema, instantSchema } from './fields.js';
 
 export const SIDES = ['left', 'right'];
 
 // Only the shape is checked here. `scoreEvaluation` checks each answer against its item.
 const answerSchema = z
-	.union([z.number(), z.boolean(), z.string().max(10_000, 'too_long'), z.array(z.int()).max(200)])
+	.union([
+		z.number(),
+		z.boolean(),
+		z.string().max(MAX_TEXT_ANSWER_LENGTH, 'too_long'),
+		z.array(z.int()).max(200),
+	])
 	.nullish();
 
 export const evaluationSchema = z.object({

@@ -1,5 +1,7 @@
 import { sumValues } from './expressionOperations.js';
 
+export const MAX_TEXT_ANSWER_LENGTH = 10_000;
+
 /** Returns false for undefined, null, blank text and an empty selection. */
 export function isAnswered(answer) {
 	if (typeof answer === 'string') return answer.trim() !== '';
@@ -32,6 +34,7 @@ function matchesItemType(item, answer) {
 
 function findErrorCode(item, answer) {
 	if (!isAnswered(answer)) return item.required ? 'required' : null;
+	if (item.type === 'text' && answer.length > MAX_TEXT_ANSWER_LENGTH) return 'too_long';
 	if (item.type !== 'number') return matchesItemType(item, answer) ? null : 'invalid_answer';
 	if (!matchesItemType(item, answer)) return 'invalid_number';
 	if (answer < (item.min ?? -Infinity)) return 'below_min';

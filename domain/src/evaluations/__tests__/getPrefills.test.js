@@ -1,4 +1,4 @@
-import { getPrefills } from '../getPrefills.js';
+import { findIdentityMismatches, getPrefills } from '../getPrefills.js';
 
 const template = {
 	items: [
@@ -72,4 +72,28 @@ test('ignores a weight that its template stores in another unit', () => {
 	const getTemplate = () => ({ items: [{ key: 'weight', type: 'number', unit: 'lb' }] });
 
 	expect(getRecordPrefills({ evaluations, getTemplate }).weight).toBeUndefined();
+});
+
+test('does not prefill an age item that is in months', () => {
+	const infantTemplate = { items: [{ key: 'age', type: 'number', unit: 'months' }] };
+
+	expect(getRecordPrefills({ template: infantTemplate })).toEqual({});
+});
+
+test('does not prefill the weight of an unscored form', () => {
+	const evaluations = [buildWeighing('2026-11-19', 72)];
+
+	const prefills = getRecordPrefills({ evaluations, template: { ...template, hasTotal: false } });
+
+	expect(prefills.weight).toBeUndefined();
+});
+
+test.each([
+	[{ age: 67, sex: 1 }, []],
+	[{ age: 50, sex: 0 }, ['age', 'sex']],
+	[{ weight: 80 }, []],
+])('the answers %j contradict the record in %j', (answers, expected) => {
+	const prefills = { age: { answer: 67 }, sex: { answer: 1 }, weight: { answer: 72 } };
+
+	expect(findIdentityMismatches(prefills, answers)).toEqual(expected);
 });
