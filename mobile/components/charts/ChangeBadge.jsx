@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { appendOutcome } from '@/lib/formatScoreChange';
 
-const DIRECTION_ICONS = { up: 'trending-up', down: 'trending-down', same: 'remove' };
-const OUTCOME_TONES = { better: 'success', worse: 'destructive' };
+export const DIRECTION_ICONS = { up: 'trending-up', down: 'trending-down', same: 'remove' };
+export const OUTCOME_TONES = { better: 'success', worse: 'destructive' };
 
 export function ChangeBadge({ change, label }) {
 	return (

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,15 +10,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { useChartSeries } from '@/hooks/useChartSeries';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { dismissToEvaluation } from '@/lib/evaluationNavigation';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
 const CHART_HEIGHT_RATIO = 0.55;
 const MIN_CHART_HEIGHT = 260;
 const LIST_PADDING = 16;
 
-// Replacing closes the sheet, which would otherwise cover the evaluation.
 function openPoint({ evaluationId }) {
-	router.replace(`/evaluation/${evaluationId}`);
+	dismissToEvaluation(evaluationId);
 }
 
 function SeriesHistory({ series }) {

@@ -6,11 +6,12 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEvaluationGroup } from '@/hooks/useEvaluationGroup';
 import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
+import { openEvaluation } from '@/lib/evaluationNavigation';
 
 const RECENT_POINT_COUNT = 2;
 
 function openPoint({ evaluationId }) {
-	router.push(`/evaluation/${evaluationId}`);
+	openEvaluation(evaluationId);
 }
 
 /** The chart of one series above its most recent evaluations. */

@@ -1,5 +1,4 @@
 import { hasCurve } from '@curvalis/domain/charts/chartSeries';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
@@ -8,6 +7,7 @@ import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
+import { openEvaluation } from '@/lib/evaluationNavigation';
 import { formatRelativeDate } from '@/lib/formatDate';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
@@ -38,7 +38,7 @@ export function LatestScoreResult({ group, totalSeries, isScored, onOpenCurve })
 		<Pressable
 			role="button"
 			accessibilityHint={t('charts.latest.openResult')}
-			onPress={() => router.push(`/evaluation/${id}`)}
+			onPress={() => openEvaluation(id)}
 			className="px-3.5 py-3 active:bg-border"
 		>
 			<View className="flex-row items-baseline gap-3">

@@ -1,0 +1,97 @@
+import xor from 'lodash/xor';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+
+const MAX_INLINE_LABEL_LENGTH = 7;
+const ICONS = {
+	radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
+	checkbox: { selected: 'checkbox', unselected: 'square-outline' },
+};
+
+function Option({ role, label, points, isSelected, className, onPress }) {
+	const { t } = useTranslation();
+	const hasPoints = points !== null;
+	return (
+		<Pressable
+			role={role}
+			aria-label={label}
+			aria-checked={isSelected}
+			accessibilityHint={hasPoints ? t('evaluations.item.points', { count: points }) : undefined}
+			onPress={onPress}
+			className={twMerge(
+				'min-h-11 flex-row items-center gap-3 border-border px-3.5 py-2.5',
+				isSelected ? 'bg-tint-surface active:opacity-70' : 'bg-card active:bg-border',
+				className,
+			)}
+		>
+			<Icon
+				name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
+				size={22}
+				color={isSelected ? 'tint' : 'muted-foreground'}
+			/>
+			<Text className="flex-1">{label}</Text>
+			{hasPoints ? <Text variant="secondary">{points}</Text> : null}
+		</Pressable>
+	);
+}
+
+function listSelectedIndexes(answer) {
+	if (answer === undefined || answer === null) return [];
+	return Array.isArray(answer) ? answer : [Number(answer)];
+}
+
+function getAnswerAfterPress(item, selectedIndexes, index) {
+	if (item.type === 'multi') {
+		return xor(selectedIndexes, [index]).sort((first, second) => first - second);
+	}
+	if (!item.required && selectedIndexes.includes(index)) return null;
+	return item.type === 'yesno' ? Boolean(index) : index;
+}
+
+/** The options of a single, multi or yesno item. A second press clears an optional answer. */
+export function ChoiceInput({ item, input, errorCode, showsPoints, onChange }) {
+	const { t } = useTranslation();
+	const { haptics } = useServices();
+	const { label, options } = item;
+	const selectedIndexes = listSelectedIndexes(input);
+	const isMulti = item.type === 'multi';
+	const isInline =
+		options.length === 2 &&
+		options.every((option) => option.label.length <= MAX_INLINE_LABEL_LENGTH);
+	const separatorClass = isInline ? 'border-l' : 'border-t';
+
+	function pressOption(index) {
+		Keyboard.dismiss();
+		haptics.notifySelection();
+		onChange(getAnswerAfterPress(item, selectedIndexes, index));
+	}
+
+	return (
+		<>
+			<Card
+				role={isMulti ? 'group' : 'radiogroup'}
+				aria-label={label}
+				className={twMerge(isInline && 'flex-row', errorCode && 'border border-destructive')}
+			>
+				{options.map((option, index) => (
+					<Option
+						key={index}
+						role={isMulti ? 'checkbox' : 'radio'}
+						label={option.label}
+						points={showsPoints ? option.points : null}
+						isSelected={selectedIndexes.includes(index)}
+						className={twMerge(isInline && 'flex-1', index > 0 && separatorClass)}
+						onPress={() => pressOption(index)}
+					/>
+				))}
+			</Card>
+			{errorCode ? <FieldError message={t(`evaluations.errors.${errorCode}`)} /> : null}
+		</>
+	);
+}

@@ -1,0 +1,94 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { EvaluationFormBody } from '@/components/evaluationForm/EvaluationFormBody';
+import { IdentityMismatchDialog } from '@/components/evaluationForm/IdentityMismatchDialog';
+import { PatientStep } from '@/components/evaluationForm/PatientStep';
+import { AlertDialog } from '@/components/ui/AlertDialog';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEvaluationForm } from '@/hooks/useEvaluationForm';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { useSaveEvaluation } from '@/hooks/useSaveEvaluation';
+import { useServices } from '@/hooks/useServices';
+import { formatPatientLabel } from '@/lib/formatPatient';
+import { formatSeriesTitle } from '@/lib/formatSeries';
+
+/** Runs `template`, or corrects `evaluation`. Without `patientId`, saving first asks for a patient. */
+export function EvaluationForm({ template, patientId, side, consultationId, evaluation }) {
+	const { t } = useTranslation();
+	const { haptics } = useServices();
+	const canSave = usePermissions().canEdit('evaluations');
+	const bodyRef = useRef(null);
+	const [openedEvaluation] = useState(evaluation);
+	const [chosenPatientId, setChosenPatientId] = useState(patientId);
+	// One of 'answer', 'choosePatient', 'confirmPatient' and 'resolveMismatch'.
+	const [step, setStep] = useState('answer');
+	const patient = useRecord('patient', chosenPatientId);
+	const target = { template, patientId, side, consultationId, evaluation: openedEvaluation };
+	const form = useEvaluationForm(target, patient);
+	const isGuarded = form.isDirty && canSave && step !== 'choosePatient';
+	const leaveForm = useDiscardGuard(isGuarded, { onDiscard: form.clearDraft });
+	const save = useSaveEvaluation({ target, form, leaveForm });
+	const title = formatSeriesTitle({ template, side: form.details.side });
+	const returnToAnswers = () => setStep('answer');
+
+	function submitForm() {
+		Keyboard.dismiss();
+		returnToAnswers();
+		if (evaluation && !form.isDirty) leaveForm();
+		else if (!bodyRef.current.validate()) haptics.notifyError();
+		else if (!patient) setStep('choosePatient');
+		else if (form.mismatchedKeys.length > 0) setStep('resolveMismatch');
+		else save.run();
+	}
+
+	function choosePatient({ id }) {
+		const { isValidated, result } = form.answerState;
+		const isSaveRequested = isValidated && result.errors.length === 0;
+		setChosenPatientId(id);
+		setStep(isSaveRequested ? 'confirmPatient' : 'answer');
+	}
+
+	if (step === 'choosePatient') {
+		return <PatientStep subtitle={title} onSelect={choosePatient} onCancel={returnToAnswers} />;
+	}
+
+	return (
+		<Sheet
+			title={evaluation ? t('evaluations.form.correctTitle', { title }) : title}
+			subtitle={patient ? formatPatientLabel(patient) : t('evaluations.form.noPatient')}
+			saveLabel={patient ? undefined : t('evaluations.form.saveToPatient')}
+			onSave={canSave ? submitForm : undefined}
+			isSaving={save.isRunning}
+			error={save.error}
+		>
+			<EvaluationFormBody
+				ref={bodyRef}
+				target={target}
+				form={form}
+				patient={patient}
+				onChoosePatient={canSave && !patientId ? () => setStep('choosePatient') : undefined}
+			/>
+			{step === 'confirmPatient' && patient ? (
+				<AlertDialog
+					title={t('evaluations.form.confirmPatient', { title })}
+					message={formatPatientLabel(patient)}
+					confirmLabel={t('evaluations.form.saveToRecord')}
+					onConfirm={submitForm}
+					onCancel={returnToAnswers}
+				/>
+			) : null}
+			{step === 'resolveMismatch' && patient ? (
+				<IdentityMismatchDialog
+					template={template}
+					form={form}
+					patient={patient}
+					onSave={save.run}
+					onClose={returnToAnswers}
+				/>
+			) : null}
+		</Sheet>
+	);
+}

@@ -1,0 +1,84 @@
+import { useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ItemList } from '@/components/answers/ItemList';
+import { LiveResultBar } from '@/components/answers/LiveResultBar';
+import { LiveSubscales } from '@/components/answers/LiveSubscales';
+import { DetailFields } from '@/components/evaluationForm/DetailFields';
+import { RestoredDraftNotice } from '@/components/evaluationForm/RestoredDraftNotice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { openScoreAbout } from '@/lib/evaluationNavigation';
+import { formatPrefillNotes } from '@/lib/formatPrefillNotes';
+
+/** `ref.validate()` highlights the errors, scrolls to the first and returns whether there is none. */
+export function EvaluationFormBody({ ref, target, form, patient, onChoosePatient }) {
+	const { t } = useTranslation();
+	const detailsRef = useRef(null);
+	const itemListRef = useRef(null);
+	const { template, evaluation } = target;
+	const { answerState } = form;
+	const { answeredCount, itemCount } = answerState.result;
+
+	useImperativeHandle(ref, () => ({
+		validate() {
+			const firstError = answerState.validate();
+			if (form.isSideMissing) detailsRef.current.focus();
+			else if (firstError?.itemKey) itemListRef.current.scrollToItem(firstError.itemKey);
+			return !form.isSideMissing && firstError === null;
+		},
+	}));
+
+	return (
+		<>
+			<ProgressBar label={t('evaluations.live.progress')} progress={answeredCount / itemCount} />
+			{form.draftError ? (
+				<Notice
+					role="alert"
+					tone="warning"
+					title={t('evaluations.draft.failed')}
+					className="mx-4 mt-2"
+				/>
+			) : null}
+			<ScrollBody>
+				{form.draftStartedAt ? (
+					<RestoredDraftNotice startedAt={form.draftStartedAt} onRestart={form.reset} />
+				) : null}
+				{evaluation?.reviewedAt ? (
+					<Notice tone="neutral" title={t('evaluations.form.clearsReview')} />
+				) : null}
+				{patient || onChoosePatient ? (
+					<DetailFields
+						ref={detailsRef}
+						details={form.details}
+						patient={patient}
+						hasSide={template.hasLaterality}
+						hasSideError={form.isSideMissing && answerState.isValidated}
+						onChange={form.changeDetails}
+						onChoosePatient={onChoosePatient}
+					/>
+				) : null}
+				<ItemList
+					ref={itemListRef}
+					template={template}
+					answerState={answerState}
+					notes={formatPrefillNotes(target, form)}
+				/>
+				<LiveSubscales answerState={answerState} />
+				<Button
+					variant="plain"
+					icon="information-circle-outline"
+					label={t('scores.about.title')}
+					onPress={() => openScoreAbout(template)}
+					className="mt-1.5"
+				/>
+			</ScrollBody>
+			<LiveResultBar
+				template={template}
+				answerState={answerState}
+				previousTotal={form.previousEvaluation?.total}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,105 @@
+import { SIDES } from '@curvalis/domain/schemas/evaluation';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { EvaluationForm } from '@/components/evaluationForm/EvaluationForm';
+import { MissingEvaluation } from '@/components/evaluations/MissingEvaluation';
+import { MissingPatient } from '@/components/patients/MissingPatient';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Sheet } from '@/components/ui/Sheet';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { useTemplate } from '@/hooks/useTemplate';
+import { formatPatientLabel } from '@/lib/formatPatient';
+import { formatSeriesTitle } from '@/lib/formatSeries';
+
+function ReadOnlyState() {
+	const { t } = useTranslation();
+	return (
+		<EmptyState
+			icon="lock-closed-outline"
+			tone="neutral"
+			title={t('evaluations.form.readOnlyTitle')}
+			message={t('evaluations.form.readOnlyMessage')}
+		/>
+	);
+}
+
+function MissingTemplateState() {
+	const { t } = useTranslation();
+	const isLoaded = useIsLoaded('template');
+	return (
+		<ScrollBody>
+			{isLoaded ? (
+				<EmptyState
+					icon="cloud-download-outline"
+					tone="neutral"
+					title={t('scores.about.missing.title')}
+					message={t('scores.about.missing.message')}
+				/>
+			) : (
+				<SkeletonList rowCount={3} />
+			)}
+		</ScrollBody>
+	);
+}
+
+function PremiumState() {
+	const { t } = useTranslation();
+	return (
+		<EmptyState
+			icon="sparkles-outline"
+			title={t('evaluations.premium.title')}
+			message={t('evaluations.premium.message')}
+			actionLabel={t('evaluations.premium.action')}
+			onAction={() => router.push('/paywall')}
+		/>
+	);
+}
+
+/** Opens EvaluationForm once its records are loaded and the member may use it. */
+export function EvaluationFormSheet({ evaluationId, side, consultationId, ...params }) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+	const space = useCurrentSpace();
+	const evaluation = useRecord('evaluation', evaluationId);
+	const { patientId, templateId, templateVersion } = evaluation ?? params;
+	const patient = useRecord('patient', patientId);
+	const template = useTemplate(templateId, templateVersion);
+
+	function renderUnavailableState() {
+		if ((patientId || evaluationId) && !canEdit('evaluations')) return <ReadOnlyState />;
+		if (evaluationId && !evaluation) return <MissingEvaluation />;
+		if (patientId && !patient) return <MissingPatient />;
+		if (!template) return <MissingTemplateState />;
+		const needsSubscription = Boolean(template.familyId) && !evaluation;
+		return needsSubscription && !space?.canUseCustomTemplates ? <PremiumState /> : null;
+	}
+
+	const unavailableState = renderUnavailableState();
+	if (unavailableState) {
+		return (
+			<Sheet
+				title={template ? formatSeriesTitle({ template }) : t('evaluations.title')}
+				subtitle={patient && formatPatientLabel(patient)}
+			>
+				{unavailableState}
+			</Sheet>
+		);
+	}
+
+	// The key discards all form state, so that nothing entered for one patient is saved to another.
+	return (
+		<EvaluationForm
+			key={[patientId, templateId, side, evaluationId].join('/')}
+			template={template}
+			patientId={patientId}
+			side={SIDES.includes(side) ? side : undefined}
+			consultationId={consultationId}
+			evaluation={evaluation}
+		/>
+	);
+}

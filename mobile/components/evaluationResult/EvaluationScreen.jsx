@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EvaluationMenu } from '@/components/evaluationResult/EvaluationMenu';
+import { EvaluationResult } from '@/components/evaluationResult/EvaluationResult';
+import { StoredResult } from '@/components/evaluationResult/StoredResult';
+import { AlertNotices } from '@/components/evaluations/AlertNotices';
+import { MissingEvaluation } from '@/components/evaluations/MissingEvaluation';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { useMemberName } from '@/hooks/useMemberName';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
+import { useTemplate } from '@/hooks/useTemplate';
+import { formatDate, formatTime } from '@/lib/formatDate';
+import { formatPatientLabel } from '@/lib/formatPatient';
+import { formatSeriesTitle } from '@/lib/formatSeries';
+import { navigateBack } from '@/lib/navigateBack';
+
+function ResultActionBar({ evaluation }) {
+	const { t } = useTranslation();
+	const repeatEvaluation = useRepeatEvaluation(evaluation);
+	if (!repeatEvaluation) return null;
+	return (
+		<BottomBar>
+			<Button
+				variant="secondary"
+				icon="repeat"
+				label={t('charts.repeat')}
+				onPress={repeatEvaluation}
+				className="flex-1"
+			/>
+			<Button label={t('common.done')} onPress={navigateBack} className="flex-1" />
+		</BottomBar>
+	);
+}
+
+function LoadedEvaluation({ evaluation, patient }) {
+	const { t } = useTranslation();
+	const getMemberName = useMemberName();
+	const refreshProps = useRefresh();
+	const { templateId, templateVersion, side, date, authorId, alerts } = evaluation;
+	const template = useTemplate(templateId, templateVersion);
+	const title = formatSeriesTitle({ template, label: !template && t('evaluations.title'), side });
+
+	return (
+		<Screen>
+			<ScreenHeader
+				action={
+					<EvaluationMenu evaluation={evaluation} title={title} hasTemplate={Boolean(template)} />
+				}
+			/>
+			<View className="px-4 pb-2">
+				<Text role="heading" numberOfLines={2} className="text-2xl font-bold">
+					{title}
+				</Text>
+				<Text className="font-medium">{formatPatientLabel(patient)}</Text>
+				<Text variant="secondary">
+					{`${formatDate(date)}, ${formatTime(date)} · ${getMemberName(authorId)}`}
+				</Text>
+			</View>
+			<ScrollBody {...refreshProps} className="pt-1">
+				<AlertNotices alerts={alerts} />
+				{template ? (
+					<EvaluationResult evaluation={evaluation} template={template} />
+				) : (
+					<StoredResult evaluation={evaluation} />
+				)}
+			</ScrollBody>
+			<ResultActionBar evaluation={evaluation} />
+		</Screen>
+	);
+}
+
+/** The result of one evaluation. */
+export function EvaluationScreen({ evaluationId }) {
+	const { canView } = usePermissions();
+	const evaluation = useRecord('evaluation', evaluationId);
+	const patient = useRecord('patient', evaluation?.patientId);
+
+	if (!canView('evaluations') || !evaluation || !patient) {
+		return (
+			<Screen>
+				<ScreenHeader />
+				<MissingEvaluation />
+			</Screen>
+		);
+	}
+	return <LoadedEvaluation key={evaluationId} evaluation={evaluation} patient={patient} />;
+}

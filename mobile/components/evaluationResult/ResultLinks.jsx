@@ -1,0 +1,50 @@
+import { hasCurve } from '@curvalis/domain/charts/chartSeries';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Sparkline } from '@/components/charts/Sparkline';
+import { GroupedCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { useChartSeries } from '@/hooks/useChartSeries';
+import { useEvaluationGroup } from '@/hooks/useEvaluationGroup';
+import { openScoreAbout } from '@/lib/evaluationNavigation';
+
+export function ResultLinks({ evaluation: { id: evaluationId, patientId }, template }) {
+	const { t } = useTranslation();
+	const group = useEvaluationGroup(evaluationId);
+	const series = useChartSeries(patientId)
+		.filter(hasCurve)
+		.find(({ points }) => points.some((point) => point.evaluationId === evaluationId));
+
+	function openCurve() {
+		router.push({ pathname: '/chart', params: { patientId, series: series.key } });
+	}
+
+	function openComparison() {
+		router.push({ pathname: '/compare-evaluations', params: { evaluationId } });
+	}
+
+	return (
+		<GroupedCard>
+			{series ? (
+				<ListRow
+					icon="analytics-outline"
+					title={t('evaluations.result.showCurve')}
+					trailing={<Sparkline series={series} />}
+					onPress={openCurve}
+				/>
+			) : null}
+			{group?.evaluations.length > 1 ? (
+				<ListRow
+					icon="git-compare-outline"
+					title={t('charts.compare.title')}
+					onPress={openComparison}
+				/>
+			) : null}
+			<ListRow
+				icon="information-circle-outline"
+				title={t('scores.about.title')}
+				onPress={() => openScoreAbout(template)}
+			/>
+		</GroupedCard>
+	);
+}

@@ -1,0 +1,84 @@
+import { readInputs } from '@curvalis/domain/evaluations/answerInputs';
+import { findPreviousEvaluation } from '@curvalis/domain/evaluations/findPreviousEvaluation';
+import { getEvaluationDate } from '@curvalis/domain/evaluations/getEvaluationDate';
+import { findIdentityMismatches, getPrefills } from '@curvalis/domain/evaluations/getPrefills';
+import { min } from 'date-fns';
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import { useEffect, useState } from 'react';
+import { useAnswers } from '@/hooks/useAnswers';
+import { useEvaluationDraft } from '@/hooks/useEvaluationDraft';
+import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { usePatientRecords } from '@/hooks/usePatientRecords';
+import { useRecord } from '@/hooks/useRecord';
+import { useServices } from '@/hooks/useServices';
+import { formatIsoDate } from '@/lib/formatDate';
+
+function getDefaultDetails({ template, evaluation, side }, consultation, startedAt) {
+	if (evaluation) return { day: formatIsoDate(evaluation.date), side: evaluation.side };
+	return {
+		day: formatIsoDate(consultation ? min([consultation.date, startedAt]) : startedAt),
+		side: template.hasLaterality && side ? side : null,
+	};
+}
+
+/**
+ * The unsaved state of the evaluation form, kept as a draft. `target` is `{ template, patientId?,
+ * side?, consultationId?, evaluation? }` as the form was opened. `patient` is the one now chosen.
+ */
+export function useEvaluationForm(target, patient) {
+	const { template, evaluation } = target;
+	const { clock } = useServices();
+	const getTemplate = useGetTemplate();
+	const evaluations = usePatientRecords('evaluation', patient?.id);
+	const consultation = useRecord('consultation', target.consultationId);
+	const { initialDraft, draftError, storeDraft, clearDraft } = useEvaluationDraft(target);
+	const [startedAt, setStartedAt] = useState(initialDraft?.startedAt ?? clock.now().toISOString());
+	const [enteredDetails, setEnteredDetails] = useState(initialDraft?.details ?? {});
+
+	const defaultDetails = getDefaultDetails(target, consultation, startedAt);
+	const details = { ...defaultDetails, ...enteredDetails };
+	const { day, side } = details;
+	const prefills = patient ? getPrefills({ template, patient, evaluations, getTemplate, day }) : {};
+	const baseAnswers = readInputs(template, evaluation?.answers ?? mapValues(prefills, 'answer'));
+	const answerState = useAnswers({ template, baseAnswers, initialInputs: initialDraft?.inputs });
+	const { answers, enteredInputs } = answerState;
+	const isDirty = !isEqual(answers, baseAnswers) || !isEqual(details, defaultDetails);
+
+	useEffect(() => {
+		storeDraft(isDirty ? { startedAt, inputs: enteredInputs, details: enteredDetails } : null);
+	}, [storeDraft, isDirty, startedAt, enteredInputs, enteredDetails]);
+
+	const values = {
+		patientId: patient?.id,
+		templateId: template.id,
+		templateVersion: template.version,
+		answers,
+		side,
+		date: getEvaluationDate({ day, now: clock.now(), originalDate: evaluation?.date ?? startedAt }),
+	};
+
+	return {
+		answerState,
+		details,
+		values,
+		prefills,
+		isDirty,
+		draftError,
+		clearDraft,
+		draftStartedAt: startedAt === initialDraft?.startedAt ? startedAt : null,
+		isSideMissing: Boolean(template.hasLaterality) && side === null,
+		mismatchedKeys: findIdentityMismatches(prefills, answers),
+		previousEvaluation: findPreviousEvaluation(evaluations, { ...evaluation, ...values }),
+
+		changeDetails(newDetails) {
+			setEnteredDetails((current) => ({ ...current, ...newDetails }));
+		},
+
+		reset() {
+			answerState.resetInputs(Object.keys(enteredInputs));
+			setEnteredDetails({});
+			setStartedAt(clock.now().toISOString());
+		},
+	};
+}
