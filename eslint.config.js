@@ -27,7 +27,16 @@ const REACT_PATTERN = {
 	regex: '^(@/|@?react|@?expo)',
 	message: 'This directory also runs on plain Node: no React, Expo or "@/" imports.',
 };
-const MOBILE_PATTERNS = [forbidWorkspaces('server', 'dev', 'test'), NODE_MODULES_PATTERN];
+const NATIVE_DIALOG_PATTERN = {
+	regex: '^react-native$',
+	importNames: ['ActionSheetIOS', 'Alert', 'Modal'],
+	message: 'A native dialog can open above the lock screen. Use those in components/ui.',
+};
+const MOBILE_PATTERNS = [
+	forbidWorkspaces('server', 'dev', 'test'),
+	NODE_MODULES_PATTERN,
+	NATIVE_DIALOG_PATTERN,
+];
 
 export default defineConfig([
 	globalIgnores(['**/.expo/', '**/dist/', 'coverage/', '{mobile,dev}/{ios,android}/']),

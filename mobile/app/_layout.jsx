@@ -1,6 +1,7 @@
 import { Slot } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AppLock } from '@/components/lock/AppLock';
 import { ClientProvider } from '@/components/providers/ClientProvider';
 import { ThemeProvider } from '@/components/providers/ThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -13,9 +14,11 @@ export default function RootLayout() {
 			<KeyboardProvider>
 				<ThemeProvider>
 					<ClientProvider>
-						<Slot />
+						<AppLock>
+							<Slot />
+							<ToastHost />
+						</AppLock>
 					</ClientProvider>
-					<ToastHost />
 				</ThemeProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>

@@ -4,8 +4,8 @@ import { useClient } from '@/hooks/useClient';
 import { useSessionState } from '@/hooks/useSessionState';
 
 /**
- * `status` is `loading`, `signedOut` or `signedIn`. `signOutReason` is `unauthenticated` or
- * `session_revoked` when the server ended the session, and null otherwise.
+ * `status` is `loading`, `signedOut` or `signedIn`. `signOutReason` is the error code that
+ * explains why the last session ended, or null after an ordinary sign-out.
  */
 export function useSession() {
 	const { signIn, signOut, updateUser } = useClient();

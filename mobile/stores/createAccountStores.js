@@ -10,6 +10,7 @@ export function createAccountStores({ userId, catalogue }) {
 		rejected: createStore(() => ({ items: [] })),
 		drafts: createStore(() => ({ items: [] })),
 		preferences: createStore(() => ({})),
+		lock: createStore(() => ({ isLocked: false, isInBackground: false, hasPasscode: true })),
 		sync: createStore(() => ({
 			/** Null until the first pull. */
 			spaces: null,

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApi } from '../api/createApi.js';
 import { deleteCurrentSession } from '../api/sessionApi.js';
+import { deleteUser } from '../api/userApi.js';
 import {
 	openAccountStorage,
 	wipeAccountStorage,
@@ -10,6 +11,7 @@ import {
 import { createMutex } from '../storage/createMutex.js';
 import { deleteCredentials, readCredentials, writeCredentials } from '../storage/credentials.js';
 import { createAccountStores } from '../stores/createAccountStores.js';
+import { resetAppLock } from './loadAppLock.js';
 import { openAccount } from './openAccount.js';
 
 const PROFILE_ENTRY_NAME = 'profile';
@@ -43,6 +45,8 @@ export function createClient(services) {
 		});
 		const account = await openAccount({ services, storage, api, userId: user.id });
 		const { stores } = account;
+		// Before the session is published, so that no screen is drawn ahead of the lock.
+		if (isStarted) account.lock.start();
 		sessionStore.setState({ status: 'signedIn', signOutReason: null, user, account, api, stores });
 		if (isStarted) account.scheduler.start();
 	}
@@ -62,9 +66,16 @@ export function createClient(services) {
 		await deleteCredentials(keyStore);
 	}
 
+	async function wipeDeletedAccount(api) {
+		if (sessionStore.getState().api !== api) return;
+		await wipeSession(getAccount().userId, 'account_deleted');
+	}
+
 	async function handleApiError({ api, error, path }) {
 		if (error.code === 'unauthenticated' || error.code === 'session_revoked') {
 			await runExclusive(() => expireSession(api, error.code));
+		} else if (error.code === 'account_deleted') {
+			await runExclusive(() => wipeDeletedAccount(api));
 		} else if (error.code === 'forbidden' && !path.startsWith('/sync')) {
 			getAccount()?.scheduler.requestSync();
 		}
@@ -87,12 +98,13 @@ export function createClient(services) {
 		if (getAccount()) await closeSession();
 		const storage = await openAccountStorage(services, user.id);
 		await storage.writeValue(PROFILE_ENTRY_NAME, user);
+		await resetAppLock({ services, storage });
 		await writeCredentials(keyStore, { userId: user.id, token });
 		await openSession({ storage, token, user });
 	}
 
-	async function wipeSession(userId) {
-		await closeSession();
+	async function wipeSession(userId, signOutReason = null) {
+		await closeSession({ signOutReason });
 		await wipeAccountStorage(services, userId);
 		await deleteCredentials(keyStore);
 	}
@@ -118,6 +130,21 @@ export function createClient(services) {
 			await runExclusive(() => wipeSession(account.userId));
 			// Signing out must work offline. The only copy of the token is gone in either case.
 			await Promise.allSettled([deleteCurrentSession(api)]);
+		},
+
+		/** Ends the session but keeps the account's data, for when the device cannot unlock the app. */
+		async requireSignIn() {
+			const { account, api } = sessionStore.getState();
+			if (!account) return;
+			await runExclusive(() => expireSession(api, 'sign_in_required'));
+			await Promise.allSettled([deleteCurrentSession(api)]);
+		},
+
+		/** Deletes the account on the server, and then erases it from the device. */
+		async deleteAccount(email) {
+			const { api } = sessionStore.getState();
+			await deleteUser(api, email);
+			await runExclusive(() => wipeDeletedAccount(api));
 		},
 
 		/** Never rejects. A failure is published as the `error` of the sync store. */

@@ -7,6 +7,7 @@ import { createRecordActions } from './createRecordActions.js';
 import { createRejectedActions } from './createRejectedActions.js';
 import { createSyncEngine } from './createSyncEngine.js';
 import { createSyncScheduler } from './createSyncScheduler.js';
+import { loadAppLock } from './loadAppLock.js';
 import { loadQueue } from './loadQueue.js';
 
 /** A move between the two lists writes first and removes second, so a kill can leave both. */
@@ -20,12 +21,13 @@ async function finishInterruptedMoves({ queue, rejected }) {
 export async function openAccount({ services, storage, api, userId }) {
 	const stores = createAccountStores({ userId, catalogue: services.catalogue });
 	const allNames = await storage.listNames();
-	const [checkpoint, preferences, queue, rejected, drafts] = await Promise.all([
+	const [checkpoint, preferences, queue, rejected, drafts, lock] = await Promise.all([
 		loadCheckpoint({ storage, store: stores.sync }),
 		loadPreferences({ storage, store: stores.preferences }),
 		loadQueue({ storage, allNames, stores }),
 		loadStoredList({ storage, allNames, directory: 'rejected', store: stores.rejected }),
 		loadStoredList({ storage, allNames, directory: 'drafts', store: stores.drafts }),
+		loadAppLock({ services, storage, store: stores.lock }),
 	]);
 	await finishInterruptedMoves({ queue, rejected });
 
@@ -51,6 +53,7 @@ export async function openAccount({ services, storage, api, userId }) {
 		stores,
 		engine,
 		scheduler,
+		lock,
 		preferences,
 		drafts,
 		rejectedActions: createRejectedActions(context),
@@ -59,6 +62,7 @@ export async function openAccount({ services, storage, api, userId }) {
 		/** Once this resolves, nothing of this account object writes to storage again. */
 		async close() {
 			scheduler.stop();
+			lock.stop();
 			await Promise.all(lists.map((list) => list.waitForWrites()));
 			await storage.close();
 		},

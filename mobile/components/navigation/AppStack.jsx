@@ -1,22 +1,33 @@
 import { Stack } from 'expo-router';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ProtectedContent } from '@/components/lock/ProtectedContent';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useRaiseLock } from '@/hooks/useRaiseLock';
 
 function getScreenOptions({ route }) {
 	const isSheet = route.name.startsWith('(sheets)/');
 	return isSheet ? { headerShown: false, presentation: 'modal' } : { headerShown: false };
 }
 
-// A native sheet has its own insets and covers the root view, so each screen has both providers.
+// A native sheet has its own insets and lies outside the root view, so each screen is wrapped.
 function renderScreenLayout({ children }) {
 	return (
 		<SafeAreaProvider>
-			<OverlayHost>{children}</OverlayHost>
+			<ProtectedContent>
+				<OverlayHost>{children}</OverlayHost>
+			</ProtectedContent>
 		</SafeAreaProvider>
 	);
 }
 
 /** A stack that presents each route of its `(sheets)` directory as a page sheet. */
 export function AppStack() {
-	return <Stack screenOptions={getScreenOptions} screenLayout={renderScreenLayout} />;
+	const raiseLock = useRaiseLock();
+	return (
+		<Stack
+			screenOptions={getScreenOptions}
+			screenLayout={renderScreenLayout}
+			screenListeners={{ transitionStart: raiseLock, transitionEnd: raiseLock }}
+		/>
+	);
 }

@@ -141,5 +141,5 @@ test('a revoked session erases the confirmed records and keeps the unsent work',
 	await device.client.syncNow();
 
 	const directories = listStorageKeys(device).map((key) => key.split('/')[3]);
-	expect(directories.sort()).toEqual(['drafts', 'profile', 'queue']);
+	expect(directories.sort()).toEqual(['drafts', 'lock', 'profile', 'queue']);
 });
