@@ -1,3 +1,5 @@
+import { buildAppointments } from './appointments.mjs';
+import { buildConsultations } from './consultations.mjs';
 import { buildEvaluations } from './evaluations.mjs';
 import { buildPatients } from './patients.mjs';
 import { seedPractice } from './practice.mjs';
@@ -7,7 +9,12 @@ import { pushRecords } from './pushRecords.mjs';
  * Pushed in this order. Each returns `[{ entity, key, payload, createdAt, author }]`: the record's
  * id is `getSeedId(entity, key)`, and `author` names a test login (default 'owner').
  */
-export const RECORD_BUILDERS = [buildPatients, buildEvaluations];
+export const RECORD_BUILDERS = [
+	buildPatients,
+	buildEvaluations,
+	buildConsultations,
+	buildAppointments,
+];
 
 /** Adds whatever the demo practice lacks, and leaves edited and deleted records as they are. */
 export async function seedDemoPractice({ pool, catalogue, apiUrl }) {

@@ -19,4 +19,10 @@ export const BAR_ACTIONS = [
 		pathname: '/score-picker',
 		isPermitted: ({ canEdit }) => canEdit('evaluations'),
 	},
+	{
+		key: 'bookAppointment',
+		icon: 'calendar-outline',
+		pathname: '/appointment-form',
+		isPermitted: ({ canEdit }) => canEdit('calendar'),
+	},
 ];

@@ -1,3 +1,4 @@
+import { PatientCalendarTab } from '@/components/calendar/PatientCalendarTab';
 import { ChartsTab } from '@/components/charts/ChartsTab';
 import { SummaryTab } from '@/components/patients/SummaryTab';
 import { TreatmentsTab } from '@/components/treatments/TreatmentsTab';
@@ -19,5 +20,10 @@ export const RECORD_TABS = [
 		Content: ChartsTab,
 		isPermitted: ({ canView }) => canView('evaluations'),
 		isActionBarHidden: true,
+	},
+	{
+		key: 'calendar',
+		Content: PatientCalendarTab,
+		isPermitted: ({ canView }) => canView('calendar'),
 	},
 ];

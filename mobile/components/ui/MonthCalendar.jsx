@@ -13,14 +13,25 @@ export function buildCalendarTheme(colors) {
 		todayTextColor: colors.tint,
 		selectedDayBackgroundColor: colors.primary,
 		selectedDayTextColor: colors['primary-foreground'],
+		dotColor: colors.tint,
+		selectedDotColor: colors['primary-foreground'],
 		textMonthFontWeight: '600',
 		textDayFontWeight: '500',
 	};
 }
 
-/** A month grid. `value`, `minDate` and `maxDate` are YYYY-MM-DD strings. */
-export function MonthCalendar({ value, minDate, maxDate, onChange }) {
+/** A month grid, with a dot under each of `markedDates`. Every date is a YYYY-MM-DD string. */
+export function MonthCalendar({
+	value,
+	minDate,
+	maxDate,
+	markedDates = [],
+	onChange,
+	onMonthChange,
+}) {
 	const { colors, scheme } = useTheme();
+	const markings = Object.fromEntries(markedDates.map((date) => [date, { marked: true }]));
+	if (value) markings[value] = { ...markings[value], selected: true };
 	return (
 		<Calendar
 			// The library reads `theme` only when it mounts.
@@ -33,11 +44,12 @@ export function MonthCalendar({ value, minDate, maxDate, onChange }) {
 			hideExtraDays
 			enableSwipeMonths
 			disableAllTouchEventsForDisabledDays
-			markedDates={value ? { [value]: { selected: true } } : undefined}
+			markedDates={markings}
 			renderArrow={(direction) => (
 				<Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} color="tint" />
 			)}
 			onDayPress={(day) => onChange(day.dateString)}
+			onMonthChange={(month) => onMonthChange?.(month.dateString)}
 		/>
 	);
 }

@@ -1,4 +1,5 @@
 import accounts from './accounts.json';
+import calendar from './calendar.json';
 import charts from './charts.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -15,6 +16,7 @@ import validation from './validation.json';
 
 export const en = {
 	accounts,
+	calendar,
 	charts,
 	common,
 	errors,

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -11,6 +12,7 @@ export default function TabsLayout() {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
 	const { haptics } = useServices();
+	const { canView } = usePermissions();
 	const insets = useSafeAreaInsets();
 
 	function getTabOptions(name, icon) {
@@ -39,6 +41,13 @@ export default function TabsLayout() {
 			}}
 		>
 			<Tabs.Screen name="patients" options={getTabOptions('patients', 'people')} />
+			<Tabs.Screen
+				name="calendar"
+				options={{
+					...getTabOptions('calendar', 'calendar'),
+					href: canView('calendar') ? undefined : null,
+				}}
+			/>
 			<Tabs.Screen name="scores" options={getTabOptions('scores', 'clipboard')} />
 			<Tabs.Screen name="more" options={getTabOptions('more', 'grid')} />
 		</Tabs>

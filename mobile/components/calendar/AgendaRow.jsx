@@ -1,0 +1,46 @@
+import { getAppointmentEnd } from '@curvalis/domain/calendar/selectAppointments';
+import { getPatientFlags } from '@curvalis/domain/patients/patientIndicators';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppointmentCard } from '@/components/calendar/AppointmentCard';
+import { PatientBadges } from '@/components/patients/PatientBadges';
+import { Badge } from '@/components/ui/Badge';
+import { useAppointmentDetails } from '@/hooks/useAppointmentDetails';
+import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { usePatientRecords } from '@/hooks/usePatientRecords';
+import { useRecord } from '@/hooks/useRecord';
+import { formatDuration } from '@/lib/formatAppointment';
+import { formatIsoDate, formatTime } from '@/lib/formatDate';
+import { formatPatientName } from '@/lib/formatPatient';
+
+/** An appointment in the list of `date`. One that began the day before shows its end instead. */
+export const AgendaRow = memo(function AgendaRow({ appointment, date, isOverlapping, onSelect }) {
+	const { t } = useTranslation();
+	const patient = useRecord('patient', appointment.patientId);
+	const evaluations = usePatientRecords('evaluation', appointment.patientId);
+	const getTemplate = useGetTemplate();
+	const details = useAppointmentDetails(appointment);
+	const [leadingTitle, leadingSubtitle] =
+		formatIsoDate(appointment.start) === date
+			? [formatTime(appointment.start), formatDuration(appointment.durationMin)]
+			: [t('calendar.until'), formatTime(getAppointmentEnd(appointment))];
+	if (!patient) return null;
+
+	return (
+		<AppointmentCard
+			leadingTitle={leadingTitle}
+			leadingSubtitle={leadingSubtitle}
+			title={formatPatientName(patient)}
+			details={details}
+			onPress={() => onSelect(appointment.id)}
+		>
+			<View className="max-w-[45%] items-end gap-1">
+				<PatientBadges {...getPatientFlags(evaluations, getTemplate)} />
+				{isOverlapping ? (
+					<Badge label={t('calendar.overlap.badge')} icon="copy-outline" tone="warning" />
+				) : null}
+			</View>
+		</AppointmentCard>
+	);
+});

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { BottomDialog } from '@/components/ui/BottomDialog';
+import { Button } from '@/components/ui/Button';
+import { GroupedCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { usePermissions } from '@/hooks/usePermissions';
+import { usePractitionerName } from '@/hooks/usePractitionerName';
+import { useRecord } from '@/hooks/useRecord';
+import { useRecordActions } from '@/hooks/useRecordActions';
+import { formatTimeRange, formatWeekdayDate } from '@/lib/formatAppointment';
+import { formatTime } from '@/lib/formatDate';
+import { showErrorToast, showSuccessToast } from '@/lib/toast';
+
+/** The details and permitted actions of an appointment; open while `appointmentId` names one. */
+export function AppointmentDialog({ appointmentId, canOpenRecord = false, onClose }) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+	const { deleteRecord } = useRecordActions();
+	const confirm = useConfirm();
+	const currentDate = useCurrentDate();
+	const getPractitionerName = usePractitionerName();
+	const appointment = useRecord('appointment', appointmentId);
+	const patientLabel = usePatientLabel(appointment?.patientId);
+	if (!appointment) return null;
+
+	const { patientId } = appointment;
+	const date = formatWeekdayDate(appointment.start, currentDate);
+
+	function openRoute(pathname, params) {
+		onClose();
+		router.navigate({ pathname, params });
+	}
+
+	async function cancelAppointment() {
+		onClose();
+		const time = formatTime(appointment.start);
+		const isConfirmed = await confirm({
+			title: t('calendar.cancel.title'),
+			message: t('calendar.cancel.message', { patient: patientLabel, date, time }),
+			confirmLabel: t('calendar.cancel.action'),
+			cancelLabel: t('calendar.cancel.keep'),
+			isDestructive: true,
+		});
+		if (!isConfirmed) return;
+		await deleteRecord('appointment', appointment);
+		showSuccessToast(t('calendar.cancel.done'));
+	}
+
+	return (
+		<BottomDialog title={patientLabel} isOpen onClose={onClose}>
+			<GroupedCard>
+				<ListRow
+					icon="time-outline"
+					title={`${date}, ${formatTimeRange(appointment)}`}
+					subtitle={getPractitionerName(appointment)}
+				/>
+				{appointment.note.trim() ? (
+					<Text selectable className="px-3.5 py-3">
+						{appointment.note.trim()}
+					</Text>
+				) : null}
+			</GroupedCard>
+			{canEdit('consultations') ? (
+				<Button
+					label={t('patients.record.actions.startConsultation')}
+					onPress={() => openRoute('/consultation', { patientId, appointmentId })}
+				/>
+			) : null}
+			<GroupedCard>
+				{canOpenRecord ? (
+					<ListRow
+						icon="person-outline"
+						title={t('calendar.actions.openRecord')}
+						onPress={() => openRoute('/patient/[patientId]', { patientId })}
+					/>
+				) : null}
+				{canEdit('calendar') ? (
+					<ListRow
+						icon="create-outline"
+						title={t('calendar.actions.edit')}
+						onPress={() => openRoute('/appointment-form', { appointmentId })}
+					/>
+				) : null}
+				{canEdit('calendar') ? (
+					<ListRow
+						icon="close-circle-outline"
+						tone="destructive"
+						title={t('calendar.cancel.action')}
+						onPress={() => cancelAppointment().catch(showErrorToast)}
+					/>
+				) : null}
+			</GroupedCard>
+		</BottomDialog>
+	);
+}

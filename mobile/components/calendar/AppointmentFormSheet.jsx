@@ -1,0 +1,72 @@
+import { dateSchema } from '@curvalis/domain/schemas/fields';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppointmentForm } from '@/components/calendar/AppointmentForm';
+import { MissingPatient } from '@/components/patients/MissingPatient';
+import { EmptyState, NotSharedState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Sheet } from '@/components/ui/Sheet';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+
+/** Opens AppointmentForm once the member may edit and the appointment or patient is loaded. */
+export function AppointmentFormSheet({ appointmentId, patientId, date }) {
+	const { t } = useTranslation();
+	const { canView, canEdit } = usePermissions();
+	const isLoaded = useIsLoaded('appointment');
+	const appointment = useRecord('appointment', appointmentId);
+	const [openedAppointment, setOpenedAppointment] = useState(appointment);
+	if (appointment && !openedAppointment) setOpenedAppointment(appointment);
+	const initialPatientId = openedAppointment?.patientId ?? patientId;
+	const patient = useRecord('patient', initialPatientId);
+
+	function renderBlockingState() {
+		if (!canView('calendar')) return <NotSharedState />;
+		if (!canEdit('calendar')) {
+			return (
+				<EmptyState
+					icon="lock-closed-outline"
+					tone="neutral"
+					title={t('calendar.form.readOnlyTitle')}
+					message={t('calendar.form.readOnlyMessage')}
+				/>
+			);
+		}
+		if (appointmentId && !openedAppointment) {
+			return (
+				<ScrollBody>
+					{isLoaded ? (
+						<EmptyState
+							icon="calendar-clear-outline"
+							tone="neutral"
+							title={t('calendar.form.notFoundTitle')}
+							message={t('calendar.form.notFoundMessage')}
+						/>
+					) : (
+						<SkeletonList rowCount={3} />
+					)}
+				</ScrollBody>
+			);
+		}
+		return initialPatientId && !patient ? <MissingPatient /> : null;
+	}
+
+	const blockingState = renderBlockingState();
+	if (blockingState) {
+		return (
+			<Sheet title={t(appointmentId ? 'calendar.form.editTitle' : 'calendar.add')}>
+				{blockingState}
+			</Sheet>
+		);
+	}
+
+	return (
+		<AppointmentForm
+			openedAppointment={openedAppointment}
+			initialPatientId={initialPatientId}
+			calendarDate={dateSchema.safeParse(date).data}
+		/>
+	);
+}

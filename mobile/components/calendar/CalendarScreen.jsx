@@ -1,0 +1,149 @@
+import { DAYS_PER_WEEK, listWeekDates, shiftDate } from '@curvalis/domain/calendar/localTime';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AgendaList } from '@/components/calendar/AgendaList';
+import { CalendarToolbar } from '@/components/calendar/CalendarToolbar';
+import { EmptyAgenda } from '@/components/calendar/EmptyAgenda';
+import { HOUR_AXIS_WIDTH, WeekGrid } from '@/components/calendar/WeekGrid';
+import { WeekStrip } from '@/components/calendar/WeekStrip';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { AddButton } from '@/components/ui/AddButton';
+import { NotSharedState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useCalendarDays } from '@/hooks/useCalendarDays';
+import { CALENDAR_VIEWS, useCalendarSelection } from '@/hooks/useCalendarSelection';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useServices } from '@/hooks/useServices';
+import { buildDayItems, buildWeekItems } from '@/lib/agendaItems';
+import { formatMonth } from '@/lib/formatAppointment';
+import { formatIsoDate } from '@/lib/formatDate';
+
+function buildMarkedDates(appointmentsByDate, { selectedDate, currentDate }) {
+	return Object.fromEntries(
+		Object.entries(appointmentsByDate).map(([date, { length }]) => [
+			date,
+			{ selected: date === selectedDate, today: date === currentDate, appointmentCount: length },
+		]),
+	);
+}
+
+function Agenda({ selection, appointmentsByDate, overlappingIds, currentTime }) {
+	const { t } = useTranslation();
+	const canAdd = usePermissions().canEdit('calendar');
+	const { date, view, filter } = selection;
+	const dates = view === 'day' ? [date] : listWeekDates(date);
+	const days = dates.map((dayDate) => ({
+		date: dayDate,
+		appointments: appointmentsByDate[dayDate],
+	}));
+	const items =
+		view === 'day' ? buildDayItems(days[0], currentTime) : buildWeekItems(days, currentTime);
+
+	function openNewAppointmentForm() {
+		router.navigate({ pathname: '/appointment-form', params: { date } });
+	}
+
+	if (items.length === 0) {
+		return (
+			<EmptyAgenda
+				view={view}
+				onAdd={canAdd ? openNewAppointmentForm : undefined}
+				onClearFilter={filter === 'mine' ? () => selection.selectFilter('everyone') : undefined}
+			/>
+		);
+	}
+
+	return (
+		<>
+			<AgendaList
+				key={[view, dates[0], filter].join('/')}
+				items={items}
+				overlappingIds={overlappingIds}
+				currentTime={currentTime}
+				header={
+					view === 'week' ? (
+						<WeekGrid
+							days={days}
+							overlappingIds={overlappingIds}
+							currentTime={currentTime}
+							onSelect={selection.openDay}
+						/>
+					) : null
+				}
+			/>
+			{canAdd ? <AddButton label={t('calendar.add')} onPress={openNewAppointmentForm} /> : null}
+		</>
+	);
+}
+
+function SpaceCalendar() {
+	const { t } = useTranslation();
+	const { haptics } = useServices();
+	const currentTime = useCurrentTime();
+	const currentDate = formatIsoDate(currentTime);
+	const selection = useCalendarSelection(currentDate);
+	const { date, view } = selection;
+	// A swipe reveals the marks of the adjacent weeks.
+	const { appointmentsByDate, overlappingIds } = useCalendarDays({
+		firstDate: shiftDate(listWeekDates(date)[0], -DAYS_PER_WEEK),
+		dayCount: 3 * DAYS_PER_WEEK,
+		practitionerId: selection.practitionerId,
+	});
+	const selectedDate = view === 'day' ? date : null;
+
+	function openDay({ dateString }) {
+		haptics.notifySelection();
+		selection.openDay(dateString);
+	}
+
+	return (
+		<Screen>
+			<TabHeader
+				title={formatMonth(date, currentDate)}
+				action={
+					<SegmentedControl
+						label={t('calendar.views.label')}
+						options={CALENDAR_VIEWS.map((value) => ({
+							value,
+							label: t(`calendar.views.${value}`),
+						}))}
+						value={view}
+						onChange={selection.selectView}
+					/>
+				}
+			/>
+			<SyncBanner className="mx-4 my-1" />
+			<CalendarToolbar selection={selection} />
+			<View style={{ paddingLeft: view === 'week' ? HOUR_AXIS_WIDTH : 0 }}>
+				<WeekStrip
+					date={date}
+					markedDates={buildMarkedDates(appointmentsByDate, { selectedDate, currentDate })}
+					onDayPress={openDay}
+					onSwipe={selection.selectDate}
+				/>
+			</View>
+			<Agenda
+				selection={selection}
+				appointmentsByDate={appointmentsByDate}
+				overlappingIds={overlappingIds}
+				currentTime={currentTime}
+			/>
+		</Screen>
+	);
+}
+
+export function CalendarScreen() {
+	const { t } = useTranslation();
+	if (usePermissions().canView('calendar')) return <SpaceCalendar />;
+
+	return (
+		<Screen>
+			<TabHeader title={t('calendar.title')} />
+			<NotSharedState />
+		</Screen>
+	);
+}

@@ -1,0 +1,121 @@
+import { partitionAppointments } from '@curvalis/domain/calendar/selectAppointments';
+import { FlashList } from '@shopify/flash-list';
+import { format, isSameYear } from 'date-fns';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppointmentCard } from '@/components/calendar/AppointmentCard';
+import { AppointmentDialog } from '@/components/calendar/AppointmentDialog';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { Text } from '@/components/ui/Text';
+import { useAppointmentDetails } from '@/hooks/useAppointmentDetails';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePatientRecords } from '@/hooks/usePatientRecords';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRefresh } from '@/hooks/useRefresh';
+import { formatTimeRange } from '@/lib/formatAppointment';
+
+const LIST_PADDING = 16;
+
+/** Returns the appointments, with the translation key of a heading before each group. */
+function buildItems(appointments, currentTime) {
+	const { upcoming, past } = partitionAppointments(appointments, currentTime);
+	return [
+		{ headingKey: upcoming.length > 0 ? 'upcoming' : 'noUpcoming' },
+		...upcoming,
+		...(past.length > 0 ? [{ headingKey: 'past' }, ...past] : []),
+	];
+}
+
+function PatientAppointmentRow({ appointment, currentTime, onSelect }) {
+	const details = useAppointmentDetails(appointment);
+	const { start } = appointment;
+	return (
+		<AppointmentCard
+			leadingTitle={format(start, 'd MMM')}
+			leadingSubtitle={format(start, isSameYear(start, currentTime) ? 'EEE' : 'yyyy')}
+			title={formatTimeRange(appointment)}
+			details={details}
+			onPress={() => onSelect(appointment.id)}
+		/>
+	);
+}
+
+export function PatientCalendarTab({ patientId }) {
+	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
+	const canAdd = usePermissions().canEdit('calendar');
+	const { refreshing, onRefresh } = useRefresh();
+	const currentTime = useCurrentTime();
+	const isLoaded = useIsLoaded('appointment');
+	const appointments = usePatientRecords('appointment', patientId);
+	const [selectedId, setSelectedId] = useState(null);
+
+	function openNewAppointmentForm() {
+		router.navigate({ pathname: '/appointment-form', params: { patientId } });
+	}
+
+	function renderItem({ item }) {
+		return item.headingKey ? (
+			<Text variant="label" role="heading" className="px-4 pb-1 pt-3.5">
+				{t(`calendar.record.${item.headingKey}`)}
+			</Text>
+		) : (
+			<PatientAppointmentRow
+				appointment={item}
+				currentTime={currentTime}
+				onSelect={setSelectedId}
+			/>
+		);
+	}
+
+	if (appointments.length === 0) {
+		return (
+			<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+				{isLoaded ? (
+					<EmptyState
+						icon="calendar-clear-outline"
+						title={t('calendar.record.emptyTitle')}
+						message={t(canAdd ? 'calendar.record.emptyMessage' : 'calendar.empty.readOnlyMessage')}
+						actionLabel={t('calendar.add')}
+						onAction={canAdd ? openNewAppointmentForm : undefined}
+					/>
+				) : (
+					<SkeletonList rowCount={3} />
+				)}
+			</ScrollBody>
+		);
+	}
+
+	return (
+		<>
+			<FlashList
+				data={buildItems(appointments, currentTime)}
+				keyExtractor={(item) => item.headingKey ?? item.id}
+				getItemType={(item) => (item.headingKey ? 'heading' : 'appointment')}
+				renderItem={renderItem}
+				ListHeaderComponent={
+					canAdd ? (
+						<Button
+							variant="tinted"
+							icon="add"
+							label={t('calendar.add')}
+							onPress={openNewAppointmentForm}
+							className="mx-4 mt-3"
+						/>
+					) : null
+				}
+				contentContainerStyle={{ paddingBottom: insets.bottom + LIST_PADDING }}
+				maintainVisibleContentPosition={{ disabled: true }}
+				refreshing={refreshing}
+				onRefresh={onRefresh}
+			/>
+			<AppointmentDialog appointmentId={selectedId} onClose={() => setSelectedId(null)} />
+		</>
+	);
+}

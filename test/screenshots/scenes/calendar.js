@@ -1,0 +1,69 @@
+import { set } from 'date-fns';
+
+async function pressButton(page, name) {
+	await page.getByRole('button', { name }).click();
+}
+
+/** Opens the Calendar tab in the middle of the demo practice's morning. */
+async function openCalendar(page) {
+	await page.clock.setSystemTime(set(new Date(), { hours: 10, minutes: 12 }));
+	await page.getByLabel('Calendar', { exact: true }).click();
+	await page.getByText('Home visit').waitFor();
+}
+
+export const scenes = [
+	{
+		name: 'views',
+		async run({ page, capture }) {
+			await openCalendar(page);
+			await capture('day');
+			await pressButton(page, 'Home visit');
+			await capture('appointment');
+			await pressButton(page, 'Cancel appointment');
+			await capture('cancel');
+			await pressButton(page, 'Keep appointment');
+			await page.getByRole('radio', { name: 'Week' }).click();
+			await capture('week');
+			await pressButton(page, 'Go to a date');
+			await capture('month');
+			await page.getByTestId(/rightArrow$/).click({ clickCount: 14, delay: 30 });
+			await page.getByRole('dialog').getByText('15', { exact: true }).click();
+			await page.getByRole('radio', { name: 'Mine' }).click();
+		},
+	},
+	{
+		name: 'form',
+		async run({ page, capture }) {
+			await openCalendar(page);
+			await pressButton(page, 'New appointment');
+			await capture('patient');
+			await pressButton(page, 'Moreau, Hélène');
+			await capture('new');
+			await page.getByLabel('Start time').fill('1045');
+			await capture('overlap');
+			await pressButton(page, 'Save');
+			await capture('confirm');
+			await page.context().setOffline(true);
+			await pressButton(page, 'Book anyway');
+		},
+	},
+	{
+		name: 'record',
+		async run({ page, capture }) {
+			await pressButton(page, 'Nguyen, Mai');
+			await page.getByRole('tab', { name: 'Calendar' }).last().click();
+			await capture('empty');
+			await pressButton(page, 'Back');
+			await pressButton(page, 'Moreau, Hélène');
+			await page.getByRole('tab', { name: 'Calendar' }).last().click();
+		},
+	},
+	{
+		name: 'read-only',
+		login: 'readonly',
+		async run({ page }) {
+			await openCalendar(page);
+			await pressButton(page, 'Home visit');
+		},
+	},
+];
