@@ -1,3 +1,4 @@
+import { readInputs } from '@curvalis/domain/evaluations/answerInputs';
 import { useCallback, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 
@@ -6,30 +7,36 @@ function isDraftOfVersion(draft, template) {
 	return Boolean(template.familyId) || draft.templateVersion === template.version;
 }
 
+/** The form restores `inputs`. `answers` lets "Not sent" show the draft like an evaluation. */
+function buildDraft(template, values) {
+	const answers = readInputs(template, values.inputs);
+	return { templateId: template.id, templateVersion: template.version, answers, ...values };
+}
+
 /**
  * The stored draft of one patient's score and side, or of the correction of `evaluation`.
- * `storeDraft(null)` removes it. Without `patientId` nothing is stored, because such a draft could
- * later be saved to the wrong patient.
+ * `openedEvaluation` is that record as it was when the correction began, before a restart too.
+ * `storeDraft(null)` removes the draft. Without `patientId` nothing is stored, because such a draft
+ * could later be saved to the wrong patient.
  */
 export function useEvaluationDraft({ template, patientId, side, evaluation }) {
 	const key = evaluation?.id ?? [template.id, side].filter(Boolean).join('.');
-	const { draft, saveDraft, clearDraft } = useDraft({ entity: 'evaluation', patientId, key });
+	const storedDraft = useDraft({ entity: 'evaluation', patientId, key });
+	const { draft, saveDraft, clearDraft } = storedDraft;
 	const [initialDraft] = useState(draft && isDraftOfVersion(draft, template) ? draft : null);
+	const [openedEvaluation] = useState(storedDraft.openedRecord ?? evaluation);
 	const [draftError, setDraftError] = useState(null);
-	const { id: templateId, version: templateVersion } = template;
 
 	const storeDraft = useCallback(
-		async (values) => {
+		(values) => {
 			if (!patientId) return;
-			try {
-				await (values ? saveDraft({ templateId, templateVersion, ...values }) : clearDraft());
-				setDraftError(null);
-			} catch (error) {
-				setDraftError(error);
-			}
+			const write = values
+				? saveDraft(buildDraft(template, values), openedEvaluation)
+				: clearDraft();
+			write.then(() => setDraftError(null), setDraftError);
 		},
-		[patientId, templateId, templateVersion, saveDraft, clearDraft],
+		[patientId, template, openedEvaluation, saveDraft, clearDraft],
 	);
 
-	return { initialDraft, draftError, storeDraft, clearDraft };
+	return { initialDraft, openedEvaluation, draftError, storeDraft, clearDraft };
 }

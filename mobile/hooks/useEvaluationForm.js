@@ -14,8 +14,10 @@ import { useRecord } from '@/hooks/useRecord';
 import { useServices } from '@/hooks/useServices';
 import { formatIsoDate } from '@/lib/formatDate';
 
-function getDefaultDetails({ template, evaluation, side }, consultation, startedAt) {
-	if (evaluation) return { day: formatIsoDate(evaluation.date), side: evaluation.side };
+function getDefaultDetails({ template, side }, { openedEvaluation, consultation, startedAt }) {
+	if (openedEvaluation) {
+		return { day: formatIsoDate(openedEvaluation.date), side: openedEvaluation.side };
+	}
 	return {
 		day: formatIsoDate(consultation ? min([consultation.date, startedAt]) : startedAt),
 		side: template.hasLaterality && side ? side : null,
@@ -27,20 +29,24 @@ function getDefaultDetails({ template, evaluation, side }, consultation, started
  * side?, consultationId?, evaluation? }` as the form was opened. `patient` is the one now chosen.
  */
 export function useEvaluationForm(target, patient) {
-	const { template, evaluation } = target;
+	const { template } = target;
 	const { clock } = useServices();
 	const getTemplate = useGetTemplate();
 	const evaluations = usePatientRecords('evaluation', patient?.id);
 	const consultation = useRecord('consultation', target.consultationId);
-	const { initialDraft, draftError, storeDraft, clearDraft } = useEvaluationDraft(target);
+	const { initialDraft, openedEvaluation, draftError, storeDraft, clearDraft } =
+		useEvaluationDraft(target);
 	const [startedAt, setStartedAt] = useState(initialDraft?.startedAt ?? clock.now().toISOString());
 	const [enteredDetails, setEnteredDetails] = useState(initialDraft?.details ?? {});
 
-	const defaultDetails = getDefaultDetails(target, consultation, startedAt);
+	const defaultDetails = getDefaultDetails(target, { openedEvaluation, consultation, startedAt });
 	const details = { ...defaultDetails, ...enteredDetails };
 	const { day, side } = details;
 	const prefills = patient ? getPrefills({ template, patient, evaluations, getTemplate, day }) : {};
-	const baseAnswers = readInputs(template, evaluation?.answers ?? mapValues(prefills, 'answer'));
+	const baseAnswers = readInputs(
+		template,
+		openedEvaluation?.answers ?? mapValues(prefills, 'answer'),
+	);
 	const answerState = useAnswers({ template, baseAnswers, initialInputs: initialDraft?.inputs });
 	const { answers, enteredInputs } = answerState;
 	const isDirty = !isEqual(answers, baseAnswers) || !isEqual(details, defaultDetails);
@@ -55,7 +61,11 @@ export function useEvaluationForm(target, patient) {
 		templateVersion: template.version,
 		answers,
 		side,
-		date: getEvaluationDate({ day, now: clock.now(), originalDate: evaluation?.date ?? startedAt }),
+		date: getEvaluationDate({
+			day,
+			now: clock.now(),
+			originalDate: openedEvaluation?.date ?? startedAt,
+		}),
 	};
 
 	return {
@@ -66,16 +76,17 @@ export function useEvaluationForm(target, patient) {
 		isDirty,
 		draftError,
 		clearDraft,
-		draftStartedAt: startedAt === initialDraft?.startedAt ? startedAt : null,
+		openedEvaluation,
+		isRestored: startedAt === initialDraft?.startedAt,
 		isSideMissing: Boolean(template.hasLaterality) && side === null,
 		mismatchedKeys: findIdentityMismatches(prefills, answers),
-		previousEvaluation: findPreviousEvaluation(evaluations, { ...evaluation, ...values }),
+		previousEvaluation: findPreviousEvaluation(evaluations, { ...openedEvaluation, ...values }),
 
 		changeDetails(newDetails) {
 			setEnteredDetails((current) => ({ ...current, ...newDetails }));
 		},
 
-		reset() {
+		resetForm() {
 			answerState.resetInputs(Object.keys(enteredInputs));
 			setEnteredDetails({});
 			setStartedAt(clock.now().toISOString());

@@ -19,7 +19,7 @@ export function useSaveEvaluation({ target, form, leaveForm }) {
 	const { createRecord, updateRecord } = useRecordActions();
 	const linkRecord = useConsultationLink(consultationId);
 	// If linking or clearing the draft fails, the retry updates this record instead of adding another.
-	const savedRecordRef = useRef(evaluation);
+	const savedRecordRef = useRef(form.openedEvaluation);
 
 	async function writeRecord() {
 		if (savedRecordRef.current) {

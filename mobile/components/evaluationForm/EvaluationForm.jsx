@@ -21,15 +21,17 @@ export function EvaluationForm({ template, patientId, side, consultationId, eval
 	const { haptics } = useServices();
 	const canSave = usePermissions().canEdit('evaluations');
 	const bodyRef = useRef(null);
-	const [openedEvaluation] = useState(evaluation);
 	const [chosenPatientId, setChosenPatientId] = useState(patientId);
 	// One of 'answer', 'choosePatient', 'confirmPatient' and 'resolveMismatch'.
 	const [step, setStep] = useState('answer');
 	const patient = useRecord('patient', chosenPatientId);
-	const target = { template, patientId, side, consultationId, evaluation: openedEvaluation };
+	const target = { template, patientId, side, consultationId, evaluation };
 	const form = useEvaluationForm(target, patient);
 	const isGuarded = form.isDirty && canSave && step !== 'choosePatient';
-	const leaveForm = useDiscardGuard(isGuarded, { onDiscard: form.clearDraft });
+	const leaveForm = useDiscardGuard(isGuarded, {
+		onDiscard: form.clearDraft,
+		canKeepDraft: Boolean(patientId) && !form.draftError,
+	});
 	const save = useSaveEvaluation({ target, form, leaveForm });
 	const title = formatSeriesTitle({ template, side: form.details.side });
 	const returnToAnswers = () => setStep('answer');

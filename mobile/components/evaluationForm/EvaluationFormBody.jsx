@@ -4,7 +4,7 @@ import { ItemList } from '@/components/answers/ItemList';
 import { LiveResultBar } from '@/components/answers/LiveResultBar';
 import { LiveSubscales } from '@/components/answers/LiveSubscales';
 import { DetailFields } from '@/components/evaluationForm/DetailFields';
-import { RestoredDraftNotice } from '@/components/evaluationForm/RestoredDraftNotice';
+import { DraftNotice } from '@/components/sync/DraftNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -33,18 +33,8 @@ export function EvaluationFormBody({ ref, target, form, patient, onChoosePatient
 	return (
 		<>
 			<ProgressBar label={t('evaluations.live.progress')} progress={answeredCount / itemCount} />
-			{form.draftError ? (
-				<Notice
-					role="alert"
-					tone="warning"
-					title={t('evaluations.draft.failed')}
-					className="mx-4 mt-2"
-				/>
-			) : null}
 			<ScrollBody>
-				{form.draftStartedAt ? (
-					<RestoredDraftNotice startedAt={form.draftStartedAt} onRestart={form.reset} />
-				) : null}
+				<DraftNotice draftForm={form} />
 				{evaluation?.reviewedAt ? (
 					<Notice tone="neutral" title={t('evaluations.form.clearsReview')} />
 				) : null}
