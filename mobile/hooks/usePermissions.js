@@ -1,4 +1,9 @@
-import { canEdit, canView, canViewAllergies } from '@curvalis/domain/permissions/permissions';
+import {
+	canDeletePatient,
+	canEdit,
+	canView,
+	canViewAllergies,
+} from '@curvalis/domain/permissions/permissions';
 import { useMemo } from 'react';
 
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
@@ -11,6 +16,7 @@ export function usePermissions() {
 			canView: (section) => space !== null && canView(space, section),
 			canEdit: (section) => space !== null && space.isWritable && canEdit(space, section),
 			canViewAllergies: space !== null && canViewAllergies(space),
+			canDeletePatient: space !== null && space.isWritable && canDeletePatient(space),
 			isOwner: space?.role === 'owner',
 		}),
 		[space],

@@ -14,15 +14,22 @@ export function createRecordTable(overlayContext) {
 	const idsByPatient = new Map();
 	const cachedPatientLists = new Map();
 	let cachedList = null;
+	let cachedDeletedList = null;
 
 	function findRecord(id) {
 		return overlays.has(id) ? overlays.get(id).record : confirmedRecords.get(id);
+	}
+
+	function listAllRecords() {
+		const createdIds = [...overlays.keys()].filter((id) => !confirmedRecords.has(id));
+		return [...confirmedRecords.keys(), ...createdIds].map(findRecord);
 	}
 
 	/** Updates the patient index and the cached lists after record `id` was `previous`. */
 	function reindexRecord(id, previous) {
 		const patientId = findRecord(id)?.patientId;
 		cachedList = null;
+		cachedDeletedList = null;
 		cachedPatientLists.delete(patientId);
 		if (previous?.patientId === patientId) return;
 
@@ -89,11 +96,14 @@ export function createRecordTable(overlayContext) {
 		},
 
 		listRecords() {
-			if (!cachedList) {
-				const createdIds = [...overlays.keys()].filter((id) => !confirmedRecords.has(id));
-				cachedList = [...confirmedRecords.keys(), ...createdIds].map(findRecord).filter(isLive);
-			}
+			cachedList ??= listAllRecords().filter(isLive);
 			return cachedList;
+		},
+
+		/** Once their deletion is confirmed, only an owner's patients stay in this list. */
+		listDeletedRecords() {
+			cachedDeletedList ??= listAllRecords().filter((record) => record?.deletedAt);
+			return cachedDeletedList;
 		},
 
 		listPatientRecords(patientId) {

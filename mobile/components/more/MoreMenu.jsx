@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { InvitationsRow } from '@/components/invitations/InvitationsRow';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Avatar } from '@/components/ui/Avatar';
@@ -7,11 +8,13 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useSession } from '@/hooks/useSession';
 
 export function MoreMenu() {
 	const { t } = useTranslation();
 	const { user } = useSession();
+	const { isOwner } = usePermissions();
 	return (
 		<Screen>
 			<TabHeader title={t('navigation.tabs.more')} />
@@ -28,10 +31,25 @@ export function MoreMenu() {
 				</GroupedCard>
 				<GroupedCard>
 					<ListRow
+						icon="people-outline"
+						title={t('sharing.settings.title')}
+						onPress={() => router.navigate('/space-settings')}
+					/>
+					{isOwner ? (
+						<ListRow
+							icon="trash-outline"
+							title={t('deletion.title')}
+							onPress={() => router.navigate('/recently-deleted')}
+						/>
+					) : null}
+				</GroupedCard>
+				<GroupedCard>
+					<ListRow
 						icon="albums-outline"
 						title={t('navigation.more.spaces')}
 						onPress={() => router.dismissTo('/spaces')}
 					/>
+					<InvitationsRow />
 				</GroupedCard>
 			</ScrollBody>
 		</Screen>

@@ -10,6 +10,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
+import { useDeletePatientAction } from '@/hooks/useDeletePatientAction';
 import { usePatientActions } from '@/hooks/usePatientActions';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
@@ -21,7 +22,8 @@ export function PatientRecord({ patientId }) {
 	const { tab: tabKey } = useLocalSearchParams();
 	const permissions = usePermissions();
 	const patient = useRecord('patient', patientId);
-	const menuActions = usePatientActions(MENU_ACTIONS, patientId);
+	const deleteAction = useDeletePatientAction(patient);
+	const menuActions = [...usePatientActions(MENU_ACTIONS, patientId), deleteAction].filter(Boolean);
 
 	if (!patient) {
 		return (

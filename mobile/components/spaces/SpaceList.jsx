@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { RoleBadge } from '@/components/spaces/RoleBadge';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { GroupedCard } from '@/components/ui/Card';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -24,12 +24,7 @@ function SpaceRow({ space, onPress }) {
 			leading={<Avatar icon="people" size="large" />}
 			title={space.name}
 			subtitle={details.filter(Boolean).join(' · ')}
-			trailing={
-				<Badge
-					label={t(`spaces.roles.${space.role}`)}
-					tone={space.role === 'owner' ? 'tint' : 'neutral'}
-				/>
-			}
+			trailing={<RoleBadge role={space.role} />}
 			onPress={onPress}
 		/>
 	);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { InvitationsNotice } from '@/components/invitations/InvitationsNotice';
 import { SpaceList } from '@/components/spaces/SpaceList';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Avatar } from '@/components/ui/Avatar';
@@ -46,6 +47,7 @@ export function SpacesScreen() {
 			</View>
 			<ScrollBody {...refreshProps}>
 				<SyncBanner />
+				<InvitationsNotice />
 				<SpaceList onCreate={openSpaceForm} />
 				{spaces.length > 0 ? (
 					<Button

@@ -2,13 +2,16 @@ import accounts from './accounts.json';
 import calendar from './calendar.json';
 import charts from './charts.json';
 import common from './common.json';
+import deletion from './deletion.json';
 import errors from './errors.json';
 import evaluations from './evaluations.json';
 import fields from './fields.json';
+import invitations from './invitations.json';
 import navigation from './navigation.json';
 import patients from './patients.json';
 import scores from './scores.json';
 import security from './security.json';
+import sharing from './sharing.json';
 import spaces from './spaces.json';
 import sync from './sync.json';
 import treatments from './treatments.json';
@@ -19,13 +22,16 @@ export const en = {
 	calendar,
 	charts,
 	common,
+	deletion,
 	errors,
 	evaluations,
 	fields,
+	invitations,
 	navigation,
 	patients,
 	scores,
 	security,
+	sharing,
 	spaces,
 	sync,
 	treatments,

@@ -1,0 +1,5 @@
+import { RecentlyDeletedScreen } from '@/components/deletion/RecentlyDeletedScreen';
+
+export default function RecentlyDeletedRoute() {
+	return <RecentlyDeletedScreen />;
+}

@@ -1,0 +1,5 @@
+import { SpaceSettingsScreen } from '@/components/sharing/SpaceSettingsScreen';
+
+export default function SpaceSettingsRoute() {
+	return <SpaceSettingsScreen />;
+}

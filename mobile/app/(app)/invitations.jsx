@@ -1,0 +1,5 @@
+import { InvitationsScreen } from '@/components/invitations/InvitationsScreen';
+
+export default function InvitationsRoute() {
+	return <InvitationsScreen />;
+}

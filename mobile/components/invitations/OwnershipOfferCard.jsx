@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { acceptOwnership, declineOwnership } from '@/api/membersApi';
+import { AnswerCard } from '@/components/invitations/AnswerCard';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { showSuccessToast } from '@/lib/toast';
+
+export function OwnershipOfferCard({ offer }) {
+	const { t } = useTranslation();
+	const sendRequest = useSharingRequest();
+	const [isOverFreeLimit, setIsOverFreeLimit] = useState(false);
+
+	async function acceptOffer() {
+		try {
+			await sendRequest(acceptOwnership, offer);
+			showSuccessToast(t('invitations.ownership.accepted', { name: offer.spaceName }));
+		} catch (error) {
+			if (error.code !== 'subscription_required') throw error;
+			setIsOverFreeLimit(true);
+		}
+	}
+
+	return (
+		<AnswerCard
+			spaceName={offer.spaceName}
+			role="owner"
+			senderName={offer.ownerName}
+			senderEmail={offer.ownerEmail}
+			onAccept={acceptOffer}
+			onDecline={() => sendRequest(declineOwnership, offer)}
+		>
+			<Text>{t('invitations.ownership.message')}</Text>
+			{isOverFreeLimit ? (
+				<Notice
+					role="alert"
+					aria-live="assertive"
+					tone="warning"
+					title={t('invitations.ownership.limitTitle')}
+					message={t('invitations.ownership.limitMessage')}
+				/>
+			) : null}
+		</AnswerCard>
+	);
+}

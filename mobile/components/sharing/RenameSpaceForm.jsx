@@ -1,0 +1,51 @@
+import { MAX_SPACE_NAME_LENGTH, spaceSchema } from '@curvalis/domain/schemas/space';
+import { useTranslation } from 'react-i18next';
+import { renameSpace } from '@/api/spacesApi';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
+import { FormField } from '@/components/ui/FormField';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { showSuccessToast } from '@/lib/toast';
+
+export function RenameSpaceForm({ space }) {
+	const { t } = useTranslation();
+	const sendRequest = useSharingRequest();
+	const { control, isDirty, submit, isSubmitting, submitError } = useSchemaForm({
+		schema: spaceSchema,
+		defaultValues: { name: space.name },
+		onSubmit: saveName,
+	});
+	const leaveForm = useDiscardGuard(isDirty);
+
+	async function saveName({ name }) {
+		await sendRequest(renameSpace, { spaceId: space.id, name });
+		leaveForm();
+		showSuccessToast(t('sharing.rename.saved'));
+	}
+
+	return (
+		<Sheet
+			title={t('sharing.rename.title')}
+			onSave={submit}
+			isSaving={isSubmitting}
+			error={submitError}
+		>
+			<ScrollBody>
+				{submitError ? null : <OfflineNotice title={t('sharing.connectionNeeded')} />}
+				<FormField
+					autoFocus
+					control={control}
+					name="name"
+					label={t('spaces.form.name')}
+					maxLength={MAX_SPACE_NAME_LENGTH}
+					autoCapitalize="words"
+					returnKeyType="done"
+					onSubmitEditing={submit}
+				/>
+			</ScrollBody>
+		</Sheet>
+	);
+}
