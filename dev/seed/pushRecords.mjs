@@ -15,7 +15,7 @@ export async function withSession({ pool, apiUrl }, user, callback) {
 }
 
 /** The change id is the same on every run, so the server applies the change only once. */
-function buildCreateChange(space, { entity, key, payload, createdAt }) {
+export function buildCreateChange(space, { entity, key, payload, createdAt }) {
 	return {
 		id: getSeedId('change', space.id, entity, key),
 		spaceId: space.id,

@@ -4,6 +4,7 @@ import { buildEvaluations } from './evaluations.mjs';
 import { buildPatients } from './patients.mjs';
 import { seedPractice } from './practice.mjs';
 import { pushRecords } from './pushRecords.mjs';
+import { seedDeletedPatient, seedInvitation } from './sharing.mjs';
 
 /**
  * Pushed in this order. Each returns `[{ entity, key, payload, createdAt, author }]`: the record's
@@ -26,5 +27,7 @@ export async function seedDemoPractice({ pool, catalogue, apiUrl }) {
 			console.warn(`Seed record ${entity} ${key} was rejected: ${error.code} (${error.message})`);
 		}
 	}
+	await seedDeletedPatient({ pool, apiUrl }, practice);
+	await seedInvitation(pool, practice);
 	return practice;
 }

@@ -1,6 +1,6 @@
-import { SECTIONS } from '@curvalis/domain/permissions/permissions';
+import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
 
-/** The members of the demo practice. They sign in like anyone else, with an e-mailed code. */
+/** The users of the demo practice. They sign in like anyone else, with an e-mailed code. */
 export const TEST_LOGINS = {
 	owner: {
 		email: 'sofia@example.org',
@@ -30,6 +30,19 @@ export const TEST_LOGINS = {
 		profession: 'nurse',
 		description: 'read-only member',
 		role: 'readonly',
-		permissions: Object.fromEntries(SECTIONS.map((section) => [section, 'view'])),
+		permissions: buildUniformPermissions('view'),
+	},
+	invitee: {
+		email: 'noah@example.org',
+		displayName: 'Noah Weiss',
+		profession: 'psychologist',
+		description: 'invited, and has not answered yet',
+		role: 'member',
+		permissions: {
+			...buildUniformPermissions('edit'),
+			identity: 'view',
+			treatments: 'view',
+			documents: 'none',
+		},
 	},
 };
