@@ -17,6 +17,8 @@ export async function startBackend({ databaseUrl, hostname, port, allowedOrigins
 		SMTP_URL: inbox.smtpUrl,
 		MAIL_FROM: 'Curvalis <no-reply@curvalis.test>',
 		PUBLIC_URL: `http://${hostname}:${port}`,
+		// The preview's host. WebAuthn does not accept the IP address in PUBLIC_URL.
+		PASSKEY_RP_ID: 'localhost',
 		AUTH_SECRET: randomBytes(32).toString('hex'),
 		PORT: String(port),
 		ALLOWED_ORIGINS: allowedOrigins.join(','),

@@ -26,6 +26,19 @@ const settingsSchema = databaseSettingsSchema.extend({
 	PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
 	RXNAV_URL: httpUrl.default('https://rxnav.nlm.nih.gov/REST'),
 	ALLOWED_ORIGINS: commaSeparatedList.pipe(z.array(httpUrl)),
+	PASSKEY_RP_ID: z.hostname('must be a domain name').optional(),
+	PASSKEY_IOS_APP_IDS: commaSeparatedList.pipe(
+		z.array(z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must list <team id>.<bundle id> values')),
+	),
+	PASSKEY_ANDROID_PACKAGE: z.string().default('com.curvalis.app'),
+	PASSKEY_ANDROID_FINGERPRINTS: commaSeparatedList.pipe(
+		z.array(
+			z
+				.string()
+				.toUpperCase()
+				.regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must list SHA-256 fingerprints with colons'),
+		),
+	),
 	TRUSTED_PROXIES: commaSeparatedList.pipe(
 		z.array(
 			z.union(
@@ -63,5 +76,11 @@ export function readConfig(environment) {
 		rxnavUrl: settings.RXNAV_URL,
 		allowedOrigins: settings.ALLOWED_ORIGINS.map((url) => new URL(url).origin),
 		trustedProxies: settings.TRUSTED_PROXIES,
+		passkeys: {
+			rpId: settings.PASSKEY_RP_ID ?? new URL(settings.PUBLIC_URL).hostname,
+			iosAppIds: settings.PASSKEY_IOS_APP_IDS,
+			androidPackage: settings.PASSKEY_ANDROID_PACKAGE,
+			androidFingerprints: settings.PASSKEY_ANDROID_FINGERPRINTS,
+		},
 	};
 }

@@ -11,6 +11,8 @@ import { disableCaching } from './http/disableCaching.js';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
 import { createInvitationRouter } from './invitations/invitationRoutes.js';
 import { createMemberRouter } from './members/memberRoutes.js';
+import { createPasskeyRouter } from './passkeys/passkeyRoutes.js';
+import { createWellKnownRouter } from './passkeys/wellKnownRoutes.js';
 import { createSpaceRouter } from './spaces/spaceRoutes.js';
 import { createSyncRouter } from './sync/syncRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
@@ -32,12 +34,14 @@ export function createApp(dependencies) {
 
 	app.use('/auth', express.json({ limit: ANONYMOUS_BODY_LIMIT }));
 	app.use(createHealthRouter(dependencies));
+	app.use(createWellKnownRouter(dependencies));
 	app.use(createSignInRouter(dependencies));
 
 	// Every route below requires a session, and a large body is read only once there is one.
 	app.use(createAuthenticate(dependencies));
 	app.use(express.json({ limit: AUTHENTICATED_BODY_LIMIT }));
 	app.use(createSessionRouter(dependencies));
+	app.use(createPasskeyRouter(dependencies));
 	app.use(createUserRouter(dependencies));
 	app.use(createSpaceRouter(dependencies));
 	app.use(createMemberRouter(dependencies));

@@ -1,8 +1,7 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { HttpError } from '../http/HttpError.js';
-import { findSessionByToken, recordSessionUse } from './sessionQueries.js';
+import { findSessionByToken, getIdleCutoff, recordSessionUse } from './sessionQueries.js';
 
-export const SESSION_IDLE_TIMEOUT_DAYS = 30;
 // Saves a database write on most requests.
 const LAST_USE_RESOLUTION_MS = 5 * millisecondsInMinute;
 
@@ -20,15 +19,21 @@ export function createAuthenticate({ pool, clock }) {
 		}
 
 		const { session, user } = match;
+		if (!user) {
+			throw createUnauthorizedError(
+				'account_deleted',
+				`The user of session ${session.id} was deleted`,
+			);
+		}
 		if (session.revokedAt) {
 			throw createUnauthorizedError('session_revoked', `Session ${session.id} was revoked`);
 		}
 
 		const now = clock.now();
-		const idleMs = now - session.lastUsedAt;
-		if (idleMs >= SESSION_IDLE_TIMEOUT_DAYS * millisecondsInDay) {
+		if (session.lastUsedAt <= getIdleCutoff(now)) {
 			throw createUnauthorizedError('unauthenticated', `Session ${session.id} has expired`);
 		}
+		const idleMs = now - session.lastUsedAt;
 		if (idleMs >= LAST_USE_RESOLUTION_MS) await recordSessionUse(pool, session.id, now);
 
 		request.user = user;

@@ -13,7 +13,6 @@ function hashCode({ email, code, authSecret }) {
 /** Returns a new one-time code for `email`. Its previous code stops working. */
 export async function issueCode(database, { email, authSecret, now }) {
 	const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-	await database.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
 	await database.query(
 		`INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
 		ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
@@ -39,4 +38,8 @@ export async function consumeCode(database, { email, code, authSecret, now }) {
 		[email, hashCode({ email, code, authSecret })],
 	);
 	return deletion.rowCount === 1;
+}
+
+export async function deleteExpiredCodes(database, now) {
+	await database.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
 }

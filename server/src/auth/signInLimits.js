@@ -1,5 +1,6 @@
 import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 import { createRateLimit } from '../http/createRateLimit.js';
+import { getClientNetwork } from '../http/getClientNetwork.js';
 
 export const MAX_CODE_REQUESTS_PER_EMAIL = 5;
 export const MAX_VERIFICATIONS_PER_EMAIL = 15;
@@ -29,13 +30,16 @@ export function createSignInLimits({ pool }) {
 		windowSeconds: secondsInDay,
 	});
 
+	const countRequest = (ip) => requestsPerIp.consume(getClientNetwork(ip));
+
 	return {
+		countRequest,
 		async countCodeRequest({ email, ip }) {
-			await requestsPerIp.consume(ip);
+			await countRequest(ip);
 			await codeRequestsPerEmail.consume(email);
 		},
 		async countVerification({ email, ip }) {
-			await requestsPerIp.consume(ip);
+			await countRequest(ip);
 			await verificationsPerEmail.consume(email);
 		},
 		async resetEmailCounts(email) {

@@ -1,21 +1,22 @@
-import { createNameSchema } from '@curvalis/domain/schemas/name';
 import { codeRequestSchema, signInCodeSchema } from '@curvalis/domain/schemas/user';
 import { Router } from 'express';
 import { HttpError } from '../http/HttpError.js';
-import { findOrCreateUser } from '../users/userQueries.js';
+import { ceremonySchema } from '../passkeys/ceremonySchema.js';
+import { finishAuthentication, startAuthentication } from '../passkeys/passkeyAuthentication.js';
+import { findOrCreateUser, findUser } from '../users/userQueries.js';
 import { buildSignInMail } from './buildSignInMail.js';
+import { deviceNameSchema } from './deviceNameSchema.js';
 import { createSession } from './sessionQueries.js';
 import { consumeCode, issueCode } from './signInCodes.js';
 import { createSignInLimits } from './signInLimits.js';
 
-const MAX_DEVICE_NAME_LENGTH = 100;
-
 const verificationSchema = codeRequestSchema.extend({
 	code: signInCodeSchema,
-	deviceName: createNameSchema(MAX_DEVICE_NAME_LENGTH).nullish(),
+	deviceName: deviceNameSchema,
 });
 
-export function createSignInRouter({ config, pool, mailer, clock }) {
+export function createSignInRouter(dependencies) {
+	const { config, pool, mailer, clock } = dependencies;
 	const { authSecret } = config;
 	const limits = createSignInLimits({ pool });
 	const router = Router();
@@ -41,6 +42,20 @@ export function createSignInRouter({ config, pool, mailer, clock }) {
 		const user = await findOrCreateUser(pool, email);
 		const token = await createSession(pool, { userId: user.id, deviceName, now });
 		response.json({ token, user });
+	});
+
+	router.post('/auth/passkey/challenge', async (request, response) => {
+		await limits.countRequest(request.ip);
+		response.json({ options: await startAuthentication(dependencies) });
+	});
+
+	router.post('/auth/passkey/verify', async (request, response) => {
+		const { challenge, credential, deviceName } = ceremonySchema.parse(request.body);
+		await limits.countRequest(request.ip);
+
+		const userId = await finishAuthentication(dependencies, { challenge, credential });
+		const token = await createSession(pool, { userId, deviceName, now: clock.now() });
+		response.json({ token, user: await findUser(pool, userId) });
 	});
 
 	return router;

@@ -7,6 +7,7 @@ export function createRateLimit({ pool, name, limit, windowSeconds }) {
 		storeClient: pool,
 		tableName: 'rate_limits',
 		tableCreated: true,
+		clearExpiredByTimeout: false,
 		keyPrefix: name,
 		points: limit,
 		duration: windowSeconds,
@@ -25,4 +26,8 @@ export function createRateLimit({ pool, name, limit, windowSeconds }) {
 	}
 
 	return { consume, reset: (key) => limiter.delete(key) };
+}
+
+export async function deleteExpiredRateLimits(database, now) {
+	await database.query('DELETE FROM rate_limits WHERE expire <= $1', [now.getTime()]);
 }

@@ -1,4 +1,5 @@
 import { deleteOldInvitations } from '../invitations/invitationQueries.js';
+import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
 import { eraseExpiredPatients } from './eraseExpiredPatients.js';
 import { eraseExpiredSpaces } from './eraseExpiredSpaces.js';
 
@@ -9,4 +10,5 @@ export const SCHEDULED_JOBS = [
 	{ name: 'erase-expired-patients', cron: HOURLY, run: eraseExpiredPatients },
 	{ name: 'erase-expired-spaces', cron: HOURLY, run: eraseExpiredSpaces },
 	{ name: 'delete-old-invitations', cron: HOURLY, run: deleteOldInvitations },
+	{ name: 'delete-expired-credentials', cron: HOURLY, run: deleteExpiredCredentials },
 ];

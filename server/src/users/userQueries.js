@@ -12,6 +12,13 @@ export async function findOrCreateUser(database, email) {
 	return rows[0];
 }
 
+export async function findUser(database, userId) {
+	const { rows } = await database.query(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [
+		userId,
+	]);
+	return rows[0] ?? null;
+}
+
 /** Returns the updated user. An omitted field keeps its value. */
 export async function updateProfile(database, userId, { displayName, profession }) {
 	const { rows } = await database.query(
@@ -27,4 +34,11 @@ export async function updateProfile(database, userId, { displayName, profession 
 /** Serialises the transactions that check a per-user limit. */
 export async function lockUser(client, userId) {
 	await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}
+
+/** Foreign keys remove the rest of the user's data. Invitations and codes hold only the address. */
+export async function deleteUser(database, { id, email }) {
+	await database.query('DELETE FROM invitations WHERE email = $1', [email]);
+	await database.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+	await database.query('DELETE FROM users WHERE id = $1', [id]);
 }

@@ -1,11 +1,13 @@
+import { createAccountDeletionSchema } from '@curvalis/domain/schemas/accountDeletion';
 import { profileSchema } from '@curvalis/domain/schemas/user';
 import { Router } from 'express';
 import { notifyUserSpacesChanged } from '../spaces/notifyUserSpacesChanged.js';
+import { deleteAccount } from './deleteAccount.js';
 import { updateProfile } from './userQueries.js';
 
 const profileUpdateSchema = profileSchema.partial();
 
-export function createUserRouter({ pool }) {
+export function createUserRouter({ pool, clock }) {
 	const router = Router();
 
 	router.get('/me', (request, response) => {
@@ -18,6 +20,12 @@ export function createUserRouter({ pool }) {
 		// A pulled space carries the names of its members.
 		await notifyUserSpacesChanged(pool, user.id);
 		response.json({ user });
+	});
+
+	router.delete('/me', async (request, response) => {
+		createAccountDeletionSchema(request.user.email).parse(request.body);
+		await deleteAccount({ pool, clock }, request.user);
+		response.status(204).end();
 	});
 
 	return router;

@@ -1,7 +1,7 @@
+import { SESSION_IDLE_TIMEOUT_DAYS } from '@curvalis/domain/security/sessionTimeout';
 import { createApiClient, signInUser } from '../../../../test/support/apiUsers.js';
 import { createManualClock } from '../../../../test/support/manualClock.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
-import { SESSION_IDLE_TIMEOUT_DAYS } from '../authenticate.js';
 
 const UNAUTHENTICATED = { status: 401, body: { error: { code: 'unauthenticated' } } };
 
