@@ -1,7 +1,10 @@
+import { use } from 'react';
+import { SpaceScope } from '@/components/providers/SpaceScope';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { CURRENT_SPACE_PREFERENCE } from '@/storage/loadPreferences';
 
-/** Returns the id of the space selected last, or null. */
+/** Returns the id of the enclosing SpaceScope, otherwise of the space selected last, or null. */
 export function useCurrentSpaceId() {
-	return useAccountStore('preferences', (values) => values[CURRENT_SPACE_PREFERENCE] ?? null);
+	const selectedId = useAccountStore('preferences', (values) => values[CURRENT_SPACE_PREFERENCE]);
+	return use(SpaceScope) ?? selectedId ?? null;
 }

@@ -1,10 +1,12 @@
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useCurrentSpaceId } from '@/hooks/useCurrentSpaceId';
 
-/** Returns whether an absent `entity` record means "none" rather than "not read or pulled yet". */
-export function useIsLoaded(entity) {
+/** Returns whether an absent record of `entities` means "none", not "not read or pulled yet". */
+export function useIsLoaded(...entities) {
 	const spaceId = useCurrentSpaceId();
-	const isRead = useAccountStore('records', (state) => state.loadedEntities.includes(entity));
+	const isRead = useAccountStore('records', (state) =>
+		entities.every((entity) => state.loadedEntities.includes(entity)),
+	);
 	const isPulled = useAccountStore('sync', (state) => state.pulledSpaceIds.includes(spaceId));
 	return isRead && isPulled;
 }

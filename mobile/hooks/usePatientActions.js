@@ -8,9 +8,12 @@ export function usePatientActions(actions, patientId) {
 	const permissions = usePermissions();
 	return actions
 		.filter((action) => action.isPermitted(permissions))
-		.map(({ key, icon, pathname }) => ({
+		.map(({ key, icon, pathname, tab }) => ({
 			label: t(`patients.record.actions.${key}`),
 			icon,
-			onPress: () => router.navigate({ pathname, params: { patientId } }),
+			onPress() {
+				if (tab) router.setParams({ tab });
+				router.navigate({ pathname, params: { patientId } });
+			},
 		}));
 }

@@ -70,8 +70,8 @@ export function listFieldRows(entity, values, context) {
 }
 
 /** Returns the filled `rows` as plain text. A single row needs no label. */
-export function formatFieldRows(rows) {
+export function formatFieldRows(rows, separator = '\n') {
 	const filledRows = rows.filter(({ text }) => text !== '');
 	if (filledRows.length === 1) return filledRows[0].text;
-	return filledRows.map(({ label, text }) => `${label}: ${text}`).join('\n');
+	return filledRows.map(({ label, text }) => `${label}: ${text}`).join(separator);
 }

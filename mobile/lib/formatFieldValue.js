@@ -16,7 +16,11 @@ const FORMATTERS = {
 	archivedAt: formatInstant,
 	attachmentIds: formatCount,
 	bands: (bands) =>
-		bands.map(({ label, from, to }) => i18n.t('fields.band', { label, from, to })).join('\n'),
+		bands
+			.map(({ label, from, to }) =>
+				i18n.t('fields.band', { label, from: from ?? '…', to: to ?? '…' }),
+			)
+			.join('\n'),
 	birthDate: formatDate,
 	date: formatInstant,
 	durationMin: (count) => i18n.t('fields.minutes', { count }),

@@ -31,3 +31,8 @@ export function listConflictVersions(record, conflicts, pendingWrite) {
 	};
 	return [...replacedVersions, currentVersion];
 }
+
+/** Returns the version against which the differences of `version` are shown. */
+export function getComparedVersion(versions, version) {
+	return version.isCurrent ? versions.at(-2) : versions.at(-1);
+}

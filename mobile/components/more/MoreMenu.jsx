@@ -50,6 +50,11 @@ export function MoreMenu() {
 						onPress={() => router.dismissTo('/spaces')}
 					/>
 					<InvitationsRow />
+					<ListRow
+						icon="sync-outline"
+						title={t('sync.title')}
+						onPress={() => router.navigate('/sync')}
+					/>
 				</GroupedCard>
 			</ScrollBody>
 		</Screen>

@@ -6,6 +6,7 @@ import { PatientActionBar } from '@/components/patients/PatientActionBar';
 import { MENU_ACTIONS } from '@/components/patients/patientActions';
 import { PatientHeader } from '@/components/patients/PatientHeader';
 import { RECORD_TABS } from '@/components/patients/recordTabs';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -44,6 +45,7 @@ export function PatientRecord({ patientId }) {
 				action={<MenuButton title={formatPatientLabel(patient)} actions={menuActions} />}
 			/>
 			<PatientHeader patient={patient} />
+			<SyncBanner className="mx-4 mt-0.5" />
 			<TabStrip
 				options={tabs.map(({ key }) => ({ value: key, label: t(`patients.record.tabs.${key}`) }))}
 				value={selectedTab.key}

@@ -1,5 +1,6 @@
 // An action opens `pathname` with the `patientId` parameter. `key` names its label under
 // `patients.record.actions`, and `isPermitted` receives the result of `usePermissions`.
+// With `tab`, it also selects the record tab on which the result appears.
 
 /** The entries of the record's "…" menu. */
 export const MENU_ACTIONS = [
@@ -13,6 +14,13 @@ export const MENU_ACTIONS = [
 
 /** The bottom bar: the first permitted action is the wide button, and the others are under "+". */
 export const BAR_ACTIONS = [
+	{
+		key: 'addNote',
+		icon: 'create-outline',
+		pathname: '/note-form',
+		tab: 'timeline',
+		isPermitted: ({ canEdit }) => canEdit('notes'),
+	},
 	{
 		key: 'runScore',
 		icon: 'clipboard-outline',

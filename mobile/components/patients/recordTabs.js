@@ -1,7 +1,9 @@
 import { PatientCalendarTab } from '@/components/calendar/PatientCalendarTab';
 import { ChartsTab } from '@/components/charts/ChartsTab';
 import { SummaryTab } from '@/components/patients/SummaryTab';
+import { TimelineTab } from '@/components/timeline/TimelineTab';
 import { TreatmentsTab } from '@/components/treatments/TreatmentsTab';
+import { listVisibleTimelineEntities } from '@/hooks/useTimeline';
 
 /**
  * The tabs of a patient record, in order. `key` is the `tab` route parameter and names the label
@@ -10,6 +12,11 @@ import { TreatmentsTab } from '@/components/treatments/TreatmentsTab';
  */
 export const RECORD_TABS = [
 	{ key: 'summary', Content: SummaryTab, isPermitted: () => true },
+	{
+		key: 'timeline',
+		Content: TimelineTab,
+		isPermitted: (permissions) => listVisibleTimelineEntities(permissions).length > 0,
+	},
 	{
 		key: 'treatments',
 		Content: TreatmentsTab,

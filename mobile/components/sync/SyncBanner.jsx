@@ -1,26 +1,18 @@
-import { useTranslation } from 'react-i18next';
+import { router } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
-import { useSyncNow } from '@/hooks/useSyncNow';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { formatSyncSummary, getSyncAppearance } from '@/lib/formatSyncSummary';
 
-/** Shows the offline state and unsent work. Renders nothing when all is synced. */
+/** Reports the connection and unsynced work, and opens Sync. Renders nothing when all is well. */
 export function SyncBanner({ className }) {
-	const { t } = useTranslation();
-	const { isOnline, pendingCount, rejectedCount } = useSyncStatus();
-	const syncNow = useSyncNow();
-	const messages = [
-		!isOnline && t('sync.banner.offline'),
-		pendingCount > 0 && t('sync.banner.pending', { count: pendingCount }),
-		rejectedCount > 0 && t('sync.banner.rejected', { count: rejectedCount }),
-	].filter(Boolean);
-	if (messages.length === 0) return null;
-
+	const summary = useSyncSummary();
+	if (!summary.failureKind && !summary.needsDecision && !summary.isPushSlow) return null;
 	return (
 		<Notice
-			tone={rejectedCount > 0 ? 'warning' : 'tint'}
-			icon={isOnline ? 'sync-outline' : 'cloud-offline-outline'}
-			title={messages.join(' · ')}
-			onPress={() => syncNow()}
+			{...getSyncAppearance(summary)}
+			title={formatSyncSummary(summary)}
+			aria-live="polite"
+			onPress={() => router.navigate('/sync')}
 			className={className}
 		/>
 	);

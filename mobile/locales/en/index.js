@@ -2,18 +2,21 @@ import accounts from './accounts.json';
 import calendar from './calendar.json';
 import charts from './charts.json';
 import common from './common.json';
+import conflicts from './conflicts.json';
 import deletion from './deletion.json';
 import errors from './errors.json';
 import evaluations from './evaluations.json';
 import fields from './fields.json';
 import invitations from './invitations.json';
 import navigation from './navigation.json';
+import notes from './notes.json';
 import patients from './patients.json';
 import scores from './scores.json';
 import security from './security.json';
 import sharing from './sharing.json';
 import spaces from './spaces.json';
 import sync from './sync.json';
+import timeline from './timeline.json';
 import treatments from './treatments.json';
 import validation from './validation.json';
 
@@ -22,18 +25,21 @@ export const en = {
 	calendar,
 	charts,
 	common,
+	conflicts,
 	deletion,
 	errors,
 	evaluations,
 	fields,
 	invitations,
 	navigation,
+	notes,
 	patients,
 	scores,
 	security,
 	sharing,
 	spaces,
 	sync,
+	timeline,
 	treatments,
 	validation,
 };

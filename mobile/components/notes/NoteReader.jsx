@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { NoteDetails } from '@/components/notes/NoteDetails';
+import { MissingPatient } from '@/components/patients/MissingPatient';
+import { EmptyState, NotSharedState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { usePatientRecords } from '@/hooks/usePatientRecords';
+import { usePermissions } from '@/hooks/usePermissions';
+
+function MissingNote({ noteId }) {
+	const { t } = useTranslation();
+	const { canView } = usePermissions();
+	if (!canView('notes')) return <NotSharedState />;
+	const textKey = noteId ? 'notFound' : 'cannotAdd';
+	return (
+		<EmptyState
+			icon={noteId ? 'reader-outline' : 'lock-closed-outline'}
+			tone="neutral"
+			title={t(`notes.${textKey}.title`)}
+			message={t(`notes.${textKey}.message`)}
+		/>
+	);
+}
+
+/** Shows the note `noteId` of the patient, or why there is none to show. */
+export function NoteReader({ patientId, noteId, onEdit }) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+	const patientLabel = usePatientLabel(patientId);
+	const note = usePatientRecords('note', patientId).find(({ id }) => id === noteId);
+
+	return (
+		<Sheet
+			title={t('notes.title')}
+			subtitle={patientLabel}
+			saveLabel={t('common.edit')}
+			onSave={note && canEdit('notes') ? onEdit : undefined}
+		>
+			{patientLabel ? (
+				<ScrollBody className="pt-1">
+					{note ? <NoteDetails note={note} /> : <MissingNote noteId={noteId} />}
+				</ScrollBody>
+			) : (
+				<MissingPatient />
+			)}
+		</Sheet>
+	);
+}

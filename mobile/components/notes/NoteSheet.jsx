@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoteEditor } from '@/components/notes/NoteEditor';
+import { NoteReader } from '@/components/notes/NoteReader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Sheet } from '@/components/ui/Sheet';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useDraft } from '@/hooks/useDraft';
+import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePatientLabel } from '@/hooks/usePatientLabel';
+
+/** Adds a note, or shows the note `noteId`. An edit that has a draft resumes at once. */
+export function NoteSheet({ patientId, noteId }) {
+	const { t } = useTranslation();
+	const patientLabel = usePatientLabel(patientId);
+	const isPatientKnown = useIsLoaded('patient') || patientLabel !== '';
+	const isNoteKnown = useIsLoaded('note') || !noteId;
+	const { draft } = useDraft({ entity: 'note', patientId, key: noteId });
+	const [isEditing, setIsEditing] = useState(!noteId || draft !== null);
+
+	if (!isPatientKnown || !isNoteKnown) {
+		return (
+			<Sheet title={t('notes.title')} subtitle={patientLabel}>
+				<ScrollBody>
+					<SkeletonList rowCount={2} />
+				</ScrollBody>
+			</Sheet>
+		);
+	}
+	if (isEditing) return <NoteEditor patientId={patientId} noteId={noteId} />;
+	return <NoteReader patientId={patientId} noteId={noteId} onEdit={() => setIsEditing(true)} />;
+}

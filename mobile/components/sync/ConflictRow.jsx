@@ -1,0 +1,30 @@
+import { FREE_TEXT_FIELDS } from '@curvalis/domain/entities';
+import { useTranslation } from 'react-i18next';
+import { SyncRow } from '@/components/sync/SyncRow';
+import { useMemberName } from '@/hooks/useMemberName';
+import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { useRecord } from '@/hooks/useRecord';
+import { useRecordTitle } from '@/hooks/useRecordTitle';
+import { getFieldLabel } from '@/lib/fieldRows';
+import { openConflict } from '@/lib/openRecord';
+
+export function ConflictRow({ item: conflict }) {
+	const { t } = useTranslation();
+	const { entity, entityId, patientId, field, authorId } = conflict;
+	const getMemberName = useMemberName();
+	const title = useRecordTitle(entity, useRecord(entity, entityId));
+	const patientLabel = usePatientLabel(patientId);
+	return (
+		<SyncRow
+			icon="git-merge-outline"
+			tone="warning"
+			title={title}
+			patientLabel={patientLabel}
+			status={t(FREE_TEXT_FIELDS.includes(field) ? 'conflicts.row.text' : 'conflicts.row.value', {
+				field: getFieldLabel(field),
+				name: getMemberName(authorId),
+			})}
+			onPress={() => openConflict(conflict)}
+		/>
+	);
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRejectedItems } from '@/hooks/useRejectedItems';
+import { showErrorToast } from '@/lib/toast';
+
+/** Retries the rejected `items` in their original order, so that a patient precedes its notes. */
+export function RetryAllButton({ items }) {
+	const { t } = useTranslation();
+	const { retryItem } = useRejectedItems();
+	const retryableItems = items.filter(({ canRetry }) => canRetry);
+
+	async function retryAll() {
+		for (const { id } of retryableItems) await retryItem(id);
+	}
+
+	const retry = useAsyncAction(retryAll, { onError: showErrorToast });
+	if (retryableItems.length < 2) return null;
+	return (
+		<Button
+			variant="plain"
+			label={t('sync.retryAll')}
+			isLoading={retry.isRunning}
+			onPress={() => retry.run()}
+		/>
+	);
+}

@@ -1,0 +1,80 @@
+import { TIMELINE_ENTITIES } from '@curvalis/domain/timeline/buildTimeline';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyTimeline } from '@/components/timeline/EmptyTimeline';
+import { TimelineDrafts } from '@/components/timeline/TimelineDrafts';
+import { TimelineRow } from '@/components/timeline/TimelineRow';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { Text } from '@/components/ui/Text';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { listVisibleTimelineEntities, useTimeline } from '@/hooks/useTimeline';
+
+/** Names the hidden kinds, so that their absence never reads as "there are none". */
+function HiddenKinds({ visibleEntities }) {
+	const { t } = useTranslation();
+	const hiddenEntities = TIMELINE_ENTITIES.filter((entity) => !visibleEntities.includes(entity));
+	if (hiddenEntities.length === 0) return null;
+	const kinds = hiddenEntities.map((entity) => t(`timeline.filters.${entity}`)).join(', ');
+	return (
+		<Text variant="secondary" className="pt-4 text-center">
+			{t('timeline.hiddenKinds', { kinds })}
+		</Text>
+	);
+}
+
+export function TimelineTab({ patientId }) {
+	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
+	const refreshProps = useRefresh();
+	const currentDate = useCurrentDate();
+	const getSyncMarks = useSyncMarks(patientId);
+	const visibleEntities = listVisibleTimelineEntities(usePermissions());
+	const [selectedFilter, setSelectedFilter] = useState('all');
+	const filter = visibleEntities.includes(selectedFilter) ? selectedFilter : 'all';
+	const entities = filter === 'all' ? visibleEntities : [filter];
+	const entries = useTimeline(patientId, entities);
+	const isLoaded = useIsLoaded(...entities);
+
+	return (
+		<>
+			<View className="px-4 pt-1.5">
+				<ChipGroup
+					isScrollable
+					label={t('timeline.filterLabel')}
+					options={['all', ...visibleEntities].map((value) => ({
+						value,
+						label: t(`timeline.filters.${value}`),
+					}))}
+					value={filter}
+					onChange={setSelectedFilter}
+				/>
+			</View>
+			<FlashList
+				key={filter}
+				data={entries}
+				keyExtractor={({ record }) => record.id}
+				getItemType={({ entity }) => entity}
+				renderItem={({ item }) => (
+					<TimelineRow {...item} {...getSyncMarks(item.record.id)} currentDate={currentDate} />
+				)}
+				ListHeaderComponent={<TimelineDrafts patientId={patientId} />}
+				ListEmptyComponent={
+					isLoaded ? <EmptyTimeline patientId={patientId} filter={filter} /> : <SkeletonList />
+				}
+				ListFooterComponent={<HiddenKinds visibleEntities={visibleEntities} />}
+				contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 + insets.bottom }}
+				// FlashList would otherwise insert a new entry above the visible area.
+				maintainVisibleContentPosition={{ disabled: true }}
+				{...refreshProps}
+			/>
+		</>
+	);
+}
