@@ -1,6 +1,7 @@
 import { buildAppointments } from './appointments.mjs';
 import { buildConsultations } from './consultations.mjs';
 import { buildEvaluations } from './evaluations.mjs';
+import { buildNotes } from './notes.mjs';
 import { buildPatients } from './patients.mjs';
 import { seedPractice } from './practice.mjs';
 import { pushRecords } from './pushRecords.mjs';
@@ -14,6 +15,7 @@ export const RECORD_BUILDERS = [
 	buildPatients,
 	buildEvaluations,
 	buildConsultations,
+	buildNotes,
 	buildAppointments,
 ];
 

@@ -1,23 +1,23 @@
 import { router } from 'expo-router';
+import { openEvaluation } from '@/lib/evaluationNavigation';
 
-const HREF_BUILDERS = {
-	consultation: ({ patientId, id }) => ({
-		pathname: '/consultation',
-		params: { patientId, ...(id && { consultationId: id }) },
-	}),
-	note: ({ patientId, id }) => ({
-		pathname: '/note-form',
-		params: { patientId, ...(id && { noteId: id }) },
-	}),
-	evaluation: ({ id }) => ({ pathname: '/evaluation', params: { evaluationId: id } }),
-	attachment: ({ id }) => ({ pathname: '/attachment', params: { attachmentId: id } }),
+function openRoute(pathname, params) {
+	router.navigate({ pathname, params });
+}
+
+const OPEN_BY_ENTITY = {
+	consultation: ({ patientId, id }) =>
+		openRoute('/consultation', { patientId, ...(id && { consultationId: id }) }),
+	note: ({ patientId, id }) => openRoute('/note-form', { patientId, ...(id && { noteId: id }) }),
+	evaluation: ({ id }) => openEvaluation(id),
+	attachment: ({ id }) => openRoute('/attachment', { attachmentId: id }),
 };
 
 /** Opens a record of the Timeline. A note or consultation without an `id` opens as a new one. */
 export function openRecord(entity, record) {
-	router.navigate(HREF_BUILDERS[entity](record));
+	OPEN_BY_ENTITY[entity](record);
 }
 
 export function openConflict({ spaceId, id }) {
-	router.navigate({ pathname: '/conflict', params: { spaceId, conflictId: id } });
+	openRoute('/conflict', { spaceId, conflictId: id });
 }
