@@ -1,5 +1,6 @@
 import cloneDeep from 'lodash/cloneDeep';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,6 +12,8 @@ import { showErrorToast } from '@/lib/toast';
 
 export const NEW_RECORD_DRAFT_KEY = 'new';
 
+const NO_FIELDS = [];
+
 /**
  * A `useSchemaForm` with a discard guard, whose changed fields are kept in an encrypted draft.
  * Mount it once the record `recordId` (undefined for a new one) is loaded, keyed by both ids.
@@ -19,6 +22,8 @@ export const NEW_RECORD_DRAFT_KEY = 'new';
  * change alters neither it nor the form, so `updateRecord` detects a conflict against it.
  *
  * - `getFormValues(openedRecord)` returns the values of the unchanged form.
+ * - `prefilledFields` are kept in a new record's draft even if unchanged, because their initial
+ *   values, such as the current time, would differ after a restart.
  * - `onSubmit(values, openedRecord)` saves. A form that stays open returns the saved record, which
  *   becomes the next `openedRecord`.
  * - `onSaved(savedRecord)` runs after the draft is removed, and usually calls `leaveForm`.
@@ -30,6 +35,7 @@ export function useDraftForm({
 	draftKey = recordId ?? NEW_RECORD_DRAFT_KEY,
 	schema,
 	getFormValues,
+	prefilledFields = NO_FIELDS,
 	onSubmit,
 	onSaved,
 }) {
@@ -55,9 +61,11 @@ export function useDraftForm({
 	const leaveForm = useDiscardGuard(isDirty, { onDiscard: clearDraft, canKeepDraft: !draftError });
 
 	useEffect(() => {
-		const write = isDirty ? saveDraft(changedValues, base.openedRecord) : clearDraft();
+		const prefilledValues = base.openedRecord ? {} : pick(base.values, prefilledFields);
+		const draftValues = { ...prefilledValues, ...changedValues };
+		const write = isDirty ? saveDraft(draftValues, base.openedRecord) : clearDraft();
 		write.then(() => setDraftError(null), setDraftError);
-	}, [isDirty, changedValues, base, saveDraft, clearDraft]);
+	}, [isDirty, changedValues, base, prefilledFields, saveDraft, clearDraft]);
 
 	async function saveValues(values) {
 		const submittedValues = cloneDeep(schemaForm.form.getValues());
@@ -77,6 +85,13 @@ export function useDraftForm({
 		setIsRestored(false);
 	}
 
+	/** Removes the draft and leaves without asking. */
+	async function discardForm() {
+		resetForm();
+		await clearDraft();
+		leaveForm();
+	}
+
 	return {
 		...schemaForm,
 		isDirty,
@@ -84,6 +99,7 @@ export function useDraftForm({
 		isRestored,
 		draftError,
 		resetForm,
+		discardForm,
 		leaveForm,
 	};
 }

@@ -56,14 +56,14 @@ export function AppointmentFields({ form, freeTimes, overlapWarning }) {
 					name="date"
 					as={DateField}
 					label={t('calendar.form.date')}
-					className="flex-[5]"
+					className="flex-[3]"
 				/>
 				<FormField
 					control={control}
 					name="time"
 					as={TimeField}
 					label={t('calendar.form.time')}
-					className="flex-[4]"
+					className="flex-[2]"
 				/>
 			</View>
 			{overlapWarning ? (

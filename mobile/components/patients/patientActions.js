@@ -15,6 +15,12 @@ export const MENU_ACTIONS = [
 /** The bottom bar: the first permitted action is the wide button, and the others are under "+". */
 export const BAR_ACTIONS = [
 	{
+		key: 'startConsultation',
+		icon: 'chatbubbles-outline',
+		pathname: '/consultation',
+		isPermitted: ({ canEdit }) => canEdit('consultations'),
+	},
+	{
 		key: 'addNote',
 		icon: 'create-outline',
 		pathname: '/note-form',

@@ -2,6 +2,9 @@ import { Calendar } from 'react-native-calendars';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/hooks/useTheme';
 
+// Fits six weeks, so that the arrows stay in position from one month to the next.
+const CALENDAR_STYLE = { minHeight: 356 };
+
 /** Returns the `theme` prop of react-native-calendars for the palette `colors`. */
 export function buildCalendarTheme(colors) {
 	return {
@@ -37,6 +40,7 @@ export function MonthCalendar({
 			// The library reads `theme` only when it mounts.
 			key={scheme}
 			theme={buildCalendarTheme(colors)}
+			style={CALENDAR_STYLE}
 			initialDate={value ?? minDate}
 			minDate={minDate}
 			maxDate={maxDate}

@@ -3,6 +3,7 @@ import calendar from './calendar.json';
 import charts from './charts.json';
 import common from './common.json';
 import conflicts from './conflicts.json';
+import consultations from './consultations.json';
 import deletion from './deletion.json';
 import errors from './errors.json';
 import evaluations from './evaluations.json';
@@ -26,6 +27,7 @@ export const en = {
 	charts,
 	common,
 	conflicts,
+	consultations,
 	deletion,
 	errors,
 	evaluations,

@@ -29,6 +29,8 @@ export const scenes = [
 			await page.getByTestId(/rightArrow$/).click({ clickCount: 14, delay: 30 });
 			await page.getByRole('dialog').getByText('15', { exact: true }).click();
 			await page.getByRole('radio', { name: 'Mine' }).click();
+			await capture('empty');
+			await page.getByRole('button', { name: 'Today', exact: true }).click();
 		},
 	},
 	{

@@ -1,0 +1,89 @@
+import pick from 'lodash/pick';
+import { useTranslation } from 'react-i18next';
+import { ConsultationChangeNotice } from '@/components/consultations/ConsultationChangeNotice';
+import { ConsultationFields } from '@/components/consultations/ConsultationFields';
+import { ConsultationLayout } from '@/components/consultations/ConsultationLayout';
+import { ConsultationReader } from '@/components/consultations/ConsultationReader';
+import { TodayConsultationNotice } from '@/components/consultations/TodayConsultationNotice';
+import { DraftNotice } from '@/components/sync/DraftNotice';
+import { Button } from '@/components/ui/Button';
+import { CopyButton } from '@/components/ui/CopyButton';
+import { Notice } from '@/components/ui/Notice';
+import { useConsultationForm } from '@/hooks/useConsultationForm';
+import { useDeleteConsultation } from '@/hooks/useDeleteConsultation';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { useServices } from '@/hooks/useServices';
+import { EDITOR_FIELDS } from '@/lib/consultationForm';
+import { showSuccessToast } from '@/lib/toast';
+
+/**
+ * Edits the consultation `consultationId` and then calls `onEdited`, or starts a new one and then
+ * leaves the screen. Typed text stays on screen whatever a sync removes.
+ */
+export function ConsultationEditor({ patientId, consultationId, appointmentId, onEdited }) {
+	const { t } = useTranslation();
+	const { haptics } = useServices();
+	const { canEdit } = usePermissions();
+	const patient = useRecord('patient', patientId);
+	const { draftForm, consultation, save } = useConsultationForm({
+		patientId,
+		initialConsultationId: consultationId,
+		appointmentId,
+	});
+	const { openedRecord } = draftForm;
+	const deleteConsultation = useDeleteConsultation(draftForm.discardForm);
+	const canSave = Boolean(patient) && canEdit('consultations');
+	const storedId = openedRecord?.id ?? consultationId;
+
+	if (!draftForm.isDirty && (!canSave || (storedId && !consultation))) {
+		return <ConsultationReader patientId={patientId} consultationId={storedId} />;
+	}
+
+	function finishEditing(savedId) {
+		if (savedId === consultationId) onEdited();
+		else draftForm.leaveForm();
+		haptics.notifySuccess();
+		showSuccessToast(t('consultations.saved'));
+	}
+
+	return (
+		<ConsultationLayout
+			patientId={patientId}
+			consultation={consultation}
+			saveFirst={save}
+			error={draftForm.submitError}
+			// With the opened texts as its base, the server refuses to delete a change that was not read.
+			onDelete={() => deleteConsultation({ ...consultation, ...pick(openedRecord, EDITOR_FIELDS) })}
+			headerButton={
+				canSave ? (
+					<Button
+						variant="plain"
+						label={t('common.save')}
+						isLoading={draftForm.isSubmitting}
+						onPress={() => save(finishEditing)}
+					/>
+				) : null
+			}
+		>
+			{canSave ? (
+				<ConsultationChangeNotice draftForm={draftForm} consultation={consultation} />
+			) : (
+				<Notice
+					role="alert"
+					tone="warning"
+					title={t(`consultations.blocked.${patient ? 'forbidden' : 'patientDeleted'}`)}
+					message={t('notes.blocked.message')}
+				/>
+			)}
+			{storedId || draftForm.isSubmitting ? null : (
+				<TodayConsultationNotice patientId={patientId} />
+			)}
+			<DraftNotice draftForm={draftForm} />
+			<ConsultationFields form={draftForm.form} isReadOnly={!canSave} />
+			{canSave ? null : (
+				<CopyButton text={draftForm.form.getValues(['reason', 'note']).join('\n').trim()} />
+			)}
+		</ConsultationLayout>
+	);
+}

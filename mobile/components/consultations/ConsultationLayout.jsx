@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ConsultationScores } from '@/components/consultations/ConsultationScores';
+import { AllergyBanner } from '@/components/patients/AllergyBanner';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { openConflict } from '@/lib/openRecord';
+
+/**
+ * What the editor and the reader share: the header, the menu and the sections below `children`.
+ * `consultation` is undefined until a new one is saved. `saveFirst(callback)` saves whatever is
+ * being typed and, if that succeeds, calls `callback(consultationId)`.
+ */
+export function ConsultationLayout({
+	patientId,
+	consultation,
+	saveFirst,
+	headerButton,
+	error,
+	onDelete,
+	children,
+}) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+	const patient = useRecord('patient', patientId);
+	const patientLabel = usePatientLabel(patientId);
+	const getSyncMarks = useSyncMarks(patientId);
+	const { conflict } = getSyncMarks(consultation?.id);
+
+	/** Opens `pathname` with the ids of the patient and of the saved consultation. */
+	function saveAndOpen(pathname) {
+		saveFirst((consultationId) =>
+			router.navigate({ pathname, params: { patientId, consultationId } }),
+		);
+	}
+
+	const menuActions = [
+		canEdit('consultations') && {
+			label: t('consultations.delete.action'),
+			icon: 'trash-outline',
+			isDestructive: true,
+			onPress: onDelete,
+		},
+	].filter(Boolean);
+
+	return (
+		<Screen>
+			<ScreenHeader
+				title={t('consultations.title')}
+				subtitle={patientLabel}
+				action={
+					<View className="flex-row items-center gap-2 pr-2">
+						{consultation ? <MenuButton title={patientLabel} actions={menuActions} /> : null}
+						{headerButton}
+					</View>
+				}
+			/>
+			<ErrorNotice error={error} className="mx-4 mt-2" />
+			<ScrollBody>
+				{patient ? <AllergyBanner patient={patient} /> : null}
+				{conflict ? (
+					<Notice
+						tone="warning"
+						icon="git-merge-outline"
+						title={t('conflicts.mark')}
+						onPress={() => openConflict(conflict)}
+					/>
+				) : null}
+				{children}
+				{patient ? (
+					<ConsultationScores
+						patientId={patientId}
+						evaluationIds={consultation?.evaluationIds}
+						onRunScore={() => saveAndOpen('/score-picker')}
+					/>
+				) : null}
+			</ScrollBody>
+		</Screen>
+	);
+}
