@@ -1,7 +1,14 @@
+import { formatDistanceStrict } from 'date-fns';
 import { i18n } from '@/lib/i18n';
 
 /** Returns the user's text for an error's `code`. `error.message` is for programmers only. */
 export function getErrorMessage(error) {
+	if (error.code === 'rate_limited' && error.retryAfterSeconds) {
+		const delay = formatDistanceStrict(error.retryAfterSeconds * 1000, 0, {
+			roundingMethod: 'ceil',
+		});
+		return i18n.t('errors.rate_limited_with_delay', { delay });
+	}
 	return i18n.t([`errors.${error.code}`, 'errors.unknown']);
 }
 

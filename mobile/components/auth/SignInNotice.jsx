@@ -1,7 +1,7 @@
-import { formatDistanceStrict } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { getErrorMessage } from '@/lib/errorMessages';
 
 /** Says why signing in is not possible: no connection, or the last request's `error`. */
 export function SignInNotice({ error }) {
@@ -19,17 +19,14 @@ export function SignInNotice({ error }) {
 			/>
 		);
 	}
-	if (error?.code === 'rate_limited' && error.retryAfterSeconds) {
-		const delay = formatDistanceStrict(error.retryAfterSeconds * 1000, 0, {
-			roundingMethod: 'ceil',
-		});
+	if (error?.code === 'rate_limited') {
 		return (
 			<Notice
 				role="alert"
 				aria-live="assertive"
 				tone="warning"
 				icon="time-outline"
-				title={t('accounts.signIn.rateLimited', { delay })}
+				title={getErrorMessage(error)}
 			/>
 		);
 	}
