@@ -71,6 +71,10 @@ export default {
 		),
 		createScreenProject('ios', ['<rootDir>/test/screens/*.test.jsx']),
 		createScreenProject('android', ['<rootDir>/test/screens/*.acceptance.test.jsx']),
-		createNodeProject('browser', ['<rootDir>/test/browser/*.test.js']),
+		{
+			...createNodeProject('browser', ['<rootDir>/test/browser/*.test.js']),
+			globalSetup: '<rootDir>/test/support/browser/globalSetup.js',
+			globalTeardown: '<rootDir>/test/support/browser/globalTeardown.js',
+		},
 	],
 };

@@ -31,11 +31,11 @@ export function useEvaluationDraft({ template, patientId, side, evaluation }) {
 		(values) => {
 			if (!patientId) return;
 			const write = values
-				? saveDraft(buildDraft(template, values), openedEvaluation)
+				? saveDraft(buildDraft(template, { ...values, initialSide: side }), openedEvaluation)
 				: clearDraft();
 			write.then(() => setDraftError(null), setDraftError);
 		},
-		[patientId, template, openedEvaluation, saveDraft, clearDraft],
+		[patientId, template, side, openedEvaluation, saveDraft, clearDraft],
 	);
 
 	return { initialDraft, openedEvaluation, draftError, storeDraft, clearDraft };

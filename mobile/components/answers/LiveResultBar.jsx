@@ -13,7 +13,10 @@ function LiveNotices({ alerts, errorCode }) {
 	const { t } = useTranslation();
 	if (alerts.length === 0 && !errorCode) return null;
 	return (
-		<ScrollView className="max-h-[25%] grow-0" contentContainerClassName="gap-1.5 px-4 py-2">
+		<ScrollView
+			className="max-h-[25%] shrink-0 grow-0"
+			contentContainerClassName="gap-1.5 px-4 py-2"
+		>
 			{errorCode ? (
 				<Notice role="alert" tone="warning" title={t(`evaluations.errors.${errorCode}`)} />
 			) : null}

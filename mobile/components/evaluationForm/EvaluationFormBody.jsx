@@ -4,6 +4,7 @@ import { ItemList } from '@/components/answers/ItemList';
 import { LiveResultBar } from '@/components/answers/LiveResultBar';
 import { LiveSubscales } from '@/components/answers/LiveSubscales';
 import { DetailFields } from '@/components/evaluationForm/DetailFields';
+import { SideField } from '@/components/evaluationForm/SideField';
 import { DraftNotice } from '@/components/sync/DraftNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +16,7 @@ import { formatPrefillNotes } from '@/lib/formatPrefillNotes';
 /** `ref.validate()` highlights the errors, scrolls to the first and returns whether there is none. */
 export function EvaluationFormBody({ ref, target, form, patient, onChoosePatient }) {
 	const { t } = useTranslation();
-	const detailsRef = useRef(null);
+	const sideFieldRef = useRef(null);
 	const itemListRef = useRef(null);
 	const { template, evaluation } = target;
 	const { answerState } = form;
@@ -24,7 +25,7 @@ export function EvaluationFormBody({ ref, target, form, patient, onChoosePatient
 	useImperativeHandle(ref, () => ({
 		validate() {
 			const firstError = answerState.validate();
-			if (form.isSideMissing) detailsRef.current.focus();
+			if (form.isSideMissing) sideFieldRef.current.focus();
 			else if (firstError?.itemKey) itemListRef.current.scrollToItem(firstError.itemKey);
 			return !form.isSideMissing && firstError === null;
 		},
@@ -38,15 +39,18 @@ export function EvaluationFormBody({ ref, target, form, patient, onChoosePatient
 				{evaluation?.reviewedAt ? (
 					<Notice tone="neutral" title={t('evaluations.form.clearsReview')} />
 				) : null}
-				{patient || onChoosePatient ? (
-					<DetailFields
-						ref={detailsRef}
-						details={form.details}
-						patient={patient}
-						hasSide={template.hasLaterality}
-						hasSideError={form.isSideMissing && answerState.isValidated}
-						onChange={form.changeDetails}
-						onChoosePatient={onChoosePatient}
+				<DetailFields
+					patient={patient}
+					day={form.details.day}
+					onChangeDay={(day) => form.changeDetails({ day })}
+					onChoosePatient={onChoosePatient}
+				/>
+				{template.hasLaterality ? (
+					<SideField
+						ref={sideFieldRef}
+						side={form.details.side}
+						hasError={form.isSideMissing && answerState.isValidated}
+						onChange={(side) => form.changeDetails({ side })}
 					/>
 				) : null}
 				<ItemList

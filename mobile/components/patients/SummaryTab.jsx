@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { EvaluationDrafts } from '@/components/evaluations/EvaluationDrafts';
 import { LatestScores } from '@/components/evaluations/LatestScores';
 import { ContactsSection } from '@/components/patients/ContactsSection';
 import { NotSharedSection } from '@/components/patients/NotSharedSection';
@@ -12,6 +13,7 @@ export function SummaryTab({ patientId }) {
 	const { refreshing, onRefresh } = useRefresh();
 	return (
 		<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+			<EvaluationDrafts patientId={patientId} />
 			{canView('evaluations') ? (
 				<LatestScores patientId={patientId} />
 			) : (

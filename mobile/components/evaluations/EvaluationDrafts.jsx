@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { useAccountStore } from '@/hooks/useAccountStore';
+import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { usePermissions } from '@/hooks/usePermissions';
+import { formatSeriesTitle } from '@/lib/formatSeries';
+
+/** Links to the patient's evaluations that were started and never saved. The parent sets the gap. */
+export function EvaluationDrafts({ patientId }) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+	const getTemplate = useGetTemplate();
+	const draftItems = useAccountStore('drafts', ({ items }) => items).filter(
+		(item) => item.entity === 'evaluation' && item.patientId === patientId && !item.openedRecord,
+	);
+	if (!canEdit('evaluations')) return null;
+
+	return draftItems.map(({ id, value: { templateId, initialSide, details } }) => {
+		const side = details.side ?? initialSide;
+		const title = formatSeriesTitle({ template: getTemplate(templateId), side });
+		const params = { patientId, templateId, ...(initialSide && { side: initialSide }) };
+		return (
+			<Notice
+				key={id}
+				icon="time-outline"
+				title={t('evaluations.continueDraft', { title })}
+				onPress={() => router.push({ pathname: '/evaluation-form', params })}
+			/>
+		);
+	});
+}

@@ -1,0 +1,3 @@
+export default async function stopSharedPreview() {
+	await globalThis.sharedPreview.stop();
+}
