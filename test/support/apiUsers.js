@@ -72,6 +72,12 @@ export async function addMember(
 	});
 }
 
+/** Changes the access of `member` as `owner`. A section that `permissions` omits gets `none`. */
+export async function changeAccess(owner, space, member, { role = 'member', permissions }) {
+	const path = `/spaces/${space.id}/members/${member.user.id}`;
+	await owner.patch(path, { role, permissions }).expect(200);
+}
+
 export async function setSubscription(server, apiUser, { status, expiresAt = null }) {
 	await server.pool.query(
 		`INSERT INTO subscriptions (user_id, plan, status, expires_at) VALUES ($1, 'monthly', $2, $3)

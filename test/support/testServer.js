@@ -29,6 +29,7 @@ export async function startTestServer({ environment, ...overrides } = {}) {
 		url: `http://127.0.0.1:${server.port}`,
 		databaseUrl: database.url,
 		app: server.app,
+		dependencies,
 		pool: dependencies.pool,
 		mailbox,
 		async stop() {
