@@ -34,6 +34,9 @@ test.each([
 	['PORT', '70000'],
 	['ALLOWED_ORIGINS', '*'],
 	['TRUSTED_PROXIES', 'true'],
+	['PASSKEY_RP_ID', 'https://curvalis.test'],
+	['PASSKEY_IOS_APP_IDS', 'com.curvalis.app'],
+	['PASSKEY_ANDROID_FINGERPRINTS', 'AB:CD'],
 ])('names %s when it is %s', (name, value) => {
 	expect(() => readConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
 });

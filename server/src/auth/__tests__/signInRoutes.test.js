@@ -5,6 +5,7 @@ import {
 	signInUser,
 } from '../../../../test/support/apiUsers.js';
 import { createManualClock } from '../../../../test/support/manualClock.js';
+import { startServerProcess } from '../../../../test/support/serverProcess.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
 import {
 	MAX_CODE_REQUESTS_PER_EMAIL,
@@ -37,8 +38,12 @@ function verifyCode(code) {
 	return anonymous.post('/auth/verify', { email, code });
 }
 
+function getWrongCode(validCode) {
+	return validCode === '000000' ? '111111' : '000000';
+}
+
 function submitWrongCodes(count, validCode) {
-	return runConcurrently(count, () => verifyCode(validCode === '000000' ? '111111' : '000000'));
+	return runConcurrently(count, () => verifyCode(getWrongCode(validCode)));
 }
 
 describe('accounts', () => {
@@ -183,10 +188,39 @@ describe('rate limits', () => {
 		expect(response.status).toBe(200);
 	});
 
-	test('signs in 50 colleagues behind one IP address', async () => {
-		const apiUsers = await runConcurrently(50, () => signInUser(server, { displayName: null }));
+	test('signs in a clinic of 50 behind one IP address, each after a typo and a resend', async () => {
+		async function signInAfterTypo() {
+			const colleagueEmail = createUniqueEmail();
+			const code = getWrongCode(await requestSignInCode(server, colleagueEmail));
+			await anonymous.post('/auth/verify', { email: colleagueEmail, code }).expect(401);
+			return signInUser(server, { email: colleagueEmail, displayName: null });
+		}
+
+		const apiUsers = await runConcurrently(50, signInAfterTypo);
 
 		expect(new Set(apiUsers.map(({ user }) => user.id)).size).toBe(50);
+	});
+
+	test('shares its counts with another server process on the same database', async () => {
+		const otherServer = await startServerProcess({
+			environment: { DATABASE_URL: server.databaseUrl },
+		});
+		await runConcurrently(MAX_CODE_REQUESTS_PER_EMAIL, () => requestSignInCode(server, email));
+
+		const response = await createApiClient(otherServer).post('/auth/request', { email });
+		await otherServer.stop();
+
+		expect(response).toMatchObject(RATE_LIMITED);
+	});
+
+	test('throttles passkey challenges from an IP address that has reached its limit', async () => {
+		await exhaustIpLimit('192.0.2.4');
+
+		const response = await anonymous
+			.post('/auth/passkey/challenge')
+			.set('X-Forwarded-For', '192.0.2.4');
+
+		expect(response).toMatchObject(RATE_LIMITED);
 	});
 
 	test('throttles an IP address that has reached its limit', async () => {
