@@ -1,5 +1,6 @@
 import { buildAppointments } from './appointments.mjs';
 import { buildConsultations } from './consultations.mjs';
+import { seedDevices } from './devices.mjs';
 import { buildEvaluations } from './evaluations.mjs';
 import { buildNotes } from './notes.mjs';
 import { buildPatients } from './patients.mjs';
@@ -31,5 +32,6 @@ export async function seedDemoPractice({ pool, catalogue, apiUrl }) {
 	}
 	await seedDeletedPatient({ pool, apiUrl }, practice);
 	await seedInvitation(pool, practice);
+	await seedDevices(pool, practice);
 	return practice;
 }

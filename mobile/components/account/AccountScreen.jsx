@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AppearanceSection } from '@/components/account/AppearanceSection';
 import { ProfileCard } from '@/components/account/ProfileCard';
+import { SecuritySection } from '@/components/security/SecuritySection';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -19,6 +21,7 @@ export function AccountScreen() {
 			<ScreenHeader title={t('accounts.title')} />
 			<ScrollBody>
 				<ProfileCard />
+				<SecuritySection />
 				<AppearanceSection />
 				<Section footnote={t('accounts.signOut.footnote')}>
 					<Card>
@@ -29,6 +32,17 @@ export function AccountScreen() {
 							trailing={isSigningOut ? <Spinner color="destructive" /> : null}
 							disabled={isSigningOut}
 							onPress={confirmSignOut}
+						/>
+					</Card>
+				</Section>
+				<Section>
+					<Card>
+						<ListRow
+							icon="trash-outline"
+							tone="destructive"
+							hasChevron
+							title={t('security.deletion.title')}
+							onPress={() => router.push('/delete-account')}
 						/>
 					</Card>
 				</Section>

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useApi } from '@/hooks/useApi';
+import { usePasskeySignIn } from '@/hooks/usePasskeySignIn';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -21,6 +22,7 @@ export function SignInScreen() {
 	const { t } = useTranslation();
 	const api = useApi();
 	const { signOutReason } = useSession();
+	const passkeySignIn = usePasskeySignIn();
 	const { control, submit, isSubmitting, submitError } = useSchemaForm({
 		schema: codeRequestSchema,
 		defaultValues: { email: '' },
@@ -46,7 +48,7 @@ export function SignInScreen() {
 				</View>
 				<View className="gap-3">
 					{signOutReason ? <Notice title={getErrorMessage({ code: signOutReason })} /> : null}
-					<SignInNotice error={submitError} />
+					<SignInNotice error={submitError ?? passkeySignIn.error} />
 					<FormField
 						control={control}
 						name="email"
@@ -65,6 +67,15 @@ export function SignInScreen() {
 						isLoading={isSubmitting}
 						onPress={submit}
 					/>
+					{passkeySignIn.isSupported ? (
+						<Button
+							variant="secondary"
+							icon="key-outline"
+							label={t('security.passkeys.signIn')}
+							isLoading={passkeySignIn.isRunning}
+							onPress={passkeySignIn.run}
+						/>
+					) : null}
 					<Text variant="secondary" className="px-4 text-center">
 						{t('accounts.signIn.footnote')}
 					</Text>

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useApi } from '@/hooks/useApi';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsConnected } from '@/hooks/useIsConnected';
+
+/** Loads `fetchItems(api)` under the query key `name`, and again when the device reconnects. */
+export function useServerList(name, fetchItems) {
+	const api = useApi();
+	const isConnected = useIsConnected();
+	const { data, error, refetch } = useQuery({ queryKey: [name], queryFn: () => fetchItems(api) });
+	const refresh = useAsyncAction(() => refetch());
+
+	useEffect(() => {
+		if (isConnected) refetch({ cancelRefetch: false });
+	}, [isConnected, refetch]);
+
+	return {
+		items: data,
+		error,
+		reload: () => refetch(),
+		refreshProps: { refreshing: refresh.isRunning, onRefresh: refresh.run },
+	};
+}
