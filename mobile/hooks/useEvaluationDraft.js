@@ -24,7 +24,7 @@ export function useEvaluationDraft({ template, patientId, side, evaluation }) {
 	const storedDraft = useDraft({ entity: 'evaluation', patientId, key });
 	const { draft, saveDraft, clearDraft } = storedDraft;
 	const [initialDraft] = useState(draft && isDraftOfVersion(draft, template) ? draft : null);
-	const [openedEvaluation] = useState(storedDraft.openedRecord ?? evaluation);
+	const [openedEvaluation, setOpenedEvaluation] = useState(storedDraft.openedRecord ?? evaluation);
 	const [draftError, setDraftError] = useState(null);
 
 	const storeDraft = useCallback(
@@ -38,5 +38,12 @@ export function useEvaluationDraft({ template, patientId, side, evaluation }) {
 		[patientId, template, side, openedEvaluation, saveDraft, clearDraft],
 	);
 
-	return { initialDraft, openedEvaluation, draftError, storeDraft, clearDraft };
+	return {
+		initialDraft,
+		openedEvaluation,
+		reopenEvaluation: () => setOpenedEvaluation(evaluation),
+		draftError,
+		storeDraft,
+		clearDraft,
+	};
 }

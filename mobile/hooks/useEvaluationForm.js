@@ -34,7 +34,7 @@ export function useEvaluationForm(target, patient) {
 	const getTemplate = useGetTemplate();
 	const evaluations = usePatientRecords('evaluation', patient?.id);
 	const consultation = useRecord('consultation', target.consultationId);
-	const { initialDraft, openedEvaluation, draftError, storeDraft, clearDraft } =
+	const { initialDraft, openedEvaluation, reopenEvaluation, draftError, storeDraft, clearDraft } =
 		useEvaluationDraft(target);
 	const [startedAt, setStartedAt] = useState(initialDraft?.startedAt ?? clock.now().toISOString());
 	const [enteredDetails, setEnteredDetails] = useState(initialDraft?.details ?? {});
@@ -86,7 +86,9 @@ export function useEvaluationForm(target, patient) {
 			setEnteredDetails((current) => ({ ...current, ...newDetails }));
 		},
 
+		/** Discards the changes and starts again from the current record. */
 		resetForm() {
+			reopenEvaluation();
 			answerState.resetInputs(Object.keys(enteredInputs));
 			setEnteredDetails({});
 			setStartedAt(clock.now().toISOString());

@@ -40,7 +40,7 @@ export function useSaveEvaluation({ target, form, leaveForm }) {
 		if (evaluation) {
 			leaveForm();
 			showSuccessToast(t('evaluations.form.corrected'));
-		} else if (consultationId) {
+		} else if (consultationId && form.answerState.result.alerts.length === 0) {
 			leaveForm();
 			showSuccessToast(t('evaluations.form.linked', { title: formatSeriesTitle({ template }) }));
 		} else {

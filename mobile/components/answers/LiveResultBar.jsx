@@ -1,6 +1,7 @@
 import { formatTotal } from '@curvalis/domain/scoring/formatTotal';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { AlertNotices } from '@/components/evaluations/AlertNotices';
 import { BandBadge } from '@/components/evaluations/BandBadge';
 import { ScoreValue } from '@/components/evaluations/ScoreValue';
@@ -11,6 +12,12 @@ import { Text } from '@/components/ui/Text';
 
 function LiveNotices({ alerts, errorCode }) {
 	const { t } = useTranslation();
+	const announcement = alerts.join('. ');
+
+	useEffect(() => {
+		if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+	}, [announcement]);
+
 	if (alerts.length === 0 && !errorCode) return null;
 	return (
 		<ScrollView
