@@ -5,6 +5,7 @@ import { useSession } from '@/hooks/useSession';
 import { showErrorToast } from '@/lib/toast';
 
 export const CALENDAR_VIEWS = ['day', 'week'];
+export const CALENDAR_FILTERS = ['everyone', 'mine'];
 
 const ROUTE_ACTIONS = {
 	selectDate: (date) => router.setParams({ date }),

@@ -3,23 +3,20 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AgendaList } from '@/components/calendar/AgendaList';
-import { CalendarToolbar } from '@/components/calendar/CalendarToolbar';
+import { CalendarHeader } from '@/components/calendar/CalendarHeader';
 import { EmptyAgenda } from '@/components/calendar/EmptyAgenda';
 import { HOUR_AXIS_WIDTH, WeekGrid } from '@/components/calendar/WeekGrid';
 import { WeekStrip } from '@/components/calendar/WeekStrip';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AddButton } from '@/components/ui/AddButton';
 import { NotSharedState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCalendarDays } from '@/hooks/useCalendarDays';
-import { CALENDAR_VIEWS, useCalendarSelection } from '@/hooks/useCalendarSelection';
+import { useCalendarSelection } from '@/hooks/useCalendarSelection';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useServices } from '@/hooks/useServices';
 import { buildDayItems, buildWeekItems } from '@/lib/agendaItems';
-import { formatMonth } from '@/lib/formatAppointment';
 import { formatIsoDate } from '@/lib/formatDate';
 
 function buildMarkedDates(appointmentsByDate, { selectedDate, currentDate }) {
@@ -102,22 +99,7 @@ function SpaceCalendar() {
 
 	return (
 		<Screen>
-			<TabHeader
-				title={formatMonth(date, currentDate)}
-				action={
-					<SegmentedControl
-						label={t('calendar.views.label')}
-						options={CALENDAR_VIEWS.map((value) => ({
-							value,
-							label: t(`calendar.views.${value}`),
-						}))}
-						value={view}
-						onChange={selection.selectView}
-					/>
-				}
-			/>
-			<SyncBanner className="mx-4 my-1" />
-			<CalendarToolbar selection={selection} />
+			<CalendarHeader selection={selection} currentDate={currentDate} />
 			<View style={{ paddingLeft: view === 'week' ? HOUR_AXIS_WIDTH : 0 }}>
 				<WeekStrip
 					date={date}

@@ -66,9 +66,7 @@ export function ConsultationEditor({ patientId, consultationId, appointmentId, o
 				) : null
 			}
 		>
-			{canSave ? (
-				<ConsultationChangeNotice draftForm={draftForm} consultation={consultation} />
-			) : (
+			{canSave ? null : (
 				<Notice
 					role="alert"
 					tone="warning"
@@ -81,7 +79,10 @@ export function ConsultationEditor({ patientId, consultationId, appointmentId, o
 			)}
 			<DraftNotice draftForm={draftForm} />
 			<ConsultationFields form={draftForm.form} isReadOnly={!canSave} />
-			{canSave ? null : (
+			{/* Below the fields, so that it never pushes the caret under the keyboard. */}
+			{canSave ? (
+				<ConsultationChangeNotice draftForm={draftForm} consultation={consultation} />
+			) : (
 				<CopyButton text={draftForm.form.getValues(['reason', 'note']).join('\n').trim()} />
 			)}
 		</ConsultationLayout>

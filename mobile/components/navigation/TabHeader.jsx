@@ -5,8 +5,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
 
-/** The header of a tab: the space's name, which returns to Spaces, above a large `title`. */
-export function TabHeader({ title, action }) {
+/**
+ * The header of a tab: the space's name, which returns to Spaces, above a large `title`. With
+ * `onTitlePress` the title is a button, and `titleActionLabel` tells a screen reader what it does.
+ */
+export function TabHeader({ title, titleActionLabel, onTitlePress, action }) {
 	const { t } = useTranslation();
 	const space = useCurrentSpace();
 	return (
@@ -23,9 +26,21 @@ export function TabHeader({ title, action }) {
 				<Icon name="chevron-down" size={14} color="tint" />
 			</Pressable>
 			<View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
-				<Text variant="title" role="heading">
-					{title}
-				</Text>
+				{onTitlePress ? (
+					<Pressable
+						role="button"
+						aria-label={`${title}, ${titleActionLabel}`}
+						onPress={onTitlePress}
+						className="min-h-11 flex-row items-center gap-1 active:opacity-60"
+					>
+						<Text variant="title">{title}</Text>
+						<Icon name="caret-down" size={16} color="tint" />
+					</Pressable>
+				) : (
+					<Text variant="title" role="heading">
+						{title}
+					</Text>
+				)}
 				{action}
 			</View>
 		</View>
