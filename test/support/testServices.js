@@ -81,6 +81,7 @@ export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...ove
 		haptics: { notifySelection() {}, notifySuccess() {}, notifyError() {} },
 		keyStore: createMemoryKeyStore(),
 		keyValueStore: createMemoryKeyValueStore(),
+		passkeys: { isSupported: () => false },
 		protectAppSwitcher: async () => {},
 		...overrides,
 	};

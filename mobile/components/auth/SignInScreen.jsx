@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { requestCode } from '@/api/signInApi';
 import { CurveIllustration } from '@/components/auth/CurveIllustration';
+import { PasskeySignInButton } from '@/components/auth/PasskeySignInButton';
 import { SignInNotice } from '@/components/auth/SignInNotice';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -13,7 +14,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useApi } from '@/hooks/useApi';
-import { usePasskeySignIn } from '@/hooks/usePasskeySignIn';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -22,7 +22,6 @@ export function SignInScreen() {
 	const { t } = useTranslation();
 	const api = useApi();
 	const { signOutReason } = useSession();
-	const passkeySignIn = usePasskeySignIn();
 	const { control, submit, isSubmitting, submitError } = useSchemaForm({
 		schema: codeRequestSchema,
 		defaultValues: { email: '' },
@@ -48,7 +47,7 @@ export function SignInScreen() {
 				</View>
 				<View className="gap-3">
 					{signOutReason ? <Notice title={getErrorMessage({ code: signOutReason })} /> : null}
-					<SignInNotice error={submitError ?? passkeySignIn.error} />
+					<SignInNotice error={submitError} />
 					<FormField
 						control={control}
 						name="email"
@@ -67,15 +66,7 @@ export function SignInScreen() {
 						isLoading={isSubmitting}
 						onPress={submit}
 					/>
-					{passkeySignIn.isSupported ? (
-						<Button
-							variant="secondary"
-							icon="key-outline"
-							label={t('security.passkeys.signIn')}
-							isLoading={passkeySignIn.isRunning}
-							onPress={passkeySignIn.run}
-						/>
-					) : null}
+					<PasskeySignInButton />
 					<Text variant="secondary" className="px-4 text-center">
 						{t('accounts.signIn.footnote')}
 					</Text>
