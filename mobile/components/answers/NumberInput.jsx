@@ -73,7 +73,7 @@ export function NumberInput({ ref, item, input, errorCode, onChange, onNext }) {
 					submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
 					autoComplete="off"
 					autoCorrect={false}
-					selectTextOnFocus
+					selectTextOnFocus={Number.isFinite(input)}
 					onChangeText={(newText) => onChange({ text: newText, unit })}
 					onFocus={() => setIsFocused(true)}
 					onBlur={() => setIsFocused(false)}

@@ -11,7 +11,7 @@ export function LatestScoreReview({ evaluation }) {
 	const { canEdit } = usePermissions();
 	const markReviewed = useMarkReviewed();
 	return (
-		<View className="min-h-11 flex-row flex-wrap items-center gap-x-1.5 bg-destructive-surface px-3.5">
+		<View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-1.5 bg-destructive-surface px-3.5">
 			<Icon name="alert-circle" size={16} color="destructive" />
 			<Text className="grow text-sm font-semibold text-destructive">
 				{t('charts.review.needed')}

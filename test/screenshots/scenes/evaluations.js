@@ -1,7 +1,31 @@
 import { getPatientId } from '../../../dev/seed/patients.mjs';
 import { getSeedId } from '../../../dev/seed/seedValues.mjs';
+import { TEST_LOGINS } from '../../../dev/seed/testLogins.mjs';
+import { setSubscription, signInUser } from '../../support/apiUsers.js';
+import { pushRecord } from '../../support/changes.js';
+import { buildTemplate } from '../../support/factories.js';
 
 const LATEST_PHQ9_ID = getSeedId('evaluation', 'moreau/phq-9/2');
+
+const UNSCORED_TEMPLATE = buildTemplate({
+	title: 'Home visit checklist after discharge from hospital',
+	hasTotal: false,
+	bands: [],
+	items: [
+		{
+			key: 'aids',
+			label: 'Aids in use',
+			type: 'multi',
+			required: false,
+			options: ['Walking stick', 'Walking frame', 'Grab rails'].map((label) => ({
+				label,
+				points: 0,
+			})),
+		},
+		{ key: 'stairs', label: 'Steps to the front door', type: 'number', required: false, min: 0 },
+		{ key: 'comment', label: 'Comment', type: 'text', required: false },
+	],
+});
 
 function getFormLocation(templateId, patientKey) {
 	const location = `/evaluation-form?templateId=${templateId}`;
@@ -99,12 +123,51 @@ export const scenes = [
 		},
 	},
 	{
+		name: 'unscored',
+		async run({ page, server, capture }) {
+			const owner = await signInUser(server, TEST_LOGINS.owner);
+			await setSubscription(server, owner, { status: 'active' });
+			const { id } = await pushRecord(owner, server.practice.space, 'template', UNSCORED_TEMPLATE);
+			await page.goto(getFormLocation(id, 'papadakis'));
+			await pressButton(page, 'Save');
+			await capture('blank');
+			await page.getByRole('checkbox', { name: 'Walking frame' }).click();
+			await page.getByRole('checkbox', { name: 'Grab rails' }).click();
+			await fillItems(page, { stairs: '3' });
+			await capture('form');
+			await saveForm(page);
+		},
+	},
+	{
+		name: 'keep-draft',
+		location: `/patient/${getPatientId('moreau')}`,
+		async run({ page, capture }) {
+			await pressButton(page, 'Repeat PHQ-9');
+			await chooseOptions(page, [1]);
+			await pressButton(page, 'Close');
+			await capture('question');
+			await pressButton(page, 'Keep as draft');
+			await page.getByText('Continue your PHQ-9 draft').scrollIntoViewIfNeeded();
+		},
+	},
+	{
 		name: 'berg-balance',
 		location: getFormLocation('berg-balance', 'papadakis'),
 		async run({ page, capture }) {
 			await chooseOptions(page, [1]);
 			await capture('form');
 			await chooseOptions(page, [1, 0, 1, 1, 1, 2, 2, 1, 2, 2, 3, 2, 3], 1);
+			await saveForm(page);
+		},
+	},
+	{
+		name: 'das28-esr',
+		location: getFormLocation('das28-esr', 'bauer'),
+		async run({ page, capture }) {
+			await fillItems(page, { tenderJoints: '6', swollenJoints: '4', esr: '32abc' });
+			await capture('invalid');
+			await fillItems(page, { esr: '32', globalHealth: '55' });
+			await capture('form');
 			await saveForm(page);
 		},
 	},
@@ -126,14 +189,15 @@ export const scenes = [
 		name: 'result',
 		location: `/evaluation?evaluationId=${LATEST_PHQ9_ID}`,
 		async run({ page, capture }) {
-			await pressButton(page, 'Mark reviewed');
-			await capture('reviewed');
 			await pressButton(page, 'More actions');
 			await pressButton(page, 'Delete evaluation');
 			await capture('delete');
 			await pressButton(page, 'Cancel');
 			await pressButton(page, 'More actions');
 			await pressButton(page, 'Correct evaluation');
+			await capture('correct');
+			await pressButton(page, 'Close');
+			await pressButton(page, 'Mark reviewed');
 		},
 	},
 	{
