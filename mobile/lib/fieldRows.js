@@ -7,6 +7,10 @@ import { scoreEvaluation } from '@curvalis/domain/scoring/scoreEvaluation';
 import { formatFieldValue, formatPlainValue } from '@/lib/formatFieldValue';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 import { i18n } from '@/lib/i18n';
+import { en } from '@/locales/en';
+
+/** In display order. A field without a label, such as an id, is never shown. */
+const DISPLAYED_FIELDS = Object.keys(en.fields.labels);
 
 /** Returns the user's name for a field or a field group, such as "Birth date" or "Prescription". */
 export function getFieldLabel(field) {
@@ -56,17 +60,17 @@ function listAnswerRows(answers, template) {
  * item. `context` is `{ getMemberName, template }`.
  */
 export function listFieldRows(entity, values, context) {
-	return Object.keys(ENTITIES[entity].schema.shape)
-		.filter((field) => values[field] !== undefined && i18n.exists(`fields.labels.${field}`))
-		.flatMap((field) =>
-			field === 'answers'
-				? listAnswerRows(values.answers, context.template)
-				: {
-						key: field,
-						label: getFieldLabel(field),
-						text: formatFieldValue(entity, field, values[field], context),
-					},
-		);
+	const { shape } = ENTITIES[entity].schema;
+	const fields = DISPLAYED_FIELDS.filter((field) => field in shape && values[field] !== undefined);
+	return fields.flatMap((field) =>
+		field === 'answers'
+			? listAnswerRows(values.answers, context.template)
+			: {
+					key: field,
+					label: getFieldLabel(field),
+					text: formatFieldValue(entity, field, values[field], context),
+				},
+	);
 }
 
 /** Returns the filled `rows` as plain text. A single row needs no label. */

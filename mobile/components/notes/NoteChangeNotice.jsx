@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { DiffText } from '@/components/ui/DiffText';
 import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
 import { useMemberName } from '@/hooks/useMemberName';
 
 /** Says that `openedNote` was changed or deleted elsewhere. `note` is its current copy. */
@@ -27,10 +28,19 @@ export function NoteChangeNotice({ openedNote, note }) {
 			icon="git-merge-outline"
 			title={t('notes.changedElsewhere.title', { name: getMemberName(note.updatedBy) })}
 			message={t('notes.changedElsewhere.message')}
-		>
-			<Card className="mb-1 bg-background p-3">
+		/>
+	);
+}
+
+/** The text that replaced that of `openedNote`. It goes below the field, which it must not displace. */
+export function ChangedNoteText({ openedNote, note }) {
+	const { t } = useTranslation();
+	if (!note || note.text === openedNote.text) return null;
+	return (
+		<Section title={t('notes.changedElsewhere.currentText')}>
+			<Card className="px-3.5 py-3">
 				<DiffText text={note.text} comparedText={openedNote.text} />
 			</Card>
-		</Notice>
+		</Section>
 	);
 }

@@ -18,7 +18,7 @@ import { navigateBack } from '@/lib/navigateBack';
 import { openConflict } from '@/lib/openRecord';
 import { showSuccessToast } from '@/lib/toast';
 
-function DeleteNoteRow({ note }) {
+function DeleteNoteRow({ note, hasConflict }) {
 	const { t } = useTranslation();
 	const confirm = useConfirm();
 	const { deleteRecord } = useRecordActions();
@@ -26,7 +26,7 @@ function DeleteNoteRow({ note }) {
 	const deletion = useAsyncAction(async () => {
 		const isConfirmed = await confirm({
 			title: t('notes.delete.title'),
-			message: t('notes.delete.message'),
+			message: t(hasConflict ? 'notes.delete.conflictMessage' : 'notes.delete.message'),
 			confirmLabel: t('common.delete'),
 			isDestructive: true,
 		});
@@ -92,7 +92,7 @@ export function NoteDetails({ note }) {
 				</View>
 			</GroupedCard>
 			{canEdit('notes') ? (
-				<DeleteNoteRow note={note} />
+				<DeleteNoteRow note={note} hasConflict={Boolean(conflict)} />
 			) : (
 				<Notice tone="neutral" icon="lock-closed-outline" title={t('notes.readOnly')} />
 			)}

@@ -1,6 +1,6 @@
 import { noteSchema } from '@curvalis/domain/schemas/note';
 import { useTranslation } from 'react-i18next';
-import { NoteChangeNotice } from '@/components/notes/NoteChangeNotice';
+import { ChangedNoteText, NoteChangeNotice } from '@/components/notes/NoteChangeNotice';
 import { NoteReader } from '@/components/notes/NoteReader';
 import { DraftNotice } from '@/components/sync/DraftNotice';
 import { CopyButton } from '@/components/ui/CopyButton';
@@ -87,6 +87,7 @@ export function NoteEditor({ patientId, noteId }) {
 					inputClassName="min-h-64"
 				/>
 				{blockReason ? <CopyButton text={draftForm.form.getValues('text')} /> : null}
+				<ChangedNoteText openedNote={draftForm.openedRecord} note={note} />
 			</ScrollBody>
 		</Sheet>
 	);

@@ -17,10 +17,12 @@ export function FieldList({ rows, comparedRows = rows, tone, hidesEqualRows = fa
 	);
 
 	return (
-		<View className="gap-2.5">
+		<View className="gap-2">
 			{visibleRows.map(({ key, label, text }) => (
-				<View key={key} className="gap-0.5">
-					<Text variant="secondary">{label}</Text>
+				<View key={key} className="flex-row flex-wrap items-baseline gap-x-3 gap-y-0.5">
+					<Text variant="secondary" className="min-w-20 shrink">
+						{label}
+					</Text>
 					<DiffText
 						text={text || t('fields.notRecorded')}
 						comparedText={getComparedText(key)}

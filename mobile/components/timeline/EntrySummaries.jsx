@@ -5,6 +5,7 @@ import { BandBadge } from '@/components/evaluations/BandBadge';
 import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
+import { useMemberName } from '@/hooks/useMemberName';
 import { useTemplate } from '@/hooks/useTemplate';
 import { formatExcerpt } from '@/lib/formatExcerpt';
 import { formatSeriesTitle } from '@/lib/formatSeries';
@@ -35,9 +36,14 @@ function ConsultationSummary({ record }) {
 
 function NoteSummary({ record }) {
 	const { t } = useTranslation();
+	const getMemberName = useMemberName();
 	return (
 		<>
-			<Title>{t('fields.entities.note')}</Title>
+			<Title>
+				{record.updatedBy === record.authorId
+					? t('fields.entities.note')
+					: t('timeline.editedNote', { name: getMemberName(record.updatedBy) })}
+			</Title>
 			<Excerpt text={record.text} />
 		</>
 	);

@@ -8,7 +8,7 @@ import { TONES } from '@/constants/tones';
 export const DiffText = memo(function DiffText({ text, comparedText, tone = 'tint' }) {
 	const highlightClasses = twMerge('font-medium', TONES[tone].text, TONES[tone].surface);
 	return (
-		<Text selectable>
+		<Text selectable className="shrink">
 			{diffText(text, comparedText).map((segment, index) =>
 				segment.isChanged ? (
 					<Text key={index} className={highlightClasses}>
