@@ -10,12 +10,15 @@ function readBody({ data, status }, arrayField) {
 	return data;
 }
 
-/** Returns one `{ changeId, status, record?, error? }` per change, in order. */
+/** Returns `{ results, lostVersions? }`, with one `{ changeId, status, record?, error? }` a change. */
 export async function pushChanges(api, changes) {
-	return readBody(await api.post('/sync/push', { changes }), 'results').results;
+	return readBody(await api.post('/sync/push', { changes }), 'results');
 }
 
-/** Returns `{ spaces, records, cursor, hasMore }`. An empty pull waits up to `timeoutSeconds`. */
+/**
+ * Returns `{ spaces, records, cursor, hasMore, lostVersions? }`.
+ * An empty pull waits up to `timeoutSeconds`.
+ */
 export async function fetchPage(api, { cursor, timeoutSeconds, signal }) {
 	const response = await api.get('/sync', {
 		params: { since: cursor, timeoutSeconds },

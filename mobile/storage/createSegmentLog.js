@@ -80,7 +80,10 @@ export function createSegmentLog({ storage, directory, names, isCurrent }) {
 		try {
 			await storage.writeEntries(entries);
 		} catch (error) {
-			obsoleteNames.push(...entries.map(({ name }) => name));
+			const failedNames = entries.map(({ name }) => name);
+			obsoleteNames.push(...failedNames);
+			// A partial write must not keep the last free space from the user's own saves.
+			await storage.removeEntries(failedNames);
 			throw error;
 		}
 		unwrittenRecords.clear();
@@ -129,7 +132,8 @@ export function createSegmentLog({ storage, directory, names, isCurrent }) {
 			}
 			// Writing before removing means that an interruption leaves duplicates, never a gap.
 			await writeSegments();
-			await storage.removeEntries(obsoleteNames);
+			// Oldest first, so that an interruption never leaves an outdated copy as the latest.
+			for (const name of obsoleteNames.sort()) await storage.removeEntries([name]);
 			obsoleteNames = [];
 		},
 	};

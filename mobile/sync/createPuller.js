@@ -49,7 +49,7 @@ export function createPuller(context) {
 		);
 
 		applySpaces(page.spaces);
-		await receiveRecords(context, entityRecords);
+		await receiveRecords(context, entityRecords, page.lostVersions);
 		// Only an empty page proves that a missing record was not written during the paging.
 		if (!page.hasMore && entityRecords.length === 0) await restoreDetector.finishVerification();
 		await cache.flush();

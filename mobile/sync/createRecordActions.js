@@ -39,7 +39,16 @@ export function createRecordActions({ services, queue, stores, spaceId }) {
 		},
 
 		async deleteRecord(entity, openedRecord) {
-			const change = buildDeleteChange({ ...createHeader(), entity, openedRecord });
+			const seenConflictIds = getTable(spaceId, 'conflict')
+				.listRecords()
+				.filter(({ entityId }) => entityId === openedRecord.id)
+				.map(({ id }) => id);
+			const change = buildDeleteChange({
+				...createHeader(),
+				entity,
+				openedRecord,
+				seenConflictIds,
+			});
 			await queue.putItems([buildQueueItem(change, openedRecord)]);
 		},
 

@@ -1,4 +1,4 @@
-import { buildCreateChange, buildUpdateChange } from '@curvalis/domain/sync/buildChange';
+import { buildRecoveryChange } from '@curvalis/domain/sync/buildChange';
 
 import { createMutex } from '../storage/createMutex.js';
 import { buildQueueItem } from './buildQueueItem.js';
@@ -19,13 +19,13 @@ export function createRejectedActions({
 }) {
 	const runExclusive = createMutex();
 
-	/** Returns the change that writes a record lost by the server, or null if it is back. */
-	function buildRecoveryChange({ spaceId, entity, record }, id) {
-		const openedRecord = cache.getCollection(spaceId, entity).getRecord(record.id);
-		const fields = { id, spaceId, entity, entityId: record.id, values: record };
-		return openedRecord
-			? buildUpdateChange({ ...fields, openedRecord, createdAt: record.updatedAt })
-			: buildCreateChange({ ...fields, createdAt: record.createdAt });
+	/** Returns null when there is nothing left to send. */
+	function buildRetryChange({ kind, change, spaceId, entity, record }) {
+		// The server replays its answer to a known change id, so a retry needs a new one.
+		const id = services.createId();
+		if (kind === 'change') return { ...change, id };
+		const currentRecord = cache.getCollection(spaceId, entity).getRecord(record.id);
+		return buildRecoveryChange({ id, entity, lostRecord: record, currentRecord });
 	}
 
 	async function retryItem(id) {
@@ -33,12 +33,7 @@ export function createRejectedActions({
 		if (!item) return;
 		if (!canRetryItem(item)) throw new Error(`Item ${id} of kind ${item.kind} cannot be retried`);
 
-		// The server replays its answer to a known change id, so a retry needs a new one.
-		const changeId = services.createId();
-		const change =
-			item.kind === 'change'
-				? { ...item.change, id: changeId }
-				: buildRecoveryChange(item, changeId);
+		const change = buildRetryChange(item);
 		if (change) await queue.putItems([{ ...buildQueueItem(change, item), retriedItemId: id }]);
 		await rejected.removeItems([id]);
 	}

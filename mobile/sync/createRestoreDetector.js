@@ -1,21 +1,34 @@
-import { ENTITIES } from '@curvalis/domain/entities';
+import { ENTITIES, FREE_TEXT_FIELDS } from '@curvalis/domain/entities';
 
 import { buildLostRecord } from './rejectedItems.js';
 
-/** A patient stub has no `updatedAt`, and only the server writes conflicts. */
 function hasUserContent(entity, record) {
-	return entity !== 'conflict' && !record.deletedAt && record.updatedAt !== undefined;
+	// A patient stub has no `updatedAt`.
+	if (record.deletedAt || record.updatedAt === undefined) return false;
+	return entity !== 'conflict' || (!record.resolvedAt && FREE_TEXT_FIELDS.includes(record.field));
+}
+
+/** `lostVersions` are the ranges that the server gave out after a backup that it then restored. */
+function isVersionLost({ spaceId, version }, lostVersions) {
+	return lostVersions.some(
+		(range) =>
+			range.spaceId === spaceId && version > range.afterVersion && version <= range.toVersion,
+	);
 }
 
 /** Returns whether the server's `record` lacks a write that `cachedRecord` has. */
-function isRolledBack(entity, cachedRecord, record) {
+function isRolledBack({ entity, cachedRecord, record, lostVersions }) {
+	const isLost = isVersionLost(cachedRecord, lostVersions);
+	if (record.deletedAt) return isLost;
+
+	// The ranges are incomplete if the restored database took writes before its sync was reset.
+	const isOlder =
+		record.version < cachedRecord.version ||
+		(record.version === cachedRecord.version && record.updatedAt !== cachedRecord.updatedAt);
 	const isDifferent = (field) =>
 		JSON.stringify(record[field]) !== JSON.stringify(cachedRecord[field]);
-	// After a restore the server gives out the lost version numbers again.
-	const isVersionReused =
-		record.version === cachedRecord.version && record.updatedAt !== cachedRecord.updatedAt;
 	return (
-		(record.version < cachedRecord.version || isVersionReused) &&
+		(isLost || isOlder) &&
 		hasUserContent(entity, record) &&
 		ENTITIES[entity].editableFields.some(isDifferent)
 	);
@@ -61,17 +74,26 @@ export function createRestoreDetector({ services, cache, rejected, checkpoint })
 		},
 
 		/** Must resolve before the server's `records` replace the copies in `collection`. */
-		async observeRecords(collection, records) {
+		async observeRecords(collection, records, lostVersions) {
 			const { entity } = collection;
 			const lostRecords = [];
 			for (const record of records) {
 				const cachedRecord = collection.getRecord(record.id);
-				if (cachedRecord && isRolledBack(entity, cachedRecord, record)) {
+				if (cachedRecord && isRolledBack({ entity, cachedRecord, record, lostVersions })) {
 					lostRecords.push({ entity, record: cachedRecord });
 				}
 				unconfirmedRecords.get(collection)?.delete(record.id);
 			}
 			await preserveRecords(lostRecords);
+		},
+
+		/** Must resolve before the records `ids` are dropped from `collection` with their patient. */
+		observeRemovals({ entity, getRecord }, ids, lostVersions) {
+			return preserveRecords(
+				ids
+					.map((id) => ({ entity, record: getRecord(id) }))
+					.filter(({ record }) => record && isVersionLost(record, lostVersions)),
+			);
 		},
 
 		/** Removes from the cache the records that are still unconfirmed once all has been pulled. */

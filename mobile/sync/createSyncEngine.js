@@ -25,13 +25,13 @@ export function createSyncEngine(accountContext) {
 		isCacheLoaded = true;
 	}
 
-	/** Returns a server error instead of throwing it, so that a failing push does not stop pulls. */
+	/** Returns a server or storage error instead of throwing it, so that it does not stop pulls. */
 	async function pushAll() {
 		try {
 			while (queue.listItems().length > 0) await pushBatch(context);
 			return null;
 		} catch (error) {
-			if (error.status >= 500) return error;
+			if (error.status >= 500 || error.code === 'storage_failed') return error;
 			throw error;
 		}
 	}

@@ -6,7 +6,10 @@ import { buildRejectedChange, buildRejectedDraft } from './rejectedItems.js';
 
 const getId = ({ id }) => id;
 const findSpace = (spaces, spaceId) => spaces?.find(({ id }) => id === spaceId);
-const serializeAccess = (space) => JSON.stringify([space?.role, space?.permissions]);
+
+/** The epoch reveals a grant that was cached and then withdrawn, with no checkpoint in between. */
+const serializeAccess = (space) =>
+	JSON.stringify([space?.role, space?.permissions, space?.syncEpoch]);
 
 function purgeCollection(collection, space) {
 	const getVisibleCopy = (record) =>

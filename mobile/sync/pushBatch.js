@@ -20,7 +20,7 @@ function takeBatch(items) {
 	return batch;
 }
 
-/** Returns the results of a prefix of `changes`, halving a request that is refused as a whole. */
+/** Returns the response for a prefix of `changes`, halving a request that is refused as a whole. */
 async function sendChanges(api, changes) {
 	try {
 		return await pushChanges(api, changes);
@@ -28,7 +28,7 @@ async function sendChanges(api, changes) {
 		if (!REFUSED_REQUEST_CODES.includes(error.code)) throw error;
 		if (changes.length > 1)
 			return sendChanges(api, changes.slice(0, Math.ceil(changes.length / 2)));
-		return [{ changeId: changes[0].id, status: 'rejected', error }];
+		return { results: [{ changeId: changes[0].id, status: 'rejected', error }] };
 	}
 }
 
@@ -41,20 +41,28 @@ export async function pushBatch(context) {
 	const changes = takeBatch(queue.listItems()).map(({ change }) => change);
 	if (changes.length === 0) return;
 
-	const results = await sendChanges(api, changes);
-	const rejectedAt = services.clock.now().toISOString();
+	const { results, lostVersions } = await sendChanges(api, changes);
+	const receivedAt = services.clock.now().toISOString();
 	const rejectedItems = [];
+	const acceptedIds = [];
 	const entityRecords = [];
 	for (const { changeId, status, record, error } of results) {
 		const item = queue.getItem(changeId);
-		if (record) entityRecords.push([item.change.entity, record]);
+		const { entity, entityId, spaceId } = item.change;
 		if (status === 'rejected') {
-			rejectedItems.push(buildRejectedChange(item, { reason: error.code, rejectedAt }));
+			rejectedItems.push(buildRejectedChange(item, { reason: error.code, rejectedAt: receivedAt }));
+			if (record) entityRecords.push([entity, record]);
+		} else {
+			acceptedIds.push(changeId);
+			// A replay has no record once that is hidden, and the cached copy lacks the change.
+			entityRecords.push([entity, record ?? { id: entityId, spaceId, deletedAt: receivedAt }]);
 		}
 	}
 
+	// The move ends before the flush, which can fail: the user can retry an item once it is listed.
 	await rejected.putItems(rejectedItems);
-	await receiveRecords(context, entityRecords);
+	await queue.removeItems(rejectedItems.map(({ id }) => id));
+	await receiveRecords(context, entityRecords, lostVersions);
 	await cache.flush();
-	await queue.removeItems(results.map(({ changeId }) => changeId));
+	await queue.removeItems(acceptedIds);
 }

@@ -21,9 +21,11 @@ function groupByCollection(cache, entityRecords) {
 	return groups;
 }
 
-function removeChildren(cache, spaceId, patients) {
+async function removeChildren({ cache, restoreDetector }, spaceId, patients, lostVersions) {
 	for (const collection of cache.listCollections(spaceId)) {
-		collection.removeRecords(patients.flatMap(({ id }) => collection.listPatientRecordIds(id)));
+		const ids = patients.flatMap(({ id }) => collection.listPatientRecordIds(id));
+		await restoreDetector.observeRemovals(collection, ids, lostVersions);
+		collection.removeRecords(ids);
 	}
 }
 
@@ -31,17 +33,18 @@ function removeChildren(cache, spaceId, patients) {
  * Puts the server's copies, as `[entity, record]` pairs, in the cache. The caller flushes it.
  * Requests never overlap, so a received copy is always the server's latest.
  */
-export async function receiveRecords({ cache, restoreDetector }, entityRecords) {
+export async function receiveRecords(context, entityRecords, lostVersions = []) {
+	const { cache, restoreDetector } = context;
 	for (const [collection, recordsById] of groupByCollection(cache, entityRecords)) {
 		const records = [...recordsById.values()];
-		await restoreDetector.observeRecords(collection, records);
+		await restoreDetector.observeRecords(collection, records, lostVersions);
 
 		const isNew = (record) => !isSameCopy(collection.getRecord(record.id), record);
 		collection.putRecords(records.filter((record) => !isTombstone(record) && isNew(record)));
 		collection.removeRecords(records.filter(isTombstone).map(({ id }) => id));
 		if (collection.entity === 'patient') {
 			const deletedPatients = records.filter(({ deletedAt }) => deletedAt);
-			removeChildren(cache, collection.spaceId, deletedPatients);
+			await removeChildren(context, collection.spaceId, deletedPatients, lostVersions);
 		}
 	}
 }

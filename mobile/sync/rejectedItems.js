@@ -17,16 +17,15 @@ export function buildRejectedDraft(
 
 /** The id is derived from `record`, so that detecting the same loss twice lists it once. */
 export function buildLostRecord(entity, record, rejectedAt) {
-	return {
-		id: `${record.id}/${record.version}`,
-		kind: 'record',
-		reason: 'server_restored',
-		rejectedAt,
-		spaceId: record.spaceId,
-		entity,
-		patientId: entity === 'patient' ? record.id : record.patientId,
-		record,
-	};
+	const { spaceId } = record;
+	const patientId = entity === 'patient' ? record.id : record.patientId;
+	const rejection = { id: `${record.id}/${record.version}`, reason: 'server_restored', rejectedAt };
+	if (entity !== 'conflict') {
+		return { ...rejection, kind: 'record', spaceId, entity, patientId, record };
+	}
+	// A device cannot create a conflict, so the text that it held is kept as a draft, to be copied.
+	const value = { [record.field]: record.replacedValue };
+	return buildRejectedDraft({ spaceId, entity: record.entity, patientId, value }, rejection);
 }
 
 export function buildUnreadableEntry(entryName, rejectedAt) {

@@ -16,5 +16,7 @@ export const changeSchema = z.object({
 	payload: fieldValuesSchema.nullish().transform((payload) => payload ?? {}),
 	baseValues: fieldValuesSchema.nullish(),
 	baseVersion: z.int().min(0),
+	// In a delete: the conflicts about the record that had reached the device.
+	seenConflictIds: z.array(idSchema).optional(),
 	createdAt: instantSchema,
 });

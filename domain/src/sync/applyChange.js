@@ -37,6 +37,19 @@ function applyCreate(change, context) {
 	return 'applied';
 }
 
+/** A patient's conflicts are kept, like its other children, for a restore. */
+function listConflictsToDelete(recordSet, { entity, entityId }) {
+	if (entity === 'patient') return [];
+	return recordSet
+		.listRecords('conflict')
+		.filter((row) => row.entity === entity && row.entityId === entityId && !row.deletedAt);
+}
+
+/** An open conflict holds the only copy of a value, which a delete must not erase unseen. */
+function isUnseenConflict({ id, resolvedAt }, { seenConflictIds }) {
+	return !resolvedAt && seenConflictIds !== undefined && !seenConflictIds.includes(id);
+}
+
 function applyDelete(storedRecord, change, context) {
 	if (storedRecord.deletedAt) return 'applied';
 	const { entity, entityId, baseValues } = change;
@@ -46,18 +59,16 @@ function applyDelete(storedRecord, change, context) {
 	const contentFields = editableFields.filter((field) => !flagFields.includes(field));
 	const baseFields = contentFields.filter((field) => field in baseValues);
 	const comparedFields = baseFields.length > 0 ? baseFields : contentFields;
-	if (comparedFields.some((field) => hasChangedSinceBase(storedRecord, change, field))) {
+	const conflicts = listConflictsToDelete(recordSet, change);
+	if (
+		comparedFields.some((field) => hasChangedSinceBase(storedRecord, change, field)) ||
+		conflicts.some((conflict) => isUnseenConflict(conflict, change))
+	) {
 		throw new ChangeError('record_changed', `${entity} ${entityId} changed before the delete`);
 	}
 
 	recordSet.writeRecord(entity, buildRecord(storedRecord, change, { deletedAt }, context));
-	// A patient's conflicts are kept, like its other children, for a restore.
-	if (entity === 'patient') return 'applied';
-	for (const conflict of recordSet.listRecords('conflict')) {
-		if (conflict.entity === entity && conflict.entityId === entityId && !conflict.deletedAt) {
-			recordSet.writeRecord('conflict', { ...conflict, deletedAt });
-		}
-	}
+	for (const conflict of conflicts) recordSet.writeRecord('conflict', { ...conflict, deletedAt });
 	return 'applied';
 }
 

@@ -37,12 +37,13 @@ export function buildUpdateChange({ id, entity, openedRecord, values, createdAt 
 	};
 }
 
-export function buildDeleteChange({ id, entity, openedRecord, createdAt }) {
+export function buildDeleteChange({ id, entity, openedRecord, seenConflictIds, createdAt }) {
 	return {
 		...buildEnvelope({ id, entity, openedRecord, createdAt }),
 		op: 'delete',
 		payload: {},
 		baseValues: pick(openedRecord, ENTITIES[entity].editableFields),
+		seenConflictIds,
 	};
 }
 
@@ -53,4 +54,26 @@ export function buildRestoreChange({ id, openedRecord, createdAt }) {
 		op: 'update',
 		payload: { deletedAt: null },
 	};
+}
+
+/**
+ * Returns the change that writes `lostRecord` back after a database restore, or null when
+ * `currentRecord`, the server's copy if it has one, holds the same values.
+ */
+export function buildRecoveryChange({ id, entity, lostRecord, currentRecord }) {
+	const { spaceId, id: entityId, createdAt, updatedAt } = lostRecord;
+	const fields = { id, spaceId, entity, entityId, values: lostRecord };
+	if (!currentRecord) return buildCreateChange({ ...fields, createdAt });
+
+	const change = buildUpdateChange({
+		...fields,
+		openedRecord: currentRecord,
+		createdAt: updatedAt,
+	});
+	if (!change || currentRecord.version < lostRecord.version) return change;
+
+	// The record was edited after the restore, so the two copies are concurrent and their common
+	// base is unknown: each field conflicts, and each set becomes the union.
+	const emptySets = ENTITIES[entity].setFields.map((field) => [field, []]);
+	return { ...change, baseVersion: 0, baseValues: Object.fromEntries(emptySets) };
 }

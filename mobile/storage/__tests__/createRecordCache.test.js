@@ -23,6 +23,10 @@ async function openCache(
 			getCollection(entity).putRecords(records);
 			await cache.flush();
 		},
+		async removeRecords(ids) {
+			getCollection().removeRecords(ids);
+			await cache.flush();
+		},
 	};
 }
 
@@ -41,6 +45,30 @@ test('editing one of many records writes only that record', async () => {
 
 	const values = [...cache.services.keyValueStore.entries.values()];
 	expect(values.filter((value) => !previousValues.has(value)).join('').length).toBeLessThan(200);
+});
+
+test('a kill while a record is erased does not leave its outdated copy as the latest', async () => {
+	const cache = await openCache();
+	await cache.storeRecords([{ id: 'record', text: 'Outdated' }]);
+	await cache.storeRecords([{ id: 'record', text: 'Latest' }]);
+	cache.services.keyValueStore.setWriteLimit(1);
+
+	await expect(cache.removeRecords(['record'])).rejects.toThrow();
+
+	expect((await openCache(cache.services)).listRecords()).toMatchObject([{ text: 'Latest' }]);
+});
+
+test('a write that fills the storage partway frees the space that it took', async () => {
+	const cache = await openCache();
+	const { keyValueStore } = cache.services;
+	keyValueStore.multiSet = async ([firstEntry]) => {
+		keyValueStore.entries.set(...firstEntry);
+		throw new Error('database or disk is full');
+	};
+
+	await expect(cache.storeRecords(buildRecords(1000))).rejects.toThrow();
+
+	expect(cache.listEntrySizes()).toEqual([]);
 });
 
 test('three-byte characters keep every entry within the size limit', async () => {

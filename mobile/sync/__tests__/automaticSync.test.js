@@ -1,4 +1,5 @@
 import { pullAll, pushRecord } from '../../../test/support/changes.js';
+import { createMember } from '../../../test/support/practice.js';
 import { createDevice, createSyncedPractice, saveNote } from '../../../test/support/testDevice.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
@@ -36,10 +37,11 @@ test('a save during a long poll is pushed without a manual sync', async () => {
 	expect((await pullAll(owner)).records.note).toHaveLength(2);
 });
 
-test('a change from another device arrives through the long poll', async () => {
-	const { owner, space, patient } = await startDevice();
+test("a colleague's change arrives through the long poll", async () => {
+	const { space, patient } = await startDevice();
+	const colleague = await createMember(server, space, { notes: 'edit' });
 
-	await pushRecord(owner, space, 'note', { patientId: patient.id, text: 'Second' });
+	await pushRecord(colleague, space, 'note', { patientId: patient.id, text: 'Second' });
 	await waitUntil(() => device.listRecords('note').length === 2);
 
 	expect(device.listNoteTexts()).toEqual(['First', 'Second']);

@@ -4,13 +4,11 @@ import {
 	buildDelete,
 	buildRestore,
 	buildUpdate,
-	pullAll,
 	pushChanges,
 } from '../../../test/support/changes.js';
 import {
 	createSyncedPractice,
 	createTestDevice,
-	saveNote,
 	saveNoteDraft,
 } from '../../../test/support/testDevice.js';
 import { startTestServer } from '../../../test/support/testServer.js';
@@ -124,6 +122,31 @@ describe('permission changes', () => {
 		expect(listStorageKeys(device, '/note/')).toEqual([]);
 	});
 
+	test('a hidden section is erased while full storage keeps a change in the queue', async () => {
+		const { device, member, patient } = await createMemberDevice();
+		await device.getActions().updateRecord('patient', patient, { contacts: 'Daughter' });
+		await changePermissions(member, { notes: 'none' });
+		device.services.keyValueStore.setFull(true);
+
+		await device.client.syncNow();
+
+		expect(listStorageKeys(device, '/note/')).toEqual([]);
+	});
+
+	test('a grant that is cached, interrupted by a kill and then withdrawn is erased', async () => {
+		const { device, member } = await createMemberDevice({ identity: 'view' });
+		await changePermissions(member, { notes: 'view' });
+		device.services.keyValueStore.setWriteLimit(1);
+		await device.client.syncNow();
+		await changePermissions(member, { notes: 'none' });
+
+		const relaunchedDevice = await device.relaunch();
+		await relaunchedDevice.sync();
+
+		expect(listStorageKeys(device, '/note/')).toEqual([]);
+		expect(relaunchedDevice.listRejectedItems()).toEqual([]);
+	});
+
 	test('hiding identity leaves no name in the decrypted storage', async () => {
 		const { device, member } = await createMemberDevice();
 		await changePermissions(member, { identity: 'none' });
@@ -179,64 +202,5 @@ describe('permission changes', () => {
 		await device.sync();
 
 		expect(listStorageKeys(device, space.id)).toEqual([]);
-	});
-});
-
-describe('after a database restore', () => {
-	/** Puts the space back to the moment when `note` was its latest write. */
-	async function restoreDatabase({ id, spaceId, version, text }) {
-		const { pool } = server;
-		await pool.query('UPDATE notes SET text = $2, version = $3 WHERE id = $1', [id, text, version]);
-		await pool.query('DELETE FROM notes WHERE space_id = $1 AND id <> $2', [spaceId, id]);
-		await pool.query('UPDATE space_counters SET value = $2 WHERE space_id = $1', [
-			spaceId,
-			version,
-		]);
-		await pool.query('UPDATE memberships SET sync_epoch = gen_random_uuid() WHERE space_id = $1', [
-			spaceId,
-		]);
-	}
-
-	async function createLostWrites() {
-		const practice = await createSyncedPractice(server);
-		const { device, patient, note } = practice;
-		await device.getActions().updateRecord('note', note, { text: 'Lost edit' });
-		await saveNote(device, patient, 'Lost note');
-		await device.sync();
-		await restoreDatabase(note);
-		return practice;
-	}
-
-	const listLostTexts = (device) => device.listRejectedItems().map(({ record }) => record.text);
-
-	test('the writes that the server lost move to the rejected list', async () => {
-		const { device } = await createLostWrites();
-
-		await device.sync();
-
-		expect(listLostTexts(device)).toEqual(['Lost edit', 'Lost note']);
-		expect(device.listNoteTexts()).toEqual(['First']);
-	});
-
-	test('a relaunch in the middle of the new pull still finds them', async () => {
-		const { device } = await createLostWrites();
-		await device.getAccount().engine.pullPage();
-
-		const relaunchedDevice = await device.relaunch();
-		await relaunchedDevice.sync();
-
-		expect(listLostTexts(relaunchedDevice)).toEqual(['Lost edit', 'Lost note']);
-	});
-
-	test('retrying them puts them back on the server', async () => {
-		const { device, owner } = await createLostWrites();
-		await device.sync();
-
-		const { retryItem } = device.getAccount().rejectedActions;
-		for (const { id } of device.listRejectedItems()) await retryItem(id);
-		await device.sync();
-
-		const { records } = await pullAll(owner);
-		expect(records.note.map(({ text }) => text)).toEqual(['Lost edit', 'Lost note']);
 	});
 });

@@ -1,4 +1,6 @@
-import { buildDelete, pullAll, pushChanges } from '../../../test/support/changes.js';
+import { subHours } from 'date-fns/subHours';
+
+import { buildDelete, buildUpdate, pullAll, pushChanges } from '../../../test/support/changes.js';
 import {
 	buildEvaluation,
 	buildPhq9Answers,
@@ -94,7 +96,8 @@ describe('pushing', () => {
 
 		await device.sync();
 
-		expect((await pullAll(owner)).records.note).toHaveLength(2);
+		const { records } = await pullAll(owner);
+		expect(records).toMatchObject({ note: [{ text: 'First' }, { text: 'Second' }], conflict: [] });
 		expect([...device.listPendingItems(), ...device.listRejectedItems()]).toEqual([]);
 	});
 
@@ -111,6 +114,56 @@ describe('pushing', () => {
 		expect(secondDevice.listRecords('conflict')).toMatchObject([
 			{ replacedValue: 'From the phone' },
 		]);
+	});
+
+	test('an edit from a device whose clock is an hour slow replaces an earlier text', async () => {
+		const { device, owner, note } = await createSyncedPractice(server);
+		device.services.clock.now = () => subHours(new Date(), 1);
+		await device.getActions().updateRecord('note', note, { text: 'Edited' });
+
+		await device.sync();
+
+		const { records } = await pullAll(owner);
+		expect(records).toMatchObject({ note: [{ text: 'Edited' }], conflict: [] });
+	});
+
+	test('allergies added offline on two devices reach both', async () => {
+		const { device, owner, space, patient } = await createSyncedPractice(server);
+		const secondDevice = await createTestDevice({ server, user: owner, space });
+		await device.getActions().updateRecord('patient', patient, { allergies: ['Latex'] });
+		await secondDevice.getActions().updateRecord('patient', patient, { allergies: ['Iodine'] });
+
+		await device.sync();
+		await secondDevice.sync();
+		await device.sync();
+
+		const expectedPatients = [{ allergies: ['Latex', 'Iodine'] }];
+		expect(device.listRecords('patient')).toMatchObject(expectedPatients);
+		expect(secondDevice.listRecords('patient')).toMatchObject(expectedPatients);
+	});
+
+	test("an offline edit and delete do not erase another device's unseen text", async () => {
+		const { device, owner, note } = await createSyncedPractice(server);
+		await device.getActions().updateRecord('note', note, { text: 'Mine' });
+		await device.getActions().deleteRecord('note', device.getTable('note').getRecord(note.id));
+		await pushChanges(owner, [buildUpdate('note', note, { text: 'Unseen' })]);
+
+		await device.sync();
+
+		expect(device.listRecords('conflict')).toMatchObject([{ replacedValue: 'Unseen' }]);
+		expect(device.listRejectedItems()).toMatchObject([{ reason: 'record_changed' }]);
+	});
+
+	test('a replayed edit of a note that is now hidden does not bring back its old text', async () => {
+		const { device, owner, patient, note } = await createSyncedPractice(server);
+		await device.getActions().updateRecord('note', note, { text: 'Edited' });
+		device.services.network.dropNextResponse();
+		await device.client.syncNow();
+		await pushChanges(owner, [buildDelete('patient', patient)]);
+
+		await device.getAccount().engine.pushBatch();
+
+		expect(device.listNoteTexts()).toEqual([]);
 	});
 
 	test('a queue longer than one batch is pushed completely', async () => {

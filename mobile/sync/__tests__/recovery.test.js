@@ -89,3 +89,19 @@ test('a kill after any storage write of a sync loses and duplicates nothing', as
 		expect([...finalDevice.listPendingItems(), ...finalDevice.listRecords('conflict')]).toEqual([]);
 	}
 });
+
+test('a kill while two edits leave the queue does not show the earlier one', async () => {
+	const { device, note } = await createSyncedPractice(server);
+	for (const text of ['Earlier', 'Later']) {
+		const openedRecord = device.getTable('note').getRecord(note.id);
+		await device.getActions().updateRecord('note', openedRecord, { text });
+	}
+	// One write for the cache, and one for the first removal from the queue.
+	device.services.keyValueStore.setWriteLimit(2);
+	await device.client.syncNow();
+
+	const relaunchedDevice = await device.relaunch();
+
+	expect(relaunchedDevice.listPendingItems()).toHaveLength(1);
+	expect(relaunchedDevice.listNoteTexts()).toEqual(['Later']);
+});

@@ -21,7 +21,10 @@ const listStorageKeys = (device) => [...device.services.keyValueStore.entries.ke
 test('raw storage holds no name, text, address or token', async () => {
 	const { device, owner } = await createUnsentWork();
 
-	const rawStorage = JSON.stringify([...device.services.keyValueStore.entries]);
+	// Also decoded, so that base64 alone does not pass for encryption.
+	const rawStorage = [...device.services.keyValueStore.entries]
+		.flatMap(([key, value]) => [key, value, Buffer.from(value, 'base64').toString()])
+		.join('\n');
 
 	const secrets = [
 		'Moreau',
@@ -141,5 +144,5 @@ test('a revoked session erases the confirmed records and keeps the unsent work',
 	await device.client.syncNow();
 
 	const directories = listStorageKeys(device).map((key) => key.split('/')[3]);
-	expect(directories.sort()).toEqual(['drafts', 'lock', 'profile', 'queue']);
+	expect(directories.sort()).toEqual(['drafts', 'lock', 'preferences', 'profile', 'queue']);
 });

@@ -6,6 +6,7 @@ import { createAuthenticate } from '../auth/authenticate.js';
 import { createPushChanges } from './createPushChanges.js';
 import { createWaitForPage } from './createWaitForPage.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
+import { findLostVersions } from './databaseRestore.js';
 import { readPage } from './readPage.js';
 
 const MAX_TIMEOUT_SECONDS = 25;
@@ -39,6 +40,7 @@ function createWaitSignal({ timeoutSeconds, response, shutdownSignal }) {
 }
 
 export function createSyncRouter(dependencies) {
+	const { pool } = dependencies;
 	const pushChanges = createPushChanges(dependencies);
 	const waitForPage = createWaitForPage(dependencies);
 	const shutdownSignal = dependencies.shutdown.signal;
@@ -48,7 +50,8 @@ export function createSyncRouter(dependencies) {
 
 	router.post('/sync/push', async (request, response) => {
 		const { changes } = pushBodySchema.parse(request.body);
-		response.json({ results: await pushChanges(request.user.id, changes) });
+		const results = await pushChanges(request.user.id, changes);
+		response.json({ results, lostVersions: await findLostVersions(pool, request.user.id) });
 	});
 
 	async function loadPage(request, response, next) {
@@ -56,7 +59,7 @@ export function createSyncRouter(dependencies) {
 		const userId = request.user.id;
 		const cursor = decodeCursor(since);
 		if (timeoutSeconds === 0) {
-			response.locals.page = await readPage(dependencies.pool, userId, cursor);
+			response.locals.page = await readPage(pool, userId, cursor);
 		} else {
 			const signal = createWaitSignal({ timeoutSeconds, response, shutdownSignal });
 			response.locals.page = await waitForPage({ userId, cursor, signal });
@@ -65,9 +68,10 @@ export function createSyncRouter(dependencies) {
 	}
 
 	// The session is checked again before sending, because it may have been revoked during the wait.
-	router.get('/sync', loadPage, createAuthenticate(dependencies), (request, response) => {
+	router.get('/sync', loadPage, createAuthenticate(dependencies), async (request, response) => {
 		const { page } = response.locals;
-		response.json({ ...page, cursor: encodeCursor(page.cursor) });
+		const lostVersions = await findLostVersions(pool, request.user.id);
+		response.json({ ...page, cursor: encodeCursor(page.cursor), lostVersions });
 	});
 
 	return router;

@@ -7,6 +7,7 @@ import {
 	buildTreatment,
 } from '../../../../test/support/factories.js';
 import { createMemorySpace } from '../../../../test/support/memorySpace.js';
+import { buildRecoveryChange } from '../buildChange.js';
 import { buildUpdateChange } from '../buildChange.js';
 
 let space;
@@ -167,6 +168,17 @@ describe('allergies', () => {
 		expect(record.allergies).toEqual(['iodine']);
 	});
 
+	test('recovered after a database restore join those added since', () => {
+		const lostRecord = { ...patient, allergies: ['latex'] };
+		const currentRecord = updateRecord('patient', patient, { allergies: ['iodine'] }).record;
+
+		const { record } = space.pushChange(
+			buildRecoveryChange({ id: randomUUID(), entity: 'patient', lostRecord, currentRecord }),
+		);
+
+		expect(record.allergies).toEqual(['iodine', 'latex']);
+	});
+
 	test('override a concurrent hasNoKnownAllergies', () => {
 		updateRecord('patient', patient, { allergies: ['latex'] });
 
@@ -205,8 +217,14 @@ describe('a conflict record', () => {
 		expect(record.replacedValue).toBe('First');
 	});
 
+	test('that the device had not received stops the delete of its note', () => {
+		const result = space.pushChange({ ...buildDelete('note', note), seenConflictIds: [] });
+
+		expect(result).toMatchObject({ error: { code: 'record_changed' } });
+	});
+
 	test('is deleted with its note', () => {
-		space.pushChange(buildDelete('note', note));
+		space.pushChange({ ...buildDelete('note', note), seenConflictIds: [conflict.id] });
 
 		expect(space.records.conflict).toMatchObject([{ deletedAt: expect.any(String) }]);
 	});
