@@ -146,3 +146,13 @@ test('a revoked session erases the confirmed records and keeps the unsent work',
 	const directories = listStorageKeys(device).map((key) => key.split('/')[3]);
 	expect(directories.sort()).toEqual(['drafts', 'lock', 'preferences', 'profile', 'queue']);
 });
+
+test('an account that was deleted elsewhere leaves nothing on the device', async () => {
+	const { device, owner, space } = await createUnsentWork();
+	await owner.delete(`/spaces/${space.id}`, { name: space.name }).expect(204);
+	await owner.delete('/me', { email: owner.user.email }).expect(204);
+
+	await device.client.syncNow();
+
+	expect([...listStorageKeys(device), ...device.services.keyStore.entries]).toEqual([]);
+});
