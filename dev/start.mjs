@@ -33,6 +33,7 @@ async function runServers(databaseUrl) {
 		hostname,
 		port: apiPort,
 		allowedOrigins: [previewUrl, `http://127.0.0.1:${metroPort}`],
+		rxnavUrl: process.env.RXNAV_URL,
 		onMessage: printMessage,
 	});
 	await startJobs(backend.dependencies);

@@ -5,13 +5,23 @@ import { createLogger } from '@curvalis/server/createLogger';
 import { startServer } from '@curvalis/server/startServer';
 import { seedDemoPractice } from '../seed/seedDemoPractice.mjs';
 import { startInbox } from './inbox.mjs';
+import { startRxNav } from './rxnav.mjs';
 
 /**
  * Starts the real API and an SMTP inbox on the migrated database at `databaseUrl`, and seeds the
- * demo practice. `allowedOrigins` lists the preview's addresses.
+ * demo practice. `allowedOrigins` lists the preview's addresses. Drug lookups go to `rxnavUrl`, or
+ * else to a local stand-in.
  */
-export async function startBackend({ databaseUrl, hostname, port, allowedOrigins, onMessage }) {
+export async function startBackend({
+	databaseUrl,
+	hostname,
+	port,
+	allowedOrigins,
+	rxnavUrl,
+	onMessage,
+}) {
 	const inbox = await startInbox({ onMessage });
+	const rxnav = await startRxNav();
 	const config = readConfig({
 		DATABASE_URL: databaseUrl,
 		SMTP_URL: inbox.smtpUrl,
@@ -21,6 +31,7 @@ export async function startBackend({ databaseUrl, hostname, port, allowedOrigins
 		PASSKEY_RP_ID: 'localhost',
 		AUTH_SECRET: randomBytes(32).toString('hex'),
 		PORT: String(port),
+		RXNAV_URL: rxnavUrl || rxnav.url,
 		ALLOWED_ORIGINS: allowedOrigins.join(','),
 	});
 	const logger = createLogger().child({}, { level: 'error' });
@@ -31,6 +42,7 @@ export async function startBackend({ databaseUrl, hostname, port, allowedOrigins
 	async function stop() {
 		await server.stop();
 		await inbox.stop();
+		await rxnav.stop();
 	}
 
 	try {

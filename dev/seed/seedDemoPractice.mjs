@@ -6,6 +6,7 @@ import { buildNotes } from './notes.mjs';
 import { buildPatients } from './patients.mjs';
 import { seedPractice } from './practice.mjs';
 import { pushRecords } from './pushRecords.mjs';
+import { buildTreatments } from './treatments.mjs';
 import { seedDeletedPatient, seedInvitation } from './sharing.mjs';
 
 /**
@@ -18,6 +19,7 @@ export const RECORD_BUILDERS = [
 	buildConsultations,
 	buildNotes,
 	buildAppointments,
+	buildTreatments,
 ];
 
 /** Adds whatever the demo practice lacks, and leaves edited and deleted records as they are. */

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { createAuthenticate } from './auth/authenticate.js';
 import { createSessionRouter } from './auth/sessionRoutes.js';
 import { createSignInRouter } from './auth/signInRoutes.js';
+import { createDrugRouter } from './drugs/drugRoutes.js';
 import { createHealthRouter } from './health/healthRoutes.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { disableCaching } from './http/disableCaching.js';
@@ -47,6 +48,7 @@ export function createApp(dependencies) {
 	app.use(createMemberRouter(dependencies));
 	app.use(createInvitationRouter(dependencies));
 	app.use(createSyncRouter(dependencies));
+	app.use(createDrugRouter(dependencies));
 
 	app.use(handleUnknownRoute);
 	app.use(handleError);

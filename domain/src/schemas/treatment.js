@@ -11,6 +11,9 @@ import {
 
 export const TREATMENT_STATUSES = ['active', 'stopped'];
 
+/** The text for which the drug lookup gives suggestions. */
+export const drugSearchTextSchema = z.string().trim().min(3).max(100);
+
 /** The allergies that the prescriber was warned of. The server sets the record's `acknowledgedBy`. */
 const allergyAcknowledgementSchema = z.object({
 	allergies: createSetSchema(createRequiredTextSchema(200), 100),
