@@ -77,6 +77,7 @@ export function WeekStrip(props) {
 	// WeekCalendar reads its width only when it mounts, and throws if a hidden screen has no size.
 	return (
 		<View
+			testID="week-strip"
 			style={{ height: STRIP_HEIGHT }}
 			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
 		>

@@ -1,4 +1,7 @@
-import { set } from 'date-fns';
+import { addDays, addMinutes, set, startOfISOWeek } from 'date-fns';
+import { TEST_LOGINS } from '../../../dev/seed/testLogins.mjs';
+import { signInUser } from '../../support/apiUsers.js';
+import { buildCreate, pullAll, pushChanges } from '../../support/changes.js';
 
 async function pressButton(page, name) {
 	await page.getByRole('button', { name }).click();
@@ -9,6 +12,26 @@ async function openCalendar(page) {
 	await page.clock.setSystemTime(set(new Date(), { hours: 10, minutes: 12 }));
 	await page.getByLabel('Calendar', { exact: true }).click();
 	await page.getByText('Home visit').waitFor();
+}
+
+/** Books every member from 08:00 until the evening on each day of this week. */
+async function pushBusyWeek(server) {
+	const owner = await signInUser(server, TEST_LOGINS.owner);
+	const { spaces, records } = await pullAll(owner);
+	const [space] = spaces;
+	for (const [memberIndex, { userId }] of space.members.entries()) {
+		const changes = Array.from({ length: 7 * 24 }, (_, index) => {
+			const morning = set(addDays(startOfISOWeek(new Date()), index % 7), { hours: 8 });
+			const slotIndex = Math.floor(index / 7);
+			return buildCreate(space, 'appointment', {
+				patientId: records.patient[(index + 11 * memberIndex) % records.patient.length].id,
+				start: addMinutes(morning, 25 * slotIndex + 5 * memberIndex).toISOString(),
+				durationMin: 20,
+				practitionerId: userId,
+			});
+		});
+		await pushChanges(owner, changes);
+	}
 }
 
 export const scenes = [
@@ -47,6 +70,17 @@ export const scenes = [
 			await capture('confirm');
 			await page.context().setOffline(true);
 			await pressButton(page, 'Book anyway');
+		},
+	},
+	{
+		name: 'busy',
+		async run({ page, server, capture }) {
+			await openCalendar(page);
+			await page.getByRole('radio', { name: 'Week' }).click();
+			await pushBusyWeek(server);
+			await page.getByRole('button', { name: /Sunday.*, 7\d appointments/ }).waitFor();
+			await capture('week');
+			await pressButton(page, /^Today, /);
 		},
 	},
 	{
