@@ -73,6 +73,29 @@ export const scenes = [
 		},
 	},
 	{
+		name: 'other-date',
+		async run({ page, capture }) {
+			await openCalendar(page);
+			await pressButton(page, 'New appointment');
+			await page.getByRole('searchbox').last().fill('reyes');
+			await pressButton(page, 'Reyes de la Fuente');
+			await pressButton(page, /^Date/);
+			await page.getByTestId(/rightArrow$/).click();
+			await page.getByRole('dialog').getByText('25', { exact: true }).click();
+			await page.getByRole('radio', { name: 'Other' }).click();
+			await page.getByLabel('Duration in minutes').fill('0');
+			await pressButton(page, 'Save');
+			await capture('errors');
+			await page.getByLabel('Duration in minutes').fill('90');
+			await page.getByRole('radio', { name: '09:00' }).click();
+			await pressButton(page, 'Save');
+			await page.getByText('1 h 30').waitFor();
+			await capture('booked');
+			await page.getByRole('button', { name: 'Today', exact: true }).click();
+			await page.getByText('Home visit').waitFor();
+		},
+	},
+	{
 		name: 'busy',
 		async run({ page, server, capture }) {
 			await openCalendar(page);
