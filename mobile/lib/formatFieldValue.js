@@ -1,4 +1,5 @@
 import { ENTITIES } from '@curvalis/domain/entities';
+import { dateSchema } from '@curvalis/domain/schemas/fields';
 import { formatDate, formatTime } from '@/lib/formatDate';
 import { i18n } from '@/lib/i18n';
 
@@ -52,5 +53,8 @@ export function formatPlainValue(value) {
 export function formatFieldValue(entity, field, value, context) {
 	const isValid = ENTITIES[entity].schema.shape[field].safeParse(value).success;
 	const formatValue = isValid && value !== null && FORMATTERS[field];
-	return formatValue ? formatValue(value, context) : formatPlainValue(value);
+	if (formatValue) return formatValue(value, context);
+	// A form's draft holds an instant as a calendar date and a separate time.
+	const isDraftDate = FORMATTERS[field] === formatInstant && dateSchema.safeParse(value).success;
+	return isDraftDate ? formatDate(value) : formatPlainValue(value);
 }

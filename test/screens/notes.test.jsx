@@ -92,6 +92,17 @@ describe('note sheet', () => {
 		await waitForServerNotes([]);
 	});
 
+	test('refuses a 2 MB note and keeps its text', async () => {
+		const text = 'x'.repeat(2_100_000);
+		await launchApp(server, device, getNewNoteLocation(patient));
+		await fillField('Note', text);
+
+		await pressButton('Save');
+
+		expect(await screen.findByText('This is too long.')).toBeOnTheScreen();
+		expect(screen.getByLabelText('Note').props.value).toHaveLength(text.length);
+	});
+
 	test('shows an error and keeps the text when storage refuses the write', async () => {
 		await launchApp(server, device, getNewNoteLocation(patient));
 		await screen.findByLabelText('Note');

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { createSpace } from '../support/apiUsers.js';
 import { buildDelete, buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
-import { buildEvaluation, buildPhq9Answers, buildTreatment } from '../support/factories.js';
+import {
+	buildEvaluation,
+	buildPatient,
+	buildPhq9Answers,
+	buildTreatment,
+} from '../support/factories.js';
 import {
 	createColleague,
 	getNewNoteLocation,
@@ -12,7 +18,12 @@ import {
 import { renderApp } from '../support/renderApp.jsx';
 import { fillField, pressButton } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { createSyncedPractice, createTestDevice, saveNote } from '../support/testDevice.js';
+import {
+	createSyncedPractice,
+	createTestDevice,
+	saveNote,
+	saveNoteDraft,
+} from '../support/testDevice.js';
 
 let server;
 let owner;
@@ -75,6 +86,23 @@ describe('Not sent', () => {
 		expect(await pullNoteTexts(owner)).toEqual(['First', 'Refused']);
 	});
 
+	test('retries a refused patient and its note in order', async () => {
+		const colleague = await createColleague(server, space);
+		const colleagueDevice = await createTestDevice({ server, user: colleague, space });
+		const refusedPatient = await colleagueDevice
+			.getActions()
+			.createRecord('patient', buildPatient());
+		await saveNote(colleagueDevice, refusedPatient, 'Refused');
+		await colleagueDevice.sync();
+		await owner.patch(getMemberPath(colleague), { role: 'member', permissions: space.permissions });
+		await launchApp(server, colleagueDevice, '/sync');
+
+		await pressButton('Try all again');
+
+		await screen.findByText('Up to date');
+		expect(await pullNoteTexts(owner)).toEqual(['First', 'Refused']);
+	});
+
 	test('saves the edit of a deleted note as a new note', async () => {
 		await device.getActions().updateRecord('note', note, { text: 'Edited' });
 		await pushChanges(owner, [buildDelete('note', note)]);
@@ -100,6 +128,19 @@ describe('Not sent', () => {
 
 		expect(services.clipboard.getText()).toBe('Typed text');
 	});
+});
+
+test('the draft of a deleted patient can still be copied after a restart', async () => {
+	await saveNoteDraft(device, patient, 'Typed text');
+	await pushChanges(owner, [buildDelete('patient', patient)]);
+	await device.sync();
+	await launchApp(server, device, '/more');
+
+	await pressButton('Sync');
+	await pressButton(/Typed text/);
+	await pressButton('Copy text');
+
+	expect(device.services.clipboard.getText()).toBe('Typed text');
 });
 
 describe('a pending note', () => {
@@ -190,6 +231,24 @@ describe('conflicts', () => {
 				'Four.',
 			]);
 		});
+	});
+
+	test('a conflict in a space that is not selected can be merged', async () => {
+		await pushConcurrentEdits('note', note, [{ text: 'One.' }, { text: 'Two.' }]);
+		const user = await createColleague(server, space);
+		await renderApp({
+			server,
+			user,
+			space: await createSpace(user, 'Own space'),
+			location: '/sync',
+		});
+		await pressButton(/Moreau.*Clinic A/);
+
+		await fillField('Merged note', 'Merged.');
+		await pressButton('Save');
+
+		await screen.findByText('Up to date');
+		expect(await pullNoteTexts(owner)).toEqual(['Merged.']);
 	});
 
 	test('a member with notes=view sees the replaced text and cannot resolve it', async () => {

@@ -43,38 +43,39 @@ export function TimelineTab({ patientId }) {
 	const entries = useTimeline(patientId, entities);
 	const isLoaded = useIsLoaded(...entities);
 
-	return (
-		<>
-			<View className="px-4 pt-1.5">
-				<ChipGroup
-					isScrollable
-					label={t('timeline.filterLabel')}
-					options={['all', ...visibleEntities].map((value) => ({
-						value,
-						label: t(`timeline.filters.${value}`),
-					}))}
-					value={filter}
-					onChange={setSelectedFilter}
-				/>
-			</View>
-			<FlashList
-				key={filter}
-				data={entries}
-				keyExtractor={({ record }) => record.id}
-				getItemType={({ entity }) => entity}
-				renderItem={({ item }) => (
-					<TimelineRow {...item} {...getSyncMarks(item.record.id)} currentDate={currentDate} />
-				)}
-				ListHeaderComponent={<TimelineDrafts patientId={patientId} />}
-				ListEmptyComponent={
-					isLoaded ? <EmptyTimeline patientId={patientId} filter={filter} /> : <SkeletonList />
-				}
-				ListFooterComponent={<HiddenKinds visibleEntities={visibleEntities} />}
-				contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 + insets.bottom }}
-				// FlashList would otherwise insert a new entry above the visible area.
-				maintainVisibleContentPosition={{ disabled: true }}
-				{...refreshProps}
+	const header = (
+		<View className="pt-1.5">
+			<ChipGroup
+				isScrollable
+				label={t('timeline.filterLabel')}
+				options={['all', ...visibleEntities].map((value) => ({
+					value,
+					label: t(`timeline.filters.${value}`),
+				}))}
+				value={filter}
+				onChange={setSelectedFilter}
 			/>
-		</>
+			<TimelineDrafts patientId={patientId} />
+		</View>
+	);
+
+	return (
+		<FlashList
+			data={entries}
+			keyExtractor={({ record }) => record.id}
+			getItemType={({ entity }) => entity}
+			renderItem={({ item }) => (
+				<TimelineRow {...item} {...getSyncMarks(item.record.id)} currentDate={currentDate} />
+			)}
+			ListHeaderComponent={header}
+			ListEmptyComponent={
+				isLoaded ? <EmptyTimeline patientId={patientId} filter={filter} /> : <SkeletonList />
+			}
+			ListFooterComponent={<HiddenKinds visibleEntities={visibleEntities} />}
+			contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 + insets.bottom }}
+			// FlashList would otherwise insert a new entry above the visible area.
+			maintainVisibleContentPosition={{ disabled: true }}
+			{...refreshProps}
+		/>
 	);
 }
