@@ -1,14 +1,16 @@
 import { getTreatmentPhase } from '@curvalis/domain/treatments/treatmentPhase';
 import { parseISO } from 'date-fns';
+import upperFirst from 'lodash/upperFirst.js';
 import { formatShortDate } from '@/lib/formatDate';
 import { i18n } from '@/lib/i18n';
 
 /** Returns "Sertraline 50 mg". A dose that the drug's name already states is not repeated. */
 export function formatTreatmentTitle({ drugName, dose }) {
 	const isDoseInName = ` ${drugName} `.toLowerCase().includes(` ${dose} `.toLowerCase());
-	if (!dose || isDoseInName) return drugName;
+	const name = upperFirst(drugName);
+	if (!dose || isDoseInName) return name;
 	// Without a separator, the dose would read as part of the strength: "Augmentin 875 1 tablet".
-	return /\d/.test(drugName) ? `${drugName} · ${dose}` : `${drugName} ${dose}`;
+	return /\d/.test(name) ? `${name} · ${dose}` : `${name} ${dose}`;
 }
 
 /** Returns "since 8 Oct", "until 15 Jan", "stopped 2 Dec" and the like. */
@@ -26,5 +28,5 @@ export function formatTreatmentDetails(treatment, currentDate) {
 	const details = [treatment.route, treatment.frequency, formatPeriod(treatment, currentDate)]
 		.filter(Boolean)
 		.join(' · ');
-	return details[0].toUpperCase() + details.slice(1);
+	return upperFirst(details);
 }

@@ -205,7 +205,7 @@ describe('permissions', () => {
 		await pressControl('button', /Patient [0-9A-F]{4}-[0-9A-F]{4}/);
 
 		expect(await screen.findByText('Allergies: Not shared with you')).toBeOnTheScreen();
-		expect(screen.getAllByText('Not shared with you')).toHaveLength(2);
+		expect(screen.getAllByText('Not shared with you')).toHaveLength(3);
 		expect(screen.queryByRole('tab', { name: 'Charts' })).toBeNull();
 	});
 });

@@ -10,9 +10,10 @@ import {
 } from './fields.js';
 
 export const TREATMENT_STATUSES = ['active', 'stopped'];
+export const MIN_DRUG_SEARCH_LENGTH = 3;
 
 /** The text for which the drug lookup gives suggestions. */
-export const drugSearchTextSchema = z.string().trim().min(3).max(100);
+export const drugSearchTextSchema = z.string().trim().min(MIN_DRUG_SEARCH_LENGTH).max(100);
 
 /** The allergies that the prescriber was warned of. The server sets the record's `acknowledgedBy`. */
 const allergyAcknowledgementSchema = z.object({

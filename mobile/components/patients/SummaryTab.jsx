@@ -3,6 +3,7 @@ import { EvaluationDrafts } from '@/components/evaluations/EvaluationDrafts';
 import { LatestScores } from '@/components/evaluations/LatestScores';
 import { ContactsSection } from '@/components/patients/ContactsSection';
 import { NotSharedSection } from '@/components/patients/NotSharedSection';
+import { ActiveTreatments } from '@/components/treatments/ActiveTreatments';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -19,6 +20,7 @@ export function SummaryTab({ patientId }) {
 			) : (
 				<NotSharedSection title={t('patients.record.scores')} />
 			)}
+			<ActiveTreatments patientId={patientId} />
 			<ContactsSection patientId={patientId} />
 		</ScrollBody>
 	);

@@ -34,6 +34,13 @@ export const BAR_ACTIONS = [
 		isPermitted: ({ canEdit }) => canEdit('evaluations'),
 	},
 	{
+		key: 'addTreatment',
+		icon: 'medkit-outline',
+		pathname: '/treatment-form',
+		tab: 'treatments',
+		isPermitted: ({ canEdit }) => canEdit('treatments'),
+	},
+	{
 		key: 'bookAppointment',
 		icon: 'calendar-outline',
 		pathname: '/appointment-form',

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { TreatmentRow } from '@/components/treatments/TreatmentRow';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTreatments } from '@/hooks/useTreatments';
+import { openTreatment } from '@/lib/openTreatment';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
 
@@ -49,10 +49,7 @@ export function TreatmentsTab({ patientId }) {
 		...buildRows(t('treatments.active'), active),
 		...buildRows(t('treatments.stopped'), stopped),
 	];
-
-	function openForm() {
-		router.navigate({ pathname: '/treatment-form', params: { patientId } });
-	}
+	const openForm = () => openTreatment(patientId);
 
 	if (!isLoaded) {
 		return (

@@ -1,0 +1,43 @@
+import upperFirst from 'lodash/upperFirst.js';
+import { useTranslation } from 'react-i18next';
+import { AllergyCheck } from '@/components/treatments/AllergyCheck';
+import { TreatmentByline } from '@/components/treatments/TreatmentByline';
+import { GroupedCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/lib/formatDate';
+
+/** A treatment as a member who may not edit it sees it. */
+export function TreatmentDetails({ patient, treatment }) {
+	const { t } = useTranslation();
+	const { drugName, ingredients, dose, route, frequency, startDate, endDate } = treatment;
+	const valuesByField = {
+		dose,
+		route: upperFirst(route),
+		frequency: upperFirst(frequency),
+		startDate: formatDate(startDate),
+		endDate: endDate ? formatDate(endDate) : t('treatments.form.noEndDate'),
+	};
+	return (
+		<ScrollBody>
+			<Text selectable variant="heading" role="heading">
+				{upperFirst(drugName)}
+			</Text>
+			<TreatmentByline treatment={treatment} />
+			<AllergyCheck patient={patient} treatment={treatment} drug={{ drugName, ingredients }} />
+			<Section footnote={t('treatments.details.readOnly')}>
+				<GroupedCard>
+					{Object.entries(valuesByField).map(([field, value]) => (
+						<ListRow
+							key={field}
+							title={t(`treatments.form.${field}`)}
+							value={value || t('treatments.details.notRecorded')}
+						/>
+					))}
+				</GroupedCard>
+			</Section>
+		</ScrollBody>
+	);
+}
