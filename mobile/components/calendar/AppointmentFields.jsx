@@ -1,14 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DurationField } from '@/components/calendar/DurationField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ChoiceField } from '@/components/ui/ChoiceField';
-import { DateField } from '@/components/ui/DateField';
+import { DateTimeFields } from '@/components/ui/DateTimeFields';
 import { Field } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
-import { TimeField } from '@/components/ui/TimeField';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
 import { usePractitionerName } from '@/hooks/usePractitionerName';
 
@@ -50,22 +48,11 @@ export function AppointmentFields({ form, freeTimes, overlapWarning }) {
 	const { control } = form;
 	return (
 		<>
-			<View className="flex-row gap-2.5">
-				<FormField
-					control={control}
-					name="date"
-					as={DateField}
-					label={t('calendar.form.date')}
-					className="flex-[3]"
-				/>
-				<FormField
-					control={control}
-					name="time"
-					as={TimeField}
-					label={t('calendar.form.time')}
-					className="flex-[2]"
-				/>
-			</View>
+			<DateTimeFields
+				control={control}
+				dateLabel={t('calendar.form.date')}
+				timeLabel={t('calendar.form.time')}
+			/>
 			{overlapWarning ? (
 				<Notice role="alert" aria-live="polite" tone="warning" {...overlapWarning} />
 			) : null}

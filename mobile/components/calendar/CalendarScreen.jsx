@@ -78,7 +78,6 @@ function Agenda({ selection, appointmentsByDate, overlappingIds, currentTime }) 
 }
 
 function SpaceCalendar() {
-	const { t } = useTranslation();
 	const { haptics } = useServices();
 	const currentTime = useCurrentTime();
 	const currentDate = formatIsoDate(currentTime);

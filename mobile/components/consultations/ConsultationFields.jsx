@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { DateField } from '@/components/ui/DateField';
+import { DateTimeFields } from '@/components/ui/DateTimeFields';
 import { FormField } from '@/components/ui/FormField';
-import { TimeField } from '@/components/ui/TimeField';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 
 export function ConsultationFields({ form, isReadOnly }) {
@@ -13,23 +11,12 @@ export function ConsultationFields({ form, isReadOnly }) {
 	return (
 		<>
 			{isReadOnly ? null : (
-				<View className="flex-row gap-2.5">
-					<FormField
-						control={control}
-						name="date"
-						as={DateField}
-						label={t('consultations.date')}
-						maxDate={currentDate}
-						className="flex-[3]"
-					/>
-					<FormField
-						control={control}
-						name="time"
-						as={TimeField}
-						label={t('consultations.time')}
-						className="flex-[2]"
-					/>
-				</View>
+				<DateTimeFields
+					control={control}
+					dateLabel={t('consultations.date')}
+					timeLabel={t('consultations.time')}
+					maxDate={currentDate}
+				/>
 			)}
 			<FormField
 				control={control}
