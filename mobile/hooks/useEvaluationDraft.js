@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 
 /** Option indexes differ between versions. Each version of a custom template has its own id. */
-function isDraftOfVersion(draft, template) {
-	return Boolean(template.familyId) || draft.templateVersion === template.version;
+function getVersionKey(template) {
+	return template.familyId ? template.id : `${template.id}.v${template.version}`;
 }
 
 /** The form restores `inputs`. `answers` lets "Not sent" show the draft like an evaluation. */
@@ -14,16 +14,16 @@ function buildDraft(template, values) {
 }
 
 /**
- * The stored draft of one patient's score and side, or of the correction of `evaluation`.
+ * The stored draft of one patient's score, side and site, or of the correction of `evaluation`.
  * `openedEvaluation` is that record as it was when the correction began, before a restart too.
  * `storeDraft(null)` removes the draft. Without `patientId` nothing is stored, because such a draft
  * could later be saved to the wrong patient.
  */
-export function useEvaluationDraft({ template, patientId, side, evaluation }) {
-	const key = evaluation?.id ?? [template.id, side].filter(Boolean).join('.');
+export function useEvaluationDraft({ template, patientId, side, site, evaluation }) {
+	const key = evaluation?.id ?? [getVersionKey(template), side, site].filter(Boolean).join('.');
 	const storedDraft = useDraft({ entity: 'evaluation', patientId, key });
 	const { draft, saveDraft, clearDraft } = storedDraft;
-	const [initialDraft] = useState(draft && isDraftOfVersion(draft, template) ? draft : null);
+	const [initialDraft] = useState(draft);
 	const [openedEvaluation, setOpenedEvaluation] = useState(storedDraft.openedRecord ?? evaluation);
 	const [draftError, setDraftError] = useState(null);
 
@@ -31,11 +31,14 @@ export function useEvaluationDraft({ template, patientId, side, evaluation }) {
 		(values) => {
 			if (!patientId) return;
 			const write = values
-				? saveDraft(buildDraft(template, { ...values, initialSide: side }), openedEvaluation)
+				? saveDraft(
+						buildDraft(template, { ...values, initialSide: side, initialSite: site }),
+						openedEvaluation,
+					)
 				: clearDraft();
 			write.then(() => setDraftError(null), setDraftError);
 		},
-		[patientId, template, side, openedEvaluation, saveDraft, clearDraft],
+		[patientId, template, side, site, openedEvaluation, saveDraft, clearDraft],
 	);
 
 	return {

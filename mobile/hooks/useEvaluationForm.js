@@ -2,6 +2,7 @@ import { readInputs } from '@curvalis/domain/evaluations/answerInputs';
 import { findPreviousEvaluation } from '@curvalis/domain/evaluations/findPreviousEvaluation';
 import { getEvaluationDate } from '@curvalis/domain/evaluations/getEvaluationDate';
 import { findIdentityMismatches, getPrefills } from '@curvalis/domain/evaluations/getPrefills';
+import { getSiteAnswers } from '@curvalis/domain/evaluations/site';
 import { min } from 'date-fns';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
@@ -26,7 +27,7 @@ function getDefaultDetails({ template, side }, { openedEvaluation, consultation,
 
 /**
  * The unsaved state of the evaluation form, kept as a draft. `target` is `{ template, patientId?,
- * side?, consultationId?, evaluation? }` as the form was opened. `patient` is the one now chosen.
+ * side?, site?, consultationId?, evaluation? }` as the form was opened. `patient` is the one chosen.
  */
 export function useEvaluationForm(target, patient) {
 	const { template } = target;
@@ -45,7 +46,10 @@ export function useEvaluationForm(target, patient) {
 	const prefills = patient ? getPrefills({ template, patient, evaluations, getTemplate, day }) : {};
 	const baseAnswers = readInputs(
 		template,
-		openedEvaluation?.answers ?? mapValues(prefills, 'answer'),
+		openedEvaluation?.answers ?? {
+			...mapValues(prefills, 'answer'),
+			...getSiteAnswers(template, target.site),
+		},
 	);
 	const answerState = useAnswers({ template, baseAnswers, initialInputs: initialDraft?.inputs });
 	const { answers, enteredInputs } = answerState;

@@ -1,4 +1,5 @@
 import { listCurrentTemplates } from '@curvalis/domain/catalogue/customTemplates';
+import { getSiteLabel } from '@curvalis/domain/evaluations/site';
 import { router } from 'expo-router';
 import { useCustomTemplates } from '@/hooks/useCustomTemplates';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
@@ -14,17 +15,19 @@ function useCurrentTemplateVersion(templateId) {
 }
 
 /**
- * Returns a function that opens the current version of an evaluation's score for the same patient
- * and side. Returns null without edit rights, or if the score is archived or missing.
+ * Returns a function that opens the current version of an evaluation's score for the same patient,
+ * side and site. Returns null without edit rights, or if the score is archived or missing.
  */
-export function useRepeatEvaluation({ patientId, templateId, side }) {
+export function useRepeatEvaluation(evaluation) {
+	const { patientId, templateId, templateVersion, side } = evaluation;
 	const { canEdit } = usePermissions();
 	const template = useCurrentTemplateVersion(templateId);
+	const site = getSiteLabel(evaluation, useGetTemplate()(templateId, templateVersion));
 
 	function repeatEvaluation() {
 		router.push({
 			pathname: '/evaluation-form',
-			params: { patientId, templateId: template.id, ...(side && { side }) },
+			params: { patientId, templateId: template.id, ...(side && { side }), ...(site && { site }) },
 		});
 	}
 

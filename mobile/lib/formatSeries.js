@@ -1,3 +1,4 @@
+import { getSiteLabel } from '@curvalis/domain/evaluations/site';
 import { formatTotal } from '@curvalis/domain/scoring/formatTotal';
 import { differenceInYears, format, isSameDay } from 'date-fns';
 import { formatDate, formatTime } from '@/lib/formatDate';
@@ -5,9 +6,21 @@ import { formatMeasuredValue } from '@/lib/formatScoreChange';
 import { i18n } from '@/lib/i18n';
 
 /** Returns "PHQ-9", "DASS-21 · Stress", "Weight" or "Grip (left)" for a series or an evaluation group. */
-export function formatSeriesTitle({ template, label, side }) {
-	const title = [template?.abbreviation ?? template?.title, label].filter(Boolean).join(' · ');
+export function formatSeriesTitle({ template, label, side, site }) {
+	const title = [template?.abbreviation ?? template?.title, site, label]
+		.filter(Boolean)
+		.join(' · ');
 	return side ? i18n.t(`charts.titleWithSide.${side}`, { title }) : title;
+}
+
+/** Returns the title of `evaluation`, with its side and site. */
+export function formatEvaluationTitle(evaluation, template) {
+	return formatSeriesTitle({
+		template,
+		label: !template && i18n.t('evaluations.title'),
+		side: evaluation.side,
+		site: getSiteLabel(evaluation, template),
+	});
 }
 
 /** Returns the date of `entry`, with its time if another of `entries` is on the same day. */

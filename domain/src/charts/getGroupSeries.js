@@ -26,13 +26,14 @@ function getPoints(scoredEvaluations, subscaleKey) {
 	});
 }
 
-function buildSeries({ key, template, side, evaluations }, scoredEvaluations, scale) {
+function buildSeries({ key, template, side, site, evaluations }, scoredEvaluations, scale) {
 	return {
 		key: scale.key ? `${key}.subscale.${scale.key}` : key,
 		template,
 		subscaleKey: scale.key,
 		label: scale.key ? scale.label : null,
 		side,
+		site,
 		unit: scale.unit,
 		decimalPlaces: scale.decimalPlaces,
 		scoreDirection: scale.scoreDirection,

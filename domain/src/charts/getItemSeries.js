@@ -1,4 +1,5 @@
 import { getGroupKey } from '../evaluations/groupEvaluations.js';
+import { getSiteLabel } from '../evaluations/site.js';
 import { compareByClinicalDate } from '../patients/clinicalOrder.js';
 import { hasTotal, listSummedItems } from '../scoring/scales.js';
 
@@ -32,12 +33,13 @@ function listChartedItems(template) {
 
 function getSeriesIdentity(item, evaluation, template) {
 	if (SHARED_ITEM_KEYS.has(item.key)) {
-		return { key: `item.${item.key}.${item.unit}`, template: null, side: null };
+		return { key: `item.${item.key}.${item.unit}`, template: null, side: null, site: null };
 	}
 	return {
 		key: `${getGroupKey(evaluation, template)}.item.${item.key}`,
 		template,
 		side: evaluation.side ?? null,
+		site: getSiteLabel(evaluation, template),
 	};
 }
 

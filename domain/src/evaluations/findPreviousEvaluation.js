@@ -1,14 +1,14 @@
 import { compareByClinicalDate, findLatestRecord } from '../patients/clinicalOrder.js';
+import { getGroupKey } from './groupEvaluations.js';
 
 /**
  * Returns the latest of one patient's `evaluations` that precedes `evaluation` and has its template
- * version and side, or null. Another version may have other points, so it is not comparable.
+ * version, side and site, or null. Another version may have other points, so it is not comparable.
  */
 export function findPreviousEvaluation(evaluations, evaluation) {
-	const isComparable = ({ templateId, templateVersion, side }) =>
-		templateId === evaluation.templateId &&
-		templateVersion === evaluation.templateVersion &&
-		side === evaluation.side;
+	const isComparable = (other) =>
+		other.templateVersion === evaluation.templateVersion &&
+		getGroupKey(other) === getGroupKey(evaluation);
 	return findLatestRecord(
 		evaluations
 			.filter(isComparable)

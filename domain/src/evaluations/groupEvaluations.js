@@ -1,13 +1,14 @@
 import { compareByClinicalDate } from '../patients/clinicalOrder.js';
+import { getSiteKey, getSiteLabel } from './site.js';
 
-/** Returns the key shared by all evaluations of one score, across its versions, on one side. */
+/** Returns the key shared by all evaluations of one score, across its versions, on one side and site. */
 export function getGroupKey(evaluation, template) {
 	const familyId = template?.familyId ?? evaluation.templateId;
-	return evaluation.side ? `${familyId}.${evaluation.side}` : familyId;
+	return [familyId, evaluation.side, getSiteKey(evaluation)].filter(Boolean).join('.');
 }
 
 /**
- * Returns `[{ key, template, side, evaluations }]`, one per score family and side, with the most
+ * Returns `[{ key, template, side, site, evaluations }]`, one per `getGroupKey`, with the most
  * recently evaluated group first and its evaluations oldest first.
  *
  * `template` is the version of the latest evaluation. It is undefined when `getTemplate` lacks that
@@ -20,7 +21,8 @@ export function groupEvaluations(evaluations, getTemplate) {
 		const template = getTemplate(evaluation.templateId, evaluation.templateVersion);
 		const key = getGroupKey(evaluation, template);
 		if (!groupsByKey.has(key)) {
-			groupsByKey.set(key, { key, template, side: evaluation.side ?? null, evaluations: [] });
+			const site = getSiteLabel(evaluation, template);
+			groupsByKey.set(key, { key, template, side: evaluation.side ?? null, site, evaluations: [] });
 		}
 		groupsByKey.get(key).evaluations.unshift(evaluation);
 	}

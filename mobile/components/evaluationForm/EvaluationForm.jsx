@@ -16,7 +16,7 @@ import { formatPatientLabel } from '@/lib/formatPatient';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
 /** Runs `template`, or corrects `evaluation`. Without `patientId`, saving first asks for a patient. */
-export function EvaluationForm({ template, patientId, side, consultationId, evaluation }) {
+export function EvaluationForm({ template, patientId, side, site, consultationId, evaluation }) {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
 	const canSave = usePermissions().canEdit('evaluations');
@@ -25,7 +25,7 @@ export function EvaluationForm({ template, patientId, side, consultationId, eval
 	// One of 'answer', 'choosePatient', 'confirmPatient' and 'resolveMismatch'.
 	const [step, setStep] = useState('answer');
 	const patient = useRecord('patient', chosenPatientId);
-	const target = { template, patientId, side, consultationId, evaluation };
+	const target = { template, patientId, side, site, consultationId, evaluation };
 	const form = useEvaluationForm(target, patient);
 	const isGuarded = form.isDirty && canSave && step !== 'choosePatient';
 	const leaveForm = useDiscardGuard(isGuarded, {

@@ -61,7 +61,7 @@ function PremiumState() {
 }
 
 /** Opens EvaluationForm once its records are loaded and the member may use it. */
-export function EvaluationFormSheet({ evaluationId, side, consultationId, ...params }) {
+export function EvaluationFormSheet({ evaluationId, side, site, consultationId, ...params }) {
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();
 	const space = useCurrentSpace();
@@ -94,10 +94,11 @@ export function EvaluationFormSheet({ evaluationId, side, consultationId, ...par
 	// The key discards all form state, so that nothing entered for one patient is saved to another.
 	return (
 		<EvaluationForm
-			key={[patientId, templateId, side, evaluationId].join('/')}
+			key={[patientId, templateId, side, site, evaluationId].join('/')}
 			template={template}
 			patientId={patientId}
 			side={SIDES.includes(side) ? side : undefined}
+			site={site}
 			consultationId={consultationId}
 			evaluation={evaluation}
 		/>

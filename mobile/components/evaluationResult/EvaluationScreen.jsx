@@ -19,7 +19,7 @@ import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
 import { useTemplate } from '@/hooks/useTemplate';
 import { formatDate, formatTime } from '@/lib/formatDate';
 import { formatPatientLabel } from '@/lib/formatPatient';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { navigateBack } from '@/lib/navigateBack';
 
 function ResultActionBar({ evaluation }) {
@@ -44,9 +44,9 @@ function LoadedEvaluation({ evaluation, patient }) {
 	const { t } = useTranslation();
 	const getMemberName = useMemberName();
 	const refreshProps = useRefresh();
-	const { templateId, templateVersion, side, date, authorId, alerts } = evaluation;
+	const { templateId, templateVersion, date, authorId, alerts } = evaluation;
 	const template = useTemplate(templateId, templateVersion);
-	const title = formatSeriesTitle({ template, label: !template && t('evaluations.title'), side });
+	const title = formatEvaluationTitle(evaluation, template);
 
 	return (
 		<Screen>

@@ -16,10 +16,17 @@ export function EvaluationDrafts({ patientId }) {
 	);
 	if (!canEdit('evaluations')) return null;
 
-	return draftItems.map(({ id, value: { templateId, initialSide, details } }) => {
+	return draftItems.map(({ id, value }) => {
+		const { templateId, templateVersion, initialSide, initialSite, details } = value;
 		const side = details.side ?? initialSide;
 		const title = formatSeriesTitle({ template: getTemplate(templateId), side });
-		const params = { patientId, templateId, ...(initialSide && { side: initialSide }) };
+		const params = {
+			patientId,
+			templateId,
+			version: templateVersion,
+			...(initialSide && { side: initialSide }),
+			...(initialSite && { site: initialSite }),
+		};
 		return (
 			<Notice
 				key={id}

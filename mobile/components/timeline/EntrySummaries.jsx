@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useMemberName } from '@/hooks/useMemberName';
 import { useTemplate } from '@/hooks/useTemplate';
 import { formatExcerpt } from '@/lib/formatExcerpt';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { formatEvaluationTitle } from '@/lib/formatSeries';
 
 function Title({ children }) {
 	return (
@@ -73,7 +73,7 @@ function EvaluationSummary({ record }) {
 	return (
 		<>
 			<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-				<Title>{formatSeriesTitle({ template, side: record.side })}</Title>
+				<Title>{formatEvaluationTitle(record, template)}</Title>
 				{result.total === null ? null : (
 					<ScoreValue size="small" template={template} total={result.total} />
 				)}

@@ -2,14 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { EvaluationFormSheet } from '@/components/evaluationForm/EvaluationFormSheet';
 
 export default function EvaluationFormRoute() {
-	const { templateId, patientId, side, consultationId, evaluationId } = useLocalSearchParams();
-	return (
-		<EvaluationFormSheet
-			templateId={templateId}
-			patientId={patientId}
-			side={side}
-			consultationId={consultationId}
-			evaluationId={evaluationId}
-		/>
-	);
+	const { version, ...params } = useLocalSearchParams();
+	return <EvaluationFormSheet {...params} templateVersion={version && Number(version)} />;
 }
