@@ -6,7 +6,8 @@ import { i18n } from '@/lib/i18n';
 
 /** Returns "Sertraline 50 mg". A dose that the drug's name already states is not repeated. */
 export function formatTreatmentTitle({ drugName, dose }) {
-	const isDoseInName = ` ${drugName} `.toLowerCase().includes(` ${dose} `.toLowerCase());
+	const isDoseInName =
+		!drugName.includes('/') && ` ${drugName} `.toLowerCase().includes(` ${dose} `.toLowerCase());
 	const name = upperFirst(drugName);
 	if (!dose || isDoseInName) return name;
 	// Without a separator, the dose would read as part of the strength: "Augmentin 875 1 tablet".

@@ -4,6 +4,7 @@ import { LatestScores } from '@/components/evaluations/LatestScores';
 import { ContactsSection } from '@/components/patients/ContactsSection';
 import { NotSharedSection } from '@/components/patients/NotSharedSection';
 import { ActiveTreatments } from '@/components/treatments/ActiveTreatments';
+import { UnacknowledgedTreatments } from '@/components/treatments/UnacknowledgedTreatments';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -14,6 +15,7 @@ export function SummaryTab({ patientId }) {
 	const { refreshing, onRefresh } = useRefresh();
 	return (
 		<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+			{canView('treatments') ? <UnacknowledgedTreatments patientId={patientId} /> : null}
 			<EvaluationDrafts patientId={patientId} />
 			{canView('evaluations') ? (
 				<LatestScores patientId={patientId} />

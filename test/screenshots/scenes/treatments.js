@@ -36,15 +36,31 @@ export const scenes = [
 		name: 'flagged',
 		location: `/patient/${getPatientId('bauer')}`,
 		async run({ page, capture }) {
-			await page.getByText('Not acknowledged').scrollIntoViewIfNeeded();
+			await page.getByText('Not acknowledged').waitFor();
 			await capture('summary');
-			await pressButton(page, /Diclofenac/);
+			await pressButton(page, /matches an allergy/);
 		},
 	},
 	{
 		name: 'stopped',
 		location: getTabLocation('moreau'),
 		run: ({ page }) => pressButton(page, /Amlodipine/),
+	},
+	{
+		name: 'read-only',
+		login: 'readonly',
+		location: getTabLocation('haddad'),
+		async run({ page, capture }) {
+			await page.getByText(/^Acknowledged by/).waitFor();
+			await capture('list');
+			await pressButton(page, /Furosemide/);
+		},
+	},
+	{
+		name: 'not-shared',
+		login: 'member',
+		location: `/patient/${getPatientId('bauer')}`,
+		run: ({ page }) => page.getByText('Not shared with you').scrollIntoViewIfNeeded(),
 	},
 	{
 		name: 'offline',
