@@ -51,7 +51,7 @@ test('groups the versions of one family under the template of the latest evaluat
 	const evaluations = [buildEvaluation('custom-v1', 1), buildEvaluation('custom-v2', 2)];
 
 	expect(groupEvaluations(evaluations, getTemplate)).toEqual([
-		{ key: 'custom', template: TEMPLATES['custom-v2'], side: null, evaluations },
+		{ key: 'custom', template: TEMPLATES['custom-v2'], side: null, site: null, evaluations },
 	]);
 });
 
