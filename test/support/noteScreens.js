@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { addMember, signInUser } from './apiUsers.js';
 import { pullAll } from './changes.js';
 import { renderApp } from './renderApp.jsx';
