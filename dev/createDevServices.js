@@ -31,6 +31,7 @@ function createBrowserServices() {
 	return {
 		...createDeviceServices({ apiUrl }),
 		biometrics,
+		deviceName: 'Web browser',
 		getUptimeMs,
 		haptics,
 		keyStore,

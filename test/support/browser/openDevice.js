@@ -14,7 +14,10 @@ const NAVIGATION_TIMEOUT_MS = 180_000;
 
 /** Signs `login` in on Node, and returns that device's storage as localStorage entries. */
 async function createSignedInStorage(server, login) {
-	const user = typeof login === 'string' ? await signInUser(server, TEST_LOGINS[login]) : login;
+	const user =
+		typeof login === 'string'
+			? await signInUser(server, { ...TEST_LOGINS[login], deviceName: 'Web browser' })
+			: login;
 	const { keyStore, keyValueStore } = (await createTestDevice({ server, user })).services;
 	return [
 		...[...keyStore.entries].map(([name, value]) => ({ name: KEY_PREFIX + name, value })),
