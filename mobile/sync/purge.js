@@ -42,7 +42,7 @@ function omitBaseValues(item) {
 }
 
 /** Moves the pending changes and drafts of sections hidden in `spaces` to the rejected list. */
-export async function purgeUnsentWork({ services, queue, drafts, rejected }, spaces) {
+export async function purgeUnsentWork({ services, cache, queue, drafts, rejected }, spaces) {
 	const rejection = { reason: 'forbidden', rejectedAt: services.clock.now().toISOString() };
 
 	function isHidden({ spaceId, entity }) {
@@ -51,11 +51,18 @@ export async function purgeUnsentWork({ services, queue, drafts, rejected }, spa
 		return !space || (Boolean(section) && !canView(space, section));
 	}
 
+	/** A report can be hidden while its own section is not. It has then left the cache. */
+	function isTargetHidden({ reason, spaceId, entity, change }) {
+		return (
+			reason === 'forbidden' && !cache.getCollection(spaceId, entity).getRecord(change.entityId)
+		);
+	}
+
 	const queueItems = queue.listItems().filter(({ change }) => isHidden(change));
 	const draftItems = drafts.listItems().filter(isHidden);
 	const rejectedItems = rejected
 		.listItems()
-		.filter((item) => item.change?.baseValues && isHidden(item));
+		.filter((item) => item.change?.baseValues && (isHidden(item) || isTargetHidden(item)));
 
 	await rejected.putItems([
 		...rejectedItems.map(omitBaseValues),
