@@ -58,10 +58,16 @@ async function pushNamedChanges(owner, changesByName) {
 	);
 }
 
-/** Returns an update that conflicts with the stored `field`, and keeps its marker. */
-function buildConflictingUpdate(entity, record, field = MARKED_FIELDS[entity]) {
-	const update = buildUpdate(entity, record, { [field]: record[field].concat(' 2') });
-	return { ...update, baseValues: null, baseVersion: 0 };
+/** Without base values, an update from an older version conflicts on each field that it changes. */
+function buildConflictingUpdate(entity, record, payload) {
+	return { ...buildUpdate(entity, record, payload), baseValues: null, baseVersion: 0 };
+}
+
+/** Returns a payload that changes `record` and keeps its marker. */
+export function buildEditedValues(entity, record) {
+	if (entity === 'evaluation') return { answers: { pain: record.answers.pain + 1 } };
+	const field = MARKED_FIELDS[entity];
+	return { [field]: `${record[field]} edited` };
 }
 
 async function createChildren(server, { owner, space, patient, template }) {
@@ -102,16 +108,16 @@ async function createDeletedRecords({ owner, space, patient }) {
 	return records;
 }
 
-/** Gives each marked field a conflict record, and returns the records that this updated. */
+/** Gives each entity a conflict record, and returns the records that this updated. */
 function createConflicts(owner, records) {
-	const updates = Object.keys(MARKED_FIELDS).map((entity) => [
-		entity,
-		buildConflictingUpdate(entity, records[entity]),
-	]);
+	const buildEdit = (entity, record = records[entity]) =>
+		buildConflictingUpdate(entity, record, buildEditedValues(entity, record));
+	const entities = [...Object.keys(MARKED_FIELDS), 'evaluation'];
+	const allergies = [...records.patient.allergies, 'latex'];
 	return pushNamedChanges(owner, {
-		allergies: buildConflictingUpdate('patient', records.patient, 'allergies'),
-		...Object.fromEntries(updates),
-		notesReport: buildConflictingUpdate('attachment', records.notesReport),
+		allergies: buildConflictingUpdate('patient', records.patient, { allergies }),
+		...Object.fromEntries(entities.map((entity) => [entity, buildEdit(entity)])),
+		notesReport: buildEdit('attachment', records.notesReport),
 	});
 }
 

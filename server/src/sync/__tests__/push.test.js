@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { buildRecord } from '@curvalis/domain/sync/buildRecord';
 import { jest } from '@jest/globals';
 import pg from 'pg';
 import { setSubscription } from '../../../../test/support/apiUsers.js';
@@ -20,9 +19,8 @@ import {
 	buildTreatment,
 } from '../../../../test/support/factories.js';
 import { createMember, createPractice } from '../../../../test/support/practice.js';
+import { storeAttachment } from '../../../../test/support/storeAttachment.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
-import { withTransaction } from '../../database/withTransaction.js';
-import { lockSpaceCounter, writeSpaceRecords } from '../../records/spaceWrites.js';
 
 let server;
 let owner;
@@ -265,22 +263,8 @@ describe('an attachment', () => {
 		});
 	}
 
-	function storeAttachment() {
-		const change = buildAttachmentCreate();
-		return withTransaction(server.pool, async (client) => {
-			const version = (await lockSpaceCounter(client, space.id)) + 1;
-			const record = buildRecord(
-				undefined,
-				change,
-				{ ...change.payload, version },
-				{ userId: owner.user.id },
-			);
-			await writeSpaceRecords(client, space.id, {
-				changedRecords: { attachment: [record] },
-				counter: version,
-			});
-			return record;
-		});
+	function storeReport() {
+		return storeAttachment(server, { author: owner, space }, buildAttachmentCreate().payload);
 	}
 
 	test('cannot be created by a push', async () => {
@@ -295,7 +279,7 @@ describe('an attachment', () => {
 		[{ kind: 'document' }, 'rejected'],
 	])('updated with %j is %s', async (payload, expectedStatus) => {
 		const [result] = await pushChanges(owner, [
-			buildUpdate('attachment', await storeAttachment(), payload),
+			buildUpdate('attachment', await storeReport(), payload),
 		]);
 
 		expect(result.status).toBe(expectedStatus);

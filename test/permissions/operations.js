@@ -1,0 +1,138 @@
+// What a subject may do with the fixture of markedSpace.js. Each row has a `name` and
+// `isAllowed(rights)`. A new kind of content, change or route is a new row here.
+import { SECTIONS } from '@curvalis/domain/permissions/permissions';
+import { buildCreate, buildDelete, buildRestore, buildUpdate } from '../support/changes.js';
+import { buildPatient } from '../support/factories.js';
+import {
+	buildEditedValues,
+	buildMarkedChildren,
+	buildMarkedTemplate,
+} from '../support/markedSpace.js';
+
+const FLAG_TIME = '2026-11-03T09:00:00.000Z';
+
+const requireView =
+	(...sections) =>
+	(rights) =>
+		rights.canView(...sections);
+const requireEdit =
+	(...sections) =>
+	(rights) =>
+		rights.canEdit(...sections);
+const isOwner = (rights) => rights.isOwner;
+const canEditNotesReport = ({ canEdit, canView }) => canEdit('documents') && canView('notes');
+
+/** The markers that a subject may receive. Those of deleted notes have no row: nobody does. */
+const MARKERS = [
+	...SECTIONS.map((section) => ({ name: section, isAllowed: requireView(section) })),
+	{ name: 'allergies', isAllowed: ({ canView }) => canView('identity') || canView('treatments') },
+	{ name: 'notesReport', isAllowed: requireView('documents', 'notes') },
+	{ name: 'fullReport', isAllowed: requireView(...SECTIONS) },
+	{ name: 'deletedPatient', isAllowed: isOwner },
+];
+
+export function listVisibleMarkers(rights) {
+	const markers = MARKERS.filter(({ isAllowed }) => isAllowed(rights));
+	return markers.map(({ name }) => name).sort();
+}
+
+/** Returns the rows that update and then delete the fixture's record `recordName`. */
+function listEditRows(entity, isAllowed, recordName = entity) {
+	return [
+		{
+			name: `update ${recordName}`,
+			isAllowed,
+			buildChange: ({ records: { [recordName]: record } }) =>
+				buildUpdate(entity, record, buildEditedValues(entity, record)),
+		},
+		{
+			name: `delete ${recordName}`,
+			isAllowed: entity === 'patient' ? requireEdit(...SECTIONS) : isAllowed,
+			buildChange: ({ records: { [recordName]: record } }) =>
+				buildDelete(entity, { ...record, ...buildEditedValues(entity, record) }),
+		},
+	];
+}
+
+function listChildRows(entity, section) {
+	const createRow = {
+		name: `create ${entity}`,
+		isAllowed: requireEdit(section),
+		buildChange: ({ space, records }) =>
+			buildCreate(space, entity, buildMarkedChildren(records)[entity]),
+	};
+	return [createRow, ...listEditRows(entity, requireEdit(section))];
+}
+
+function buildResolveRow(recordName, field, isAllowed) {
+	function buildChange({ records, conflicts }) {
+		const isTarget = (item) => item.entityId === records[recordName].id && item.field === field;
+		return buildUpdate('conflict', conflicts.find(isTarget), { resolvedAt: FLAG_TIME });
+	}
+	return { name: `resolve conflict on ${recordName}.${field}`, isAllowed, buildChange };
+}
+
+/** Pushed as one batch in this order, so a row comes before the one that deletes its target. */
+export const CHANGES = [
+	buildResolveRow('patient', 'contacts', requireEdit('identity')),
+	buildResolveRow('patient', 'allergies', requireEdit('identity')),
+	buildResolveRow('treatment', 'prescription', requireEdit('treatments')),
+	buildResolveRow('consultation', 'note', requireEdit('consultations')),
+	buildResolveRow('note', 'text', requireEdit('notes')),
+	buildResolveRow('evaluation', 'answers', requireEdit('evaluations')),
+	buildResolveRow('appointment', 'note', requireEdit('calendar')),
+	buildResolveRow('attachment', 'title', requireEdit('documents')),
+	buildResolveRow('notesReport', 'title', canEditNotesReport),
+	...listChildRows('treatment', 'treatments'),
+	...listChildRows('consultation', 'consultations'),
+	...listChildRows('note', 'notes'),
+	{
+		name: 'mark evaluation reviewed',
+		isAllowed: requireEdit('evaluations'),
+		buildChange: ({ records }) =>
+			buildUpdate('evaluation', records.evaluation, { reviewedAt: FLAG_TIME }),
+	},
+	...listChildRows('evaluation', 'evaluations'),
+	...listChildRows('appointment', 'calendar'),
+	...listEditRows('attachment', requireEdit('documents')),
+	...listEditRows('attachment', canEditNotesReport, 'notesReport'),
+	{
+		name: 'publish template',
+		isAllowed: requireEdit('evaluations'),
+		buildChange: ({ space }) => buildCreate(space, 'template', buildMarkedTemplate()),
+	},
+	{
+		name: 'archive template',
+		isAllowed: requireEdit('evaluations'),
+		buildChange: ({ records }) =>
+			buildUpdate('template', records.template, { archivedAt: FLAG_TIME }),
+	},
+	{
+		name: 'create patient',
+		isAllowed: requireEdit('identity'),
+		buildChange: ({ space }) => buildCreate(space, 'patient', buildPatient()),
+	},
+	...listEditRows('patient', requireEdit('identity')),
+	{
+		name: 'restore patient',
+		isAllowed: isOwner,
+		buildChange: ({ records }) => buildRestore(records.deletedPatient),
+	},
+];
+
+/**
+ * Routes outside sync. `sendRequest(apiUser, fixture)` returns the response, and must leave the
+ * fixture's records unchanged. Routes that change the space are in administration.test.js.
+ */
+export const REQUESTS = [
+	{
+		name: 'list members',
+		isAllowed: isOwner,
+		sendRequest: (apiUser, { space }) => apiUser.get(`/spaces/${space.id}/members`),
+	},
+	{
+		name: 'list invitations',
+		isAllowed: isOwner,
+		sendRequest: (apiUser, { space }) => apiUser.get(`/spaces/${space.id}/invitations`),
+	},
+];
