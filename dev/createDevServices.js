@@ -3,11 +3,15 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { biometrics } from './fakes/biometrics';
+import { createPrinter } from './fakes/createPrinter';
+import { fileStore } from './fakes/fileStore';
 import { getUptimeMs } from './fakes/getUptimeMs';
 import { haptics } from './fakes/haptics';
 import { keyStore } from './fakes/keyStore';
 import { network } from './fakes/network';
 import { passkeys } from './fakes/passkeys';
+import { sharing } from './fakes/sharing';
+import { temporaryFiles } from './fakes/temporaryFiles';
 
 /** The API runs on the computer that serves the bundle, so it shares that `hostname`. */
 function getApiUrl(hostname) {
@@ -26,18 +30,24 @@ function createPhoneServices() {
 }
 
 function createBrowserServices() {
-	// Browser tests set previewApiUrl, because each one starts its own backend.
+	// Browser tests set these URLs, because each one starts its own backend.
 	const apiUrl = window.previewApiUrl ?? getApiUrl(window.location.hostname);
+	const printerUrl = window.previewPrinterUrl ?? process.env.EXPO_PUBLIC_PRINTER_URL;
 	return {
 		...createDeviceServices({ apiUrl }),
 		biometrics,
 		deviceName: 'Web browser',
+		fileStore,
 		getUptimeMs,
 		haptics,
 		keyStore,
 		network,
 		passkeys,
+		printer: createPrinter(printerUrl),
 		protectAppSwitcher: async () => {},
+		sharing,
+		temporaryFiles,
+		transferAdapter: 'xhr',
 	};
 }
 

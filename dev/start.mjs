@@ -41,7 +41,12 @@ async function runServers(databaseUrl) {
 		messages: backend.messages,
 		port: await findFreePort(4001),
 	});
-	const metroProcess = await startMetro({ hostname, port: metroPort, apiPort });
+	const metroProcess = await startMetro({
+		hostname,
+		port: metroPort,
+		apiPort,
+		printerUrl: backend.printerUrl,
+	});
 
 	printSummary({
 		phoneUrl: `exp://${hostname}:${metroPort}`,

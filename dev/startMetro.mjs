@@ -13,12 +13,13 @@ function isServing(port) {
 }
 
 /** Starts Expo's bundler for the dev entry, and resolves with its process once it answers. */
-export async function startMetro({ hostname, port, apiPort }) {
+export async function startMetro({ hostname, port, apiPort, printerUrl }) {
 	const metroProcess = spawnExpo({
 		workspace: 'dev',
 		args: ['start', '--port', String(port)],
 		environment: {
 			EXPO_PUBLIC_API_PORT: String(apiPort),
+			EXPO_PUBLIC_PRINTER_URL: printerUrl,
 			REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
 		},
 	});

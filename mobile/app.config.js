@@ -34,6 +34,14 @@ export function createAppConfig(mobileDirectory) {
 			'expo-router',
 			'expo-secure-store',
 			[
+				'expo-image-picker',
+				{
+					cameraPermission: 'Curvalis uses the camera to add photos and scans to a patient record.',
+					photosPermission: 'Curvalis adds the photos that you choose to a patient record.',
+					microphonePermission: false,
+				},
+			],
+			[
 				'expo-local-authentication',
 				{ faceIDPermission: 'Curvalis uses Face ID to unlock your patient records.' },
 			],

@@ -5,6 +5,7 @@ import { createLogger } from '@curvalis/server/createLogger';
 import { startServer } from '@curvalis/server/startServer';
 import { seedDemoPractice } from '../seed/seedDemoPractice.mjs';
 import { startInbox } from './inbox.mjs';
+import { startPrinter } from './printer.mjs';
 import { startRxNav } from './rxnav.mjs';
 
 /**
@@ -22,6 +23,7 @@ export async function startBackend({
 }) {
 	const inbox = await startInbox({ onMessage });
 	const rxnav = await startRxNav();
+	const printer = await startPrinter({ allowedOrigins });
 	const config = readConfig({
 		DATABASE_URL: databaseUrl,
 		SMTP_URL: inbox.smtpUrl,
@@ -43,12 +45,21 @@ export async function startBackend({
 		await server.stop();
 		await inbox.stop();
 		await rxnav.stop();
+		await printer.stop();
 	}
 
 	try {
 		const { pool, catalogue } = dependencies;
 		const practice = await seedDemoPractice({ pool, catalogue, apiUrl: url });
-		return { url, pool, dependencies, messages: inbox.messages, practice, stop };
+		return {
+			url,
+			printerUrl: printer.url,
+			pool,
+			dependencies,
+			messages: inbox.messages,
+			practice,
+			stop,
+		};
 	} catch (error) {
 		await stop();
 		throw error;

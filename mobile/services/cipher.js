@@ -3,6 +3,11 @@ import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } fro
 const IV_BASE64_LENGTH = 16;
 const TAG_BYTES = 16;
 
+async function decryptSealedBytes(key, sealedBytes, output) {
+	const nativeKey = await AESEncryptionKey.import(key, 'base64');
+	return aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), nativeKey, { output });
+}
+
 /** Native AES-256-GCM. `key` is base64; sealed text is base64 of a 12-byte IV, ciphertext and tag. */
 export const cipher = {
 	async generateKey() {
@@ -26,4 +31,13 @@ export const cipher = {
 		);
 		return new TextDecoder().decode(await aesDecryptAsync(sealedData, nativeKey));
 	},
+
+	async encryptBytes(key, bytes) {
+		const nativeKey = await AESEncryptionKey.import(key, 'base64');
+		return (await aesEncryptAsync(bytes, nativeKey)).combined('bytes');
+	},
+
+	decryptBytes: (key, sealedBytes) => decryptSealedBytes(key, sealedBytes, 'bytes'),
+	/** Encoding a large file in JavaScript would take seconds. */
+	decryptBytesToBase64: (key, sealedBytes) => decryptSealedBytes(key, sealedBytes, 'base64'),
 };

@@ -7,11 +7,20 @@ import { clipboard } from '@/services/clipboard';
 import { clock } from '@/services/clock';
 import { createId } from '@/services/createId';
 import { deviceName } from '@/services/deviceName';
+import { documentPicker } from '@/services/documentPicker';
+import { fileStore } from '@/services/fileStore';
 import { haptics } from '@/services/haptics';
+import { imageEditor } from '@/services/imageEditor';
+import { imagePicker } from '@/services/imagePicker';
 import { keyStore } from '@/services/keyStore';
 import { keyValueStore } from '@/services/keyValueStore';
 import { network } from '@/services/network';
+import { openAppSettings } from '@/services/openAppSettings';
+import { printer } from '@/services/printer';
 import { protectAppSwitcher } from '@/services/protectAppSwitcher';
+import { sharing } from '@/services/sharing';
+import { temporaryFiles } from '@/services/temporaryFiles';
+import { transferAdapter } from '@/services/transferAdapter';
 
 /** Returns the adapters through which the app reaches the device and the server at `apiUrl`. */
 export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}) {
@@ -29,10 +38,19 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
 		clock,
 		createId,
 		deviceName,
+		documentPicker,
+		fileStore,
 		haptics,
+		imageEditor,
+		imagePicker,
 		keyStore,
 		keyValueStore,
 		network,
+		openAppSettings,
+		printer,
 		protectAppSwitcher,
+		sharing,
+		temporaryFiles,
+		transferAdapter,
 	};
 }

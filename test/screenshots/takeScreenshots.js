@@ -2,7 +2,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { launchChromium } from '../support/browser/launchChromium.js';
+import { launchChromium } from '../../dev/launchChromium.mjs';
 import { openDevice } from '../support/browser/openDevice.js';
 import { startDemoServer } from '../support/browser/startDemoServer.js';
 import { startPreview } from '../support/browser/startPreview.js';

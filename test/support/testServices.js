@@ -6,6 +6,7 @@ import axios from 'axios';
 import { createMemoryKeyStore, createMemoryKeyValueStore } from './memoryStores.js';
 import { nodeCipher } from './nodeCipher.js';
 import { createTestBiometrics } from './testBiometrics.js';
+import { createTestFileServices } from './testFileServices.js';
 
 /** Returns a boolean, initially true, that tells each subscriber its value and every change. */
 function createObservableFlag() {
@@ -50,7 +51,7 @@ function createSwitchableNetwork() {
 			shouldDropResponse = true;
 		},
 	};
-	return { network, httpAdapter };
+	return { network, httpAdapter, transferAdapter: httpAdapter };
 }
 
 function createMemoryClipboard() {
@@ -70,6 +71,7 @@ export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...ove
 		apiUrl,
 		catalogue,
 		...createSwitchableNetwork(),
+		...createTestFileServices(),
 		appFocus: { subscribe: active.subscribe, isFocused: active.getValue },
 		appState: { subscribe: active.subscribe, setActive: active.setValue },
 		biometrics: createTestBiometrics(),
@@ -81,6 +83,7 @@ export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...ove
 		haptics: { notifySelection() {}, notifySuccess() {}, notifyError() {} },
 		keyStore: createMemoryKeyStore(),
 		keyValueStore: createMemoryKeyValueStore(),
+		openAppSettings: async () => {},
 		passkeys: { isSupported: () => false },
 		protectAppSwitcher: async () => {},
 		...overrides,

@@ -54,10 +54,14 @@ export async function openDevice({
 	});
 	context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 	context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
-	await context.addInitScript((apiUrl) => {
-		globalThis.previewApiUrl = apiUrl;
-		globalThis.previewBiometrics = { hasPasscode: true, isRecognised: true };
-	}, server.url);
+	await context.addInitScript(
+		({ apiUrl, printerUrl }) => {
+			globalThis.previewApiUrl = apiUrl;
+			globalThis.previewPrinterUrl = printerUrl;
+			globalThis.previewBiometrics = { hasPasscode: true, isRecognised: true };
+		},
+		{ apiUrl: server.url, printerUrl: server.printerUrl },
+	);
 	// Without Metro's sockets, saving a source file does not reload the page.
 	await context.routeWebSocket(/\/(hot|message)\b/, () => {});
 

@@ -1,4 +1,4 @@
-import { launchChromium } from './launchChromium.js';
+import { launchChromium } from '../../../dev/launchChromium.mjs';
 import { openDevice } from './openDevice.js';
 import { startDemoServer } from './startDemoServer.js';
 import { startPreview } from './startPreview.js';

@@ -1,0 +1,19 @@
+/** File systems allow 255 bytes in a name, and a character takes up to four. */
+const MAX_BASE_NAME_LENGTH = 60;
+const FALLBACK_BASE_NAME = 'Curvalis';
+const SEPARATOR_PATTERN = /[\s\p{C}/\\:*?"<>|#%]+/gu;
+
+/** Returns a name that is valid on every file system and cannot be read as a path. */
+export function buildFileName(title, extension) {
+	const characters = [...title.replace(SEPARATOR_PATTERN, ' ').replace(/^[ .]+/, '')];
+	const baseName = characters.slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
+	return `${baseName || FALLBACK_BASE_NAME}.${extension}`;
+}
+
+/** Returns "Discharge letter" for "Discharge_letter.pdf". */
+export function getTitleFromFileName(fileName) {
+	return fileName
+		.replace(/\.[a-z]{3,4}$/i, '')
+		.replaceAll('_', ' ')
+		.trim();
+}
