@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { createAttachmentRouter } from './attachments/attachmentRoutes.js';
 import { createAuthenticate } from './auth/authenticate.js';
 import { createSessionRouter } from './auth/sessionRoutes.js';
 import { createSignInRouter } from './auth/signInRoutes.js';
@@ -40,6 +41,7 @@ export function createApp(dependencies) {
 
 	// Every route below requires a session, and a large body is read only once there is one.
 	app.use(createAuthenticate(dependencies));
+	app.use(createAttachmentRouter(dependencies));
 	app.use(express.json({ limit: AUTHENTICATED_BODY_LIMIT }));
 	app.use(createSessionRouter(dependencies));
 	app.use(createPasskeyRouter(dependencies));

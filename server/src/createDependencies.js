@@ -1,3 +1,4 @@
+import { createBlobStore } from './attachments/createBlobStore.js';
 import { loadCatalogue } from './catalogue/loadCatalogue.js';
 import { createLogger } from './createLogger.js';
 import { createPool } from './database/createPool.js';
@@ -6,10 +7,12 @@ import { createMailer } from './mail/createMailer.js';
 /** Builds what `createApp` needs. Each property of `overrides` replaces that dependency. */
 export function createDependencies(config, overrides = {}) {
 	const logger = overrides.logger ?? createLogger();
+	const pool = overrides.pool ?? createPool({ databaseUrl: config.databaseUrl, logger });
 	return {
 		config,
 		logger,
-		pool: createPool({ databaseUrl: config.databaseUrl, logger }),
+		pool,
+		blobStore: createBlobStore(pool),
 		mailer: createMailer(config),
 		clock: { now: () => new Date() },
 		catalogue: loadCatalogue(),

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createApp } from './createApp.js';
 
+/** Node's default of 5 minutes would cut a 25 MB upload short on a slow mobile network. */
+const REQUEST_TIMEOUT_MS = 25 * 60_000;
 const DRAIN_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
@@ -19,6 +21,7 @@ export async function startServer(dependencies) {
 	const { config, pool, shutdown } = dependencies;
 	const app = createApp(dependencies);
 	const httpServer = app.listen(config.port);
+	httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
 	await once(httpServer, 'listening');
 
 	async function stop() {

@@ -1,3 +1,4 @@
+import { deleteUnusedBlobs } from '../attachments/deleteBlobs.js';
 import { deleteOldInvitations } from '../invitations/invitationQueries.js';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
 import { eraseExpiredPatients } from './eraseExpiredPatients.js';
@@ -11,4 +12,5 @@ export const SCHEDULED_JOBS = [
 	{ name: 'erase-expired-spaces', cron: HOURLY, run: eraseExpiredSpaces },
 	{ name: 'delete-old-invitations', cron: HOURLY, run: deleteOldInvitations },
 	{ name: 'delete-expired-credentials', cron: HOURLY, run: deleteExpiredCredentials },
+	{ name: 'delete-unused-blobs', cron: HOURLY, run: deleteUnusedBlobs },
 ];

@@ -3,6 +3,7 @@ import { changeSchema } from '@curvalis/domain/schemas/change';
 import { applyChanges } from '@curvalis/domain/sync/applyChanges';
 import { ChangeError, buildRejection } from '@curvalis/domain/sync/ChangeError';
 import { parseWithSchema } from '@curvalis/domain/sync/parseValues';
+import { eraseDeletedAttachments } from '../attachments/deleteBlobs.js';
 import { withTransaction } from '../database/withTransaction.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
 import { hasPremium } from '../subscriptions/subscriptionQueries.js';
@@ -19,13 +20,17 @@ function parseEntry(input) {
 	}
 }
 
+function isAppliedAttachmentDelete({ change, result }) {
+	return change.entity === 'attachment' && change.op === 'delete' && result.status === 'applied';
+}
+
 function rejectAsNonMember(spaceId, changes) {
 	const error = new ChangeError('forbidden', `the user is not a member of space ${spaceId}`);
 	return changes.map((change) => buildRejection(change.id, error));
 }
 
 /** Returns `pushChanges(userId, changes)`, which resolves to one result per change, in order. */
-export function createPushChanges({ pool, clock, catalogue }) {
+export function createPushChanges({ pool, clock, catalogue, blobStore }) {
 	// Pushes to one space wait here and not on its row lock, where each would hold a connection.
 	const spaceQueue = createKeyedQueue();
 
@@ -76,6 +81,10 @@ export function createPushChanges({ pool, clock, catalogue }) {
 				? await enqueueBatch({ userId, spaceId, changes })
 				: rejectAsNonMember(spaceId, changes);
 			for (const [index, entry] of spaceEntries.entries()) entry.result = results[index];
+			// After the commit, so that deleting large files does not hold the space's lock.
+			if (spaceEntries.some(isAppliedAttachmentDelete)) {
+				await eraseDeletedAttachments({ pool, blobStore }, spaceId);
+			}
 		}
 		return entries.map((entry) => entry.result);
 	};
