@@ -1,6 +1,8 @@
 import { TEST_LOGINS } from '../../../dev/seed/testLogins.mjs';
 import { createSpace, signInUser } from '../../support/apiUsers.js';
 
+const TOAST_DURATION_MS = 2500;
+
 function pressButton(page, name) {
 	return page.getByRole('button', { name }).last().click();
 }
@@ -43,6 +45,7 @@ export const scenes = [
 			await capture('form');
 			await pressButton(page, /^Invite$/);
 			await pressButton(page, 'reception@');
+			await page.waitForTimeout(TOAST_DURATION_MS);
 		},
 	},
 	{
