@@ -149,7 +149,7 @@ test('a revoked session erases the confirmed records and keeps the unsent work',
 
 test('an account that was deleted elsewhere leaves nothing on the device', async () => {
 	const { device, owner, space } = await createUnsentWork();
-	await owner.delete(`/spaces/${space.id}`, { name: space.name }).expect(204);
+	await owner.delete(`/spaces/${space.id}`).expect(204);
 	await owner.delete('/me', { email: owner.user.email }).expect(204);
 
 	await device.client.syncNow();

@@ -45,7 +45,7 @@ test('refuses while the user owns a space', async () => {
 
 test('accepts once the owned space is deleted', async () => {
 	const { owner, space } = await createPractice(server);
-	await owner.delete(`/spaces/${space.id}`, { name: space.name }).expect(204);
+	await owner.delete(`/spaces/${space.id}`).expect(204);
 
 	expect((await deleteAccount(owner)).status).toBe(204);
 });
