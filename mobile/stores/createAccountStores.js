@@ -9,6 +9,9 @@ export function createAccountStores({ userId, catalogue }) {
 		queue: createStore(() => ({ items: [] })),
 		rejected: createStore(() => ({ items: [] })),
 		drafts: createStore(() => ({ items: [] })),
+		/** `progress`, from 0 to 1, is that of the item `activeId`. */
+		uploads: createStore(() => ({ items: [], activeId: null, progress: 0 })),
+		files: createStore(() => ({ names: new Set() })),
 		preferences: createStore(() => ({})),
 		lock: createStore(() => ({ isLocked: false, isInBackground: false, hasPasscode: true })),
 		sync: createStore(() => ({

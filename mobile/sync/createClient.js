@@ -22,7 +22,7 @@ const PROFILE_ENTRY_NAME = 'profile';
  * `sessionStore.getState().account.engine` step by step.
  */
 export function createClient(services) {
-	const { apiUrl, httpAdapter, keyStore, catalogue } = services;
+	const { apiUrl, httpAdapter, keyStore, catalogue, temporaryFiles } = services;
 	const runExclusive = createMutex();
 	const signedOutSession = {
 		status: 'signedOut',
@@ -48,13 +48,17 @@ export function createClient(services) {
 		// Before the session is published, so that no screen is drawn ahead of the lock.
 		if (isStarted) account.lock.start();
 		sessionStore.setState({ status: 'signedIn', signOutReason: null, user, account, api, stores });
-		if (isStarted) account.scheduler.start();
+		if (isStarted) {
+			account.scheduler.start();
+			account.attachments.start();
+		}
 	}
 
 	async function closeSession(sessionFields) {
 		const account = getAccount();
 		sessionStore.setState({ ...signedOutSession, ...sessionFields });
 		await account?.close();
+		await temporaryFiles.deleteAllFiles();
 	}
 
 	/** Signs out but keeps the unsent work, which resumes when the same user signs in. */
@@ -82,6 +86,8 @@ export function createClient(services) {
 	}
 
 	async function restoreSession() {
+		// A kill can leave the plaintext of a picked, shared or printed file.
+		await temporaryFiles.deleteAllFiles();
 		const credentials = await readCredentials(keyStore);
 		if (!credentials) return closeSession();
 

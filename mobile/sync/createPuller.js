@@ -6,7 +6,7 @@ import { receiveRecords } from './receiveRecords.js';
 
 /** Returns `pullPage({ timeoutSeconds, signal })`, which resolves `{ hasMore, recordCount }`. */
 export function createPuller(context) {
-	const { services, api, stores, cache, checkpoint, restoreDetector } = context;
+	const { services, api, stores, cache, checkpoint, restoreDetector, attachments } = context;
 	/**
 	 * Set while a space is being verified. That state is not stored, so neither is the cursor:
 	 * after a restart the space is sent again from zero.
@@ -43,6 +43,7 @@ export function createPuller(context) {
 
 	return async function pullPage({ timeoutSeconds, signal } = {}) {
 		const cursor = unsavedCursor ?? checkpoint.getValue().cursor;
+		const reconcileAttachments = attachments.observePull();
 		const page = await fetchPage(api, { cursor, timeoutSeconds, signal });
 		const entityRecords = ENTITY_NAMES.flatMap((entity) =>
 			(page.records[entity] ?? []).map((record) => [entity, record]),
@@ -54,6 +55,7 @@ export function createPuller(context) {
 		if (!page.hasMore && entityRecords.length === 0) await restoreDetector.finishVerification();
 		await cache.flush();
 		await purgeUnsentWork(context, page.spaces);
+		await reconcileAttachments(page);
 		await saveProgress(page);
 
 		return {

@@ -1,6 +1,7 @@
 import { buildRecoveryChange } from '@curvalis/domain/sync/buildChange';
 
 import { createMutex } from '../storage/createMutex.js';
+import { isUpload } from './attachments/uploadItems.js';
 import { buildQueueItem } from './buildQueueItem.js';
 
 /** Returns whether `item` of the rejected list can be sent again. A draft can only be copied. */
@@ -15,6 +16,7 @@ export function createRejectedActions({
 	cache,
 	queue,
 	rejected,
+	attachments,
 	unreadableNames,
 }) {
 	const runExclusive = createMutex();
@@ -28,19 +30,25 @@ export function createRejectedActions({
 		return buildRecoveryChange({ id, entity, lostRecord: record, currentRecord });
 	}
 
+	function queueChange(change, item) {
+		if (isUpload(change)) return attachments.requeueUpload(change);
+		return queue.putItems([{ ...buildQueueItem(change, item), retriedItemId: item.id }]);
+	}
+
 	async function retryItem(id) {
 		const item = rejected.getItem(id);
 		if (!item) return;
 		if (!canRetryItem(item)) throw new Error(`Item ${id} of kind ${item.kind} cannot be retried`);
 
 		const change = buildRetryChange(item);
-		if (change) await queue.putItems([{ ...buildQueueItem(change, item), retriedItemId: id }]);
+		if (change) await queueChange(change, item);
 		await rejected.removeItems([id]);
 	}
 
 	async function discardItem(id) {
 		if (unreadableNames.includes(id)) await storage.removeEntries([id]);
 		await rejected.removeItems([id]);
+		await attachments.deleteUnusedFiles();
 	}
 
 	// One at a time, so that a double tap cannot queue an item twice.
