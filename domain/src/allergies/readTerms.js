@@ -6,7 +6,7 @@ const MAX_NAME_WORD_COUNT = 4;
 const MIN_UNLISTED_NAME_LENGTH = 3;
 
 // A separator inside brackets belongs to a remark: "penicillin (rash, other antibiotics OK)".
-const ITEM_SEPARATOR = /(?:[,;/+&\n]|\s(?:and|et|with|avec)\s)(?![^([]*[)\]])/i;
+const ITEM_SEPARATOR = /(?:[,;/+&\n]|\s(?:and|et|with|avec)\s)(?![^([]{0,200}[)\]])/i;
 
 export function isIgnoredWord(word) {
 	return /^(\d+|[a-z])$/.test(word) || getDrugIndex().ignoredKeys.has(getNameKey([word]));

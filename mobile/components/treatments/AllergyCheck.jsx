@@ -1,4 +1,4 @@
-import { checkAllergies } from '@curvalis/domain/allergies/checkAllergies';
+import { parseDrug } from '@curvalis/domain/allergies/parseDrug';
 import { getAllergyStatus } from '@curvalis/domain/patients/patientAllergies';
 import { reviewTreatment } from '@curvalis/domain/treatments/treatmentWarnings';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +66,7 @@ export function AllergyCheck({ patient, treatment, drug, isNameIncomplete, hasLo
 
 	function renderCoverage() {
 		const isChecked = drug.drugName !== '' && !isNameIncomplete;
-		if (isChecked && !checkAllergies({ allergies, ...drug }).isDrugRecognized) {
+		if (isChecked && !parseDrug(drug.drugName, drug.ingredients).isRecognized) {
 			return (
 				<Notice
 					tone="warning"
