@@ -1,8 +1,10 @@
 import { formatDistanceStrict } from 'date-fns';
+import { formatFileError } from '@/lib/formatFile';
 import { i18n } from '@/lib/i18n';
 
 /** Returns the user's text for an error's `code`. `error.message` is for programmers only. */
 export function getErrorMessage(error) {
+	if (error.file) return formatFileError(error);
 	if (error.code === 'rate_limited' && error.retryAfterSeconds) {
 		const delay = formatDistanceStrict(error.retryAfterSeconds * 1000, 0, {
 			roundingMethod: 'ceil',

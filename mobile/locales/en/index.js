@@ -5,6 +5,7 @@ import common from './common.json';
 import conflicts from './conflicts.json';
 import consultations from './consultations.json';
 import deletion from './deletion.json';
+import documents from './documents.json';
 import errors from './errors.json';
 import evaluations from './evaluations.json';
 import fields from './fields.json';
@@ -29,6 +30,7 @@ export const en = {
 	conflicts,
 	consultations,
 	deletion,
+	documents,
 	errors,
 	evaluations,
 	fields,

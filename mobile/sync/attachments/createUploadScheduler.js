@@ -1,4 +1,4 @@
-import { isConnected } from './createUploader.js';
+import { isConnected } from './connection.js';
 import { hasFailed, isUnsent } from './uploadItems.js';
 
 const BASE_RETRY_DELAY_MS = 2000;

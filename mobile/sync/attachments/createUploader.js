@@ -1,5 +1,6 @@
 import { announceAttachment, uploadBytes } from '../../api/attachmentsApi.js';
 import { getOriginalName } from '../../storage/attachmentFileNames.js';
+import { isConnected, isConnectionError } from './connection.js';
 import { isUnsent } from './uploadItems.js';
 
 /** Errors that another attempt would repeat. */
@@ -13,13 +14,6 @@ const REJECTION_CODES = [
 	'unsupported_media_type',
 	'validation_failed',
 ];
-
-const isConnectionError = (error) => ['network_error', 'timeout'].includes(error?.code);
-
-/** A network on which records cannot sync either, such as Wi-Fi with no internet, is offline too. */
-export function isConnected({ isOnline, error }) {
-	return isOnline && !isConnectionError(error);
-}
 
 /** Returns `attemptUpload(id)`, which makes one attempt and stores its outcome in the queue. */
 export function createUploader(context) {

@@ -1,0 +1,25 @@
+import { buildFileName } from '@curvalis/domain/attachments/fileNames';
+import { getFileExtension } from '@curvalis/domain/attachments/fileTypes';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAttachmentFiles } from '@/hooks/useAttachmentFiles';
+import { useServices } from '@/hooks/useServices';
+import { showErrorToast } from '@/lib/toast';
+
+/** Returns `{ shareAttachment(attachment), isSharing }`. A failure shows as a toast. */
+export function useShareAttachment() {
+	const { sharing } = useServices();
+	const attachmentFiles = useAttachmentFiles();
+
+	async function shareAttachment(attachment) {
+		const { title, mime } = attachment;
+		const bytes = await attachmentFiles.readBytes(attachment);
+		await sharing.shareFile({
+			fileName: buildFileName(title, getFileExtension(mime)),
+			mime,
+			bytes,
+		});
+	}
+
+	const { run, isRunning } = useAsyncAction(shareAttachment, { onError: showErrorToast });
+	return { shareAttachment: run, isSharing: isRunning };
+}
