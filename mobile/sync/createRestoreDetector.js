@@ -3,8 +3,8 @@ import { ENTITIES, FREE_TEXT_FIELDS } from '@curvalis/domain/entities';
 import { buildLostRecord } from './rejectedItems.js';
 
 function hasUserContent(entity, record) {
-	// A patient stub has no `updatedAt`.
-	if (record.deletedAt || record.updatedAt === undefined) return false;
+	// Tombstones and patient stubs have no `updatedAt`, unlike the owner's deleted patients.
+	if (record.updatedAt === undefined) return false;
 	return entity !== 'conflict' || (!record.resolvedAt && FREE_TEXT_FIELDS.includes(record.field));
 }
 

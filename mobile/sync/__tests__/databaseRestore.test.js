@@ -1,3 +1,4 @@
+import { upsertRecords } from '@curvalis/server/records/recordQueries';
 import { resetSyncAfterRestore } from '@curvalis/server/sync/databaseRestore';
 
 import { buildDelete, buildUpdate, pullAll, pushChanges } from '../../../test/support/changes.js';
@@ -112,6 +113,19 @@ test('the text that only a lost conflict held moves to the rejected list', async
 		{ record: { text: 'Latest' } },
 		{ kind: 'draft', entity: 'note', reason: 'server_restored', draft: { text: 'Replaced' } },
 	]);
+});
+
+test('a lost allergy is kept when the restore also undoes the deletion of its patient', async () => {
+	const { device, patient } = await createSyncedPractice(server);
+	await device.getActions().updateRecord('patient', patient, { allergies: ['Latex'] });
+	await device.getActions().deleteRecord('patient', device.listRecords('patient')[0]);
+	await device.sync();
+	await upsertRecords(server.pool, 'patient', [patient]);
+	await resetSyncAfterRestore(server.pool);
+
+	await device.sync();
+
+	expect(device.listRejectedItems()).toMatchObject([{ record: { allergies: ['Latex'] } }]);
 });
 
 test('a reset without a restore lists nothing as lost', async () => {
