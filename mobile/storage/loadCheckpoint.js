@@ -5,6 +5,7 @@ const INITIAL_CHECKPOINT = {
 	/** Space id to the `syncEpoch` under which its cached records were pulled. */
 	epochs: {},
 	spaces: null,
+	subscription: null,
 	pulledSpaceIds: [],
 	lastSyncedAt: null,
 };
@@ -12,8 +13,8 @@ const INITIAL_CHECKPOINT = {
 /** Loads the pull's progress. It is written after the records that it covers, never before. */
 export async function loadCheckpoint({ storage, store }) {
 	let checkpoint = (await storage.readValue(CHECKPOINT_ENTRY_NAME)) ?? INITIAL_CHECKPOINT;
-	const { spaces, pulledSpaceIds, lastSyncedAt } = checkpoint;
-	store.setState({ spaces, pulledSpaceIds, lastSyncedAt });
+	const { spaces, subscription, pulledSpaceIds, lastSyncedAt } = checkpoint;
+	store.setState({ spaces, subscription, pulledSpaceIds, lastSyncedAt });
 
 	return {
 		getValue: () => checkpoint,

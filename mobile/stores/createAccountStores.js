@@ -17,6 +17,8 @@ export function createAccountStores({ userId, catalogue }) {
 		sync: createStore(() => ({
 			/** Null until the first pull. */
 			spaces: null,
+			/** The user's own, or null when they have never subscribed. */
+			subscription: null,
 			/** The spaces that have been pulled to the end at least once. */
 			pulledSpaceIds: [],
 			lastSyncedAt: null,

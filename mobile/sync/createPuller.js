@@ -1,6 +1,7 @@
 import { ENTITY_NAMES } from '@curvalis/domain/entities';
 
 import { fetchPage } from '../api/syncApi.js';
+import { applySubscription } from '../billing/applySubscription.js';
 import { purgeRecords, purgeUnsentWork } from './purge.js';
 import { receiveRecords } from './receiveRecords.js';
 
@@ -27,7 +28,7 @@ export function createPuller(context) {
 		restoreDetector.observeEpochs(spaces);
 	}
 
-	async function saveProgress({ spaces, cursor, hasMore }) {
+	async function saveProgress({ spaces, subscription, cursor, hasMore }) {
 		if (!hasMore) {
 			stores.sync.setState({
 				pulledSpaceIds: spaces.map(({ id }) => id),
@@ -37,7 +38,13 @@ export function createPuller(context) {
 		const { pulledSpaceIds, lastSyncedAt } = stores.sync.getState();
 		const isVerifying = restoreDetector.isVerifying();
 		const position = isVerifying ? {} : { cursor, epochs: restoreDetector.getEpochs() };
-		await checkpoint.saveFields({ spaces, pulledSpaceIds, lastSyncedAt, ...position });
+		await checkpoint.saveFields({
+			spaces,
+			subscription,
+			pulledSpaceIds,
+			lastSyncedAt,
+			...position,
+		});
 		unsavedCursor = isVerifying ? cursor : null;
 	}
 
@@ -50,6 +57,7 @@ export function createPuller(context) {
 		);
 
 		applySpaces(page.spaces);
+		applySubscription(stores, page.subscription);
 		await receiveRecords(context, entityRecords, page.lostVersions);
 		// Only an empty page proves that a missing record was not written during the paging.
 		if (!page.hasMore && entityRecords.length === 0) await restoreDetector.finishVerification();

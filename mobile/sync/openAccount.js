@@ -1,3 +1,4 @@
+import { createBilling } from '../billing/createBilling.js';
 import { REJECTED_DIRECTORY } from '../storage/accountStorage.js';
 import { createRecordCache } from '../storage/createRecordCache.js';
 import { loadCheckpoint } from '../storage/loadCheckpoint.js';
@@ -59,6 +60,7 @@ export async function openAccount({ services, storage, api, userId }) {
 	});
 	const engine = createSyncEngine({ ...context, attachments });
 	const scheduler = createSyncScheduler({ services, engine, stores });
+	const billing = createBilling({ services, api, stores, scheduler, userId });
 
 	return {
 		userId,
@@ -66,6 +68,7 @@ export async function openAccount({ services, storage, api, userId }) {
 		stores,
 		engine,
 		scheduler,
+		billing,
 		lock,
 		preferences,
 		drafts,

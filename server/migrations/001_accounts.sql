@@ -36,20 +36,6 @@ CREATE TABLE rate_limits (
 	expire bigint
 );
 
-CREATE TABLE subscriptions (
-	user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-	plan text NOT NULL,
-	status text NOT NULL CHECK (status IN ('none', 'active', 'grace', 'expired')),
-	-- In the grace status, the end of the grace period.
-	expires_at timestamptz
-);
-
-CREATE VIEW premium_users AS
-SELECT user_id
-FROM subscriptions
-WHERE status IN ('active', 'grace') AND (expires_at IS NULL OR expires_at > now());
-
 -- Down Migration
 
-DROP VIEW premium_users;
-DROP TABLE subscriptions, rate_limits, sign_in_codes, sessions, users;
+DROP TABLE rate_limits, sign_in_codes, sessions, users;

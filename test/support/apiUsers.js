@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { SECTIONS } from '@curvalis/domain/permissions/permissions';
 import { insertMembership } from '@curvalis/server/spaces/spaceQueries';
+import { upsertSubscription } from '@curvalis/server/subscriptions/subscriptionQueries';
+import { addDays } from 'date-fns/addDays';
 import supertest from 'supertest';
 
 export function createUniqueEmail() {
@@ -78,10 +80,16 @@ export async function changeAccess(owner, space, member, { role = 'member', perm
 	await owner.patch(path, { role, permissions }).expect(200);
 }
 
-export async function setSubscription(server, apiUser, { status, expiresAt = null }) {
-	await server.pool.query(
-		`INSERT INTO subscriptions (user_id, plan, status, expires_at) VALUES ($1, 'monthly', $2, $3)
-		ON CONFLICT (user_id) DO UPDATE SET status = $2, expires_at = $3`,
-		[apiUser.user.id, status, expiresAt],
-	);
+/** Writes a subscription directly, with no store. Calling it again changes the same one. */
+export async function setSubscription(server, apiUser, fields) {
+	await upsertSubscription(server.pool, {
+		store: 'apple',
+		purchaseId: apiUser.user.id,
+		userId: apiUser.user.id,
+		plan: 'monthly',
+		expiresAt: addDays(new Date(), fields.status === 'expired' ? -3 : 30),
+		willRenew: false,
+		checkedAt: new Date(),
+		...fields,
+	});
 }

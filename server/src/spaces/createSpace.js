@@ -1,12 +1,11 @@
 import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
+import { MAX_FREE_OWNED_SPACES } from '@curvalis/domain/subscriptions/freeLimits';
 import { withTransaction } from '../database/withTransaction.js';
 import { HttpError } from '../http/HttpError.js';
 import { hasPremium } from '../subscriptions/subscriptionQueries.js';
 import { notifyUserChanged } from '../sync/notifications.js';
 import { lockUser } from '../users/userQueries.js';
 import { countOwnedSpaces, findSpace, insertMembership, insertSpace } from './spaceQueries.js';
-
-const MAX_FREE_OWNED_SPACES = 1;
 
 export async function assertCanOwnAnotherSpace(client, userId) {
 	await lockUser(client, userId);

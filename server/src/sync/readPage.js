@@ -3,6 +3,7 @@ import { ENTITY_NAMES } from '@curvalis/domain/entities';
 import { canViewEntity, filterRecord } from '@curvalis/domain/permissions/filterRecord';
 import { withTransaction } from '../database/withTransaction.js';
 import { listSpaces } from '../spaces/spaceQueries.js';
+import { findSubscription } from '../subscriptions/subscriptionQueries.js';
 import {
 	getSyncStates,
 	listChangedEntities,
@@ -55,7 +56,7 @@ async function appendSpace(client, page, { space, counter, position }) {
 	return { epoch, version: toVersion };
 }
 
-/** Reads the page after `cursor` from one snapshot: `{ spaces, records, cursor, hasMore }`. */
+/** Reads `{ spaces, subscription, records, cursor, hasMore }` after `cursor`, from one snapshot. */
 export function readPage(pool, userId, cursor) {
 	return withTransaction(pool, async (client) => {
 		await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
@@ -82,7 +83,17 @@ export function readPage(pool, userId, cursor) {
 			hasMore ||= position.version < counter;
 		}
 
-		const spacesHash = createHash('sha256').update(JSON.stringify(spaces)).digest('base64url');
-		return { spaces, records: page.records, cursor: { spacesHash, positions }, hasMore };
+		const subscription = await findSubscription(client, userId);
+		// It covers the subscription too, so that a change to either one ends a waiting pull.
+		const spacesHash = createHash('sha256')
+			.update(JSON.stringify([spaces, subscription]))
+			.digest('base64url');
+		return {
+			spaces,
+			subscription,
+			records: page.records,
+			cursor: { spacesHash, positions },
+			hasMore,
+		};
 	});
 }

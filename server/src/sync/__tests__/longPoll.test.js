@@ -47,7 +47,13 @@ test('a pull with nothing new returns its cursor after timeoutSeconds', async ()
 
 	const page = await pullPage(owner, { since: cursor, timeoutSeconds: 0.1 });
 
-	expect(page).toEqual({ spaces: [expect.anything()], records: {}, cursor, hasMore: false });
+	expect(page).toEqual({
+		spaces: [expect.anything()],
+		subscription: null,
+		records: {},
+		cursor,
+		hasMore: false,
+	});
 });
 
 test('a waiting pull returns the next commit', async () => {
