@@ -16,7 +16,7 @@ function assertBelowPasskeyLimit(passkeys) {
 	}
 }
 
-/** Certificates are never requested, and checking one would fetch the revocation URL that it names. */
+/** No certificate is requested, and checking one would fetch the revocation URL that it names. */
 function assertNoCertificates({ response }) {
 	const attestation = decodeAttestationObject(isoBase64URL.toBuffer(response.attestationObject));
 	if (
