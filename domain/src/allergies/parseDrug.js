@@ -4,9 +4,11 @@ import { listSubstances, readItems } from './readTerms.js';
 import { isKindOf } from './substances.js';
 
 const ABSENT_INGREDIENT = /\b\w+-free\b|\b(?:sans|without) \p{L}+/giu;
+// The slash of "250 mg/5 ml" does not start another component.
+const CONCENTRATION_SLASH = /\/(?=[\d. ]{0,6}(?:ml|mg|hr|actuat)\b)/gi;
 
 function readDrugItems(name) {
-	return readItems(name.replace(ABSENT_INGREDIENT, ' '));
+	return readItems(name.replace(ABSENT_INGREDIENT, ' ').replace(CONCENTRATION_SLASH, ' '));
 }
 
 /** Leaves out a class that only describes one of the other substances: "insulin (Lantus)". */

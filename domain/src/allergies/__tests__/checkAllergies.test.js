@@ -95,6 +95,7 @@ test('each matching allergy gets its own warning', () => {
 test.each([
 	['amoxicillin 500 MG Oral Capsule', [], true],
 	['Doliprane 1 g, matin et soir', [], true],
+	['amoxicillin 250 mg/5 ml banana flavour', [], true],
 	['amoxicillin for sinusitis', [], true],
 	['Zorblax', ['amoxicillin'], true],
 	['Zorblax', [], false],
