@@ -1,10 +1,11 @@
 import { isSameDay } from 'date-fns';
+import { listAttachmentIds } from './attachments.mjs';
 import { CONSULTATION_HISTORIES } from './consultationNotes.mjs';
 import { buildEvaluations } from './evaluations.mjs';
 import { getPatientId } from './patients.mjs';
 import { getPastInstant, getSeedId } from './seedValues.mjs';
 
-/** Each consultation links the evaluations that its patient has on the same day. */
+/** Each consultation links the evaluations and files that its patient has on the same day. */
 export function buildConsultations({ catalogue }) {
 	const evaluations = buildEvaluations({ catalogue });
 
@@ -15,12 +16,13 @@ export function buildConsultations({ catalogue }) {
 			const evaluationIds = evaluations
 				.filter(({ payload }) => payload.patientId === patientId && isSameDay(payload.date, date))
 				.map(({ entity, key }) => getSeedId(entity, key));
+			const attachmentIds = listAttachmentIds(patientKey, Number(dayCount));
 			return {
 				entity: 'consultation',
 				key: `${patientKey}/${dayCount}`,
 				author,
 				createdAt: date,
-				payload: { patientId, date, reason, note, evaluationIds },
+				payload: { patientId, date, reason, note, evaluationIds, attachmentIds },
 			};
 		}),
 	);

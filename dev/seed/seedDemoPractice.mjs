@@ -1,4 +1,5 @@
 import { buildAppointments } from './appointments.mjs';
+import { seedAttachments } from './attachments.mjs';
 import { buildConsultations } from './consultations.mjs';
 import { seedDevices } from './devices.mjs';
 import { buildEvaluations } from './evaluations.mjs';
@@ -32,6 +33,7 @@ export async function seedDemoPractice({ pool, catalogue, apiUrl }) {
 			console.warn(`Seed record ${entity} ${key} was rejected: ${error.code} (${error.message})`);
 		}
 	}
+	await seedAttachments({ pool, apiUrl }, practice);
 	await seedDeletedPatient({ pool, apiUrl }, practice);
 	await seedInvitation(pool, practice);
 	await seedDevices(pool, practice);

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useAttachmentFiles } from '@/hooks/useAttachmentFiles';
+import { useIsOnDevice } from '@/hooks/useIsOnDevice';
 import { getOriginalName } from '@/storage/attachmentFileNames';
 
 /**
@@ -9,11 +10,10 @@ import { getOriginalName } from '@/storage/attachmentFileNames';
  */
 export function useAttachmentContent(attachment) {
 	const attachmentFiles = useAttachmentFiles();
-	const name = getOriginalName(attachment);
-	const isOnDevice = useAccountStore('files', ({ names }) => names.has(name));
+	const isOnDevice = useIsOnDevice(attachment);
 	const isOnline = useAccountStore('sync', (state) => state.isOnline);
 	const { data, error, refetch } = useQuery({
-		queryKey: ['file', name],
+		queryKey: ['file', getOriginalName(attachment)],
 		queryFn: () => attachmentFiles.readBase64(attachment),
 		enabled: isOnDevice || isOnline,
 		staleTime: Infinity,

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { usePatientRecords } from '@/hooks/usePatientRecords';
+import { useUnsentUploads } from '@/hooks/useUnsentUploads';
 
 /**
  * Returns `getSyncMarks(recordId)` for the records of one patient, which gives
@@ -10,6 +11,7 @@ import { usePatientRecords } from '@/hooks/usePatientRecords';
 export function useSyncMarks(patientId) {
 	const conflicts = usePatientRecords('conflict', patientId);
 	const queueItems = useAccountStore('queue', ({ items }) => items);
+	const uploads = useUnsentUploads();
 	// Only the ids are selected, so that typing in a draft does not render the caller again.
 	const draftRecordIds = useAccountStore(
 		'drafts',
@@ -17,11 +19,13 @@ export function useSyncMarks(patientId) {
 	);
 
 	return useMemo(() => {
-		const pendingRecordIds = new Set(queueItems.map(({ change }) => change.entityId));
+		const pendingRecordIds = new Set(
+			[...queueItems, ...uploads].map(({ change }) => change.entityId),
+		);
 		return (recordId) => ({
 			isPending: pendingRecordIds.has(recordId),
 			hasDraft: draftRecordIds.includes(recordId),
 			conflict: conflicts.find(({ entityId, resolvedAt }) => entityId === recordId && !resolvedAt),
 		});
-	}, [queueItems, draftRecordIds, conflicts]);
+	}, [queueItems, uploads, draftRecordIds, conflicts]);
 }

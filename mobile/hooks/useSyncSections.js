@@ -1,8 +1,11 @@
+import { RetryUploadsButton } from '@/components/documents/RetryUploadsButton';
+import { UploadRow } from '@/components/documents/UploadRow';
 import { ConflictRow } from '@/components/sync/ConflictRow';
 import { RetryAllButton } from '@/components/sync/RetryAllButton';
 import { UnsentItemRow } from '@/components/sync/UnsentItemRow';
 import { useOpenConflicts } from '@/hooks/useOpenConflicts';
 import { useUnsentItems } from '@/hooks/useUnsentItems';
+import { useUnsentUploads } from '@/hooks/useUnsentUploads';
 
 /**
  * Returns the sections of the Sync screen, in order. `key` names the heading under `sync.sections`.
@@ -12,10 +15,12 @@ import { useUnsentItems } from '@/hooks/useUnsentItems';
 export function useSyncSections() {
 	const conflicts = useOpenConflicts();
 	const { pendingItems, rejectedItems, draftItems } = useUnsentItems();
+	const uploads = useUnsentUploads();
 	return [
 		{ key: 'conflicts', items: conflicts, Row: ConflictRow },
 		{ key: 'rejected', items: rejectedItems, Row: UnsentItemRow, Action: RetryAllButton },
 		{ key: 'pending', items: pendingItems, Row: UnsentItemRow },
+		{ key: 'uploads', items: uploads, Row: UploadRow, Action: RetryUploadsButton },
 		{ key: 'drafts', items: draftItems, Row: UnsentItemRow },
 	];
 }

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useOpenConflicts } from '@/hooks/useOpenConflicts';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useUnsentUploads } from '@/hooks/useUnsentUploads';
+import { hasFailed } from '@/sync/attachments/uploadItems';
 
 /** A save normally reaches the server sooner, and the banner must not flash for each one. */
 const SLOW_PUSH_DELAY_MS = 2000;
@@ -31,11 +33,20 @@ function getFailureKind({ isOnline, error }) {
 export function useSyncSummary() {
 	const { pendingCount, rejectedCount, ...status } = useSyncStatus();
 	const conflictCount = useOpenConflicts().length;
-	const isPushSlow = useIsPushSlow(pendingCount > 0);
+	const uploads = useUnsentUploads();
+	const failedUploadCount = uploads.filter(hasFailed).length;
+	const waitingUploadCount = uploads.length - failedUploadCount;
+	const isPushSlow = useIsPushSlow(pendingCount + waitingUploadCount > 0);
 	return {
 		failureKind: getFailureKind(status),
-		counts: { pending: pendingCount, conflicts: conflictCount, rejected: rejectedCount },
-		needsDecision: conflictCount > 0 || rejectedCount > 0,
+		counts: {
+			pending: pendingCount,
+			uploads: waitingUploadCount,
+			failedUploads: failedUploadCount,
+			conflicts: conflictCount,
+			rejected: rejectedCount,
+		},
+		needsDecision: conflictCount > 0 || rejectedCount > 0 || failedUploadCount > 0,
 		isPushSlow,
 	};
 }

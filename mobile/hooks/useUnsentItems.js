@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { useAccountStore } from '@/hooks/useAccountStore';
-import { readDraftItem, readPendingItem, readRejectedItem } from '@/lib/unsentItems';
+import {
+	readDraftItem,
+	readPendingItem,
+	readRejectedItem,
+	readUploadItem,
+} from '@/lib/unsentItems';
 
 function useStoredItems(storeName, readItem) {
 	const items = useAccountStore(storeName, (state) => state.items);
@@ -11,6 +16,7 @@ function useStoredItems(storeName, readItem) {
 export function useUnsentItems() {
 	return {
 		pendingItems: useStoredItems('queue', readPendingItem),
+		uploadItems: useStoredItems('uploads', readUploadItem),
 		rejectedItems: useStoredItems('rejected', readRejectedItem),
 		draftItems: useStoredItems('drafts', readDraftItem),
 	};

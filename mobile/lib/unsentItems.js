@@ -1,9 +1,11 @@
 import { isPatientRestore } from '@curvalis/domain/sync/patientRestore';
+import { getUnsentAttachment } from '@/storage/attachmentFileNames';
 import { canRetryItem } from '@/sync/createRejectedActions';
 
 // Pending changes, rejected items and drafts are shown in one shape, an unsent item:
 // `{ id, status, action, spaceId, entity, entityId, patientId, values, time, reason, canRetry }`.
 // `action` names its label under `sync.actions`, and `values` is what the user entered.
+// An item that has a file also has its `attachment`.
 
 function readChange(change) {
 	const { spaceId, entity, entityId, op, payload, createdAt } = change;
@@ -34,10 +36,15 @@ export function readPendingItem({ id, patientId, change }) {
 	return { id, status: 'pending', patientId, ...readChange(change) };
 }
 
+export function readUploadItem(item) {
+	const attachment = getUnsentAttachment({ ...item, entity: 'attachment' });
+	return { ...readPendingItem(item), attachment };
+}
+
 export function readRejectedItem(item) {
 	const { id, spaceId, entity, patientId, reason } = item;
 	const canRetry = canRetryItem(item) && !isRejectionFinal(item);
-	const content = readRejectedContent(item);
+	const content = { ...readRejectedContent(item), attachment: getUnsentAttachment(item) };
 	return { id, status: 'rejected', spaceId, entity, patientId, reason, canRetry, ...content };
 }
 

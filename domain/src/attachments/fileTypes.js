@@ -20,3 +20,7 @@ export function isImage({ mime }) {
 export function getFileExtension(mime) {
 	return EXTENSIONS_BY_MIME[mime];
 }
+
+export function hasPdfSignature(bytes) {
+	return String.fromCharCode(...bytes.subarray(0, 4)) === '%PDF';
+}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConsultationScores } from '@/components/consultations/ConsultationScores';
+import { ConsultationAttachments } from '@/components/documents/ConsultationAttachments';
 import { AllergyBanner } from '@/components/patients/AllergyBanner';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
@@ -76,11 +77,18 @@ export function ConsultationLayout({
 				) : null}
 				{children}
 				{patient ? (
-					<ConsultationScores
-						patientId={patientId}
-						evaluationIds={consultation?.evaluationIds}
-						onRunScore={() => saveAndOpen('/score-picker')}
-					/>
+					<>
+						<ConsultationScores
+							patientId={patientId}
+							evaluationIds={consultation?.evaluationIds}
+							onRunScore={() => saveAndOpen('/score-picker')}
+						/>
+						<ConsultationAttachments
+							patientId={patientId}
+							attachmentIds={consultation?.attachmentIds}
+							onAdd={() => saveAndOpen('/attachment-form')}
+						/>
+					</>
 				) : null}
 			</ScrollBody>
 		</Screen>

@@ -11,6 +11,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
+import { useAttachmentPrefetch } from '@/hooks/useAttachmentPrefetch';
 import { useDeletePatientAction } from '@/hooks/useDeletePatientAction';
 import { usePatientActions } from '@/hooks/usePatientActions';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -25,6 +26,7 @@ export function PatientRecord({ patientId }) {
 	const patient = useRecord('patient', patientId);
 	const deleteAction = useDeletePatientAction(patient);
 	const menuActions = [...usePatientActions(MENU_ACTIONS, patientId), deleteAction].filter(Boolean);
+	useAttachmentPrefetch(patientId);
 
 	if (!patient) {
 		return (

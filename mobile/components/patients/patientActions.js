@@ -41,6 +41,13 @@ export const BAR_ACTIONS = [
 		isPermitted: ({ canEdit }) => canEdit('treatments'),
 	},
 	{
+		key: 'addDocument',
+		icon: 'camera-outline',
+		pathname: '/attachment-form',
+		tab: 'documents',
+		isPermitted: ({ canEdit }) => canEdit('documents'),
+	},
+	{
 		key: 'bookAppointment',
 		icon: 'calendar-outline',
 		pathname: '/appointment-form',

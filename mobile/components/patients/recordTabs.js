@@ -1,5 +1,6 @@
 import { PatientCalendarTab } from '@/components/calendar/PatientCalendarTab';
 import { ChartsTab } from '@/components/charts/ChartsTab';
+import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { SummaryTab } from '@/components/patients/SummaryTab';
 import { TimelineTab } from '@/components/timeline/TimelineTab';
 import { TreatmentsTab } from '@/components/treatments/TreatmentsTab';
@@ -21,6 +22,11 @@ export const RECORD_TABS = [
 		key: 'treatments',
 		Content: TreatmentsTab,
 		isPermitted: ({ canView }) => canView('treatments'),
+	},
+	{
+		key: 'documents',
+		Content: DocumentsTab,
+		isPermitted: ({ canView }) => canView('documents'),
 	},
 	{
 		key: 'charts',

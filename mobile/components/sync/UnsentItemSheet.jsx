@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { UnsentFile } from '@/components/documents/UnsentFile';
+import { UploadNotice } from '@/components/documents/UploadNotice';
 import { SpaceScope } from '@/components/providers/SpaceScope';
 import { FieldList } from '@/components/records/FieldList';
 import { UnsentItemActions } from '@/components/sync/UnsentItemActions';
@@ -12,8 +14,9 @@ import { useUnsentItems } from '@/hooks/useUnsentItems';
 import { useUnsentItemText } from '@/hooks/useUnsentItemText';
 import { formatFieldRows } from '@/lib/fieldRows';
 
-function StatusNotice({ item: { status, reason } }) {
+function StatusNotice({ item: { status, reason, attachment } }) {
 	const { t } = useTranslation();
+	if (attachment && status === 'pending') return <UploadNotice attachmentId={attachment.id} />;
 	const isRejected = status === 'rejected';
 	const textKey = isRejected ? `sync.reasons.${reason}` : `sync.item.${status}`;
 	return (
@@ -39,6 +42,7 @@ function UnsentItemDetails({ item }) {
 						</Card>
 					) : null}
 				</Section>
+				{item.attachment ? <UnsentFile attachment={item.attachment} /> : null}
 				<UnsentItemActions item={item} contentText={contentText} />
 			</ScrollBody>
 		</Sheet>
@@ -48,8 +52,10 @@ function UnsentItemDetails({ item }) {
 /** Shows the content of a pending change, a rejected item or a draft. */
 export function UnsentItemSheet({ itemId }) {
 	const { t } = useTranslation();
-	const { pendingItems, rejectedItems, draftItems } = useUnsentItems();
-	const item = [...rejectedItems, ...pendingItems, ...draftItems].find(({ id }) => id === itemId);
+	const { pendingItems, uploadItems, rejectedItems, draftItems } = useUnsentItems();
+	const item = [...rejectedItems, ...pendingItems, ...uploadItems, ...draftItems].find(
+		({ id }) => id === itemId,
+	);
 
 	if (!item) {
 		return (

@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { Thumbnail } from '@/components/documents/Thumbnail';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { ENTRY_SUMMARIES } from '@/components/timeline/EntrySummaries';
 import { Avatar } from '@/components/ui/Avatar';
@@ -43,7 +44,11 @@ export const TimelineRow = memo(function TimelineRow({
 					onPress={() => openRecord(entity, record)}
 					className="flex-row gap-3 px-3.5 py-3 active:bg-border"
 				>
-					<Avatar icon={ENTITY_ICONS[entity]} />
+					{entity === 'attachment' ? (
+						<Thumbnail attachment={record} className="h-10 w-10 rounded-lg" />
+					) : (
+						<Avatar icon={ENTITY_ICONS[entity]} />
+					)}
 					<View className="flex-1 gap-1">
 						<Summary record={record} />
 						<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

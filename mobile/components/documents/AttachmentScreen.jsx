@@ -1,0 +1,91 @@
+import { isImage } from '@curvalis/domain/attachments/fileTypes';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AttachmentContent } from '@/components/documents/AttachmentContent';
+import { MissingAttachment } from '@/components/documents/MissingAttachment';
+import { UploadNotice } from '@/components/documents/UploadNotice';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { useAttachmentMenu } from '@/hooks/useAttachmentMenu';
+import { useAttachments } from '@/hooks/useAttachments';
+import { useMemberName } from '@/hooks/useMemberName';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { useShareAttachment } from '@/hooks/useShareAttachment';
+import { formatTime } from '@/lib/formatDate';
+import { formatAttachmentDetails } from '@/lib/formatFile';
+import { formatPatientLabel } from '@/lib/formatPatient';
+
+function ViewerActionBar({ attachment }) {
+	const { t } = useTranslation();
+	const { id: attachmentId, patientId } = attachment;
+	const photoCount = useAttachments(patientId).filter(isImage).length;
+	const { shareAttachment, isSharing } = useShareAttachment();
+	return (
+		<BottomBar>
+			{isImage(attachment) && photoCount > 1 ? (
+				<Button
+					variant="secondary"
+					icon="git-compare-outline"
+					label={t('documents.compare.action')}
+					onPress={() =>
+						router.navigate({ pathname: '/compare-photos', params: { patientId, attachmentId } })
+					}
+					className="flex-1 px-2"
+				/>
+			) : null}
+			<Button
+				icon="share-outline"
+				label={t('documents.share')}
+				isLoading={isSharing}
+				onPress={() => shareAttachment(attachment)}
+				className="flex-1 px-2"
+			/>
+		</BottomBar>
+	);
+}
+
+function AttachmentViewer({ attachment, patient }) {
+	const getMemberName = useMemberName();
+	const menuActions = useAttachmentMenu(attachment);
+	const { id, title, createdAt, authorId } = attachment;
+
+	return (
+		<Screen isFullWidth>
+			<ScreenHeader action={<MenuButton title={title} actions={menuActions} />} />
+			<View className="px-4 pb-3">
+				<Text variant="heading" role="heading" numberOfLines={2}>
+					{title}
+				</Text>
+				<Text className="font-medium">{formatPatientLabel(patient)}</Text>
+				<Text variant="secondary">
+					{`${formatAttachmentDetails(attachment)}, ${formatTime(createdAt)} · ${getMemberName(authorId)}`}
+				</Text>
+				<UploadNotice attachmentId={id} className="mt-2" />
+			</View>
+			<AttachmentContent attachment={attachment} />
+			<ViewerActionBar attachment={attachment} />
+		</Screen>
+	);
+}
+
+export function AttachmentScreen({ attachmentId }) {
+	const { canView } = usePermissions();
+	const attachment = useRecord('attachment', attachmentId);
+	const patient = useRecord('patient', attachment?.patientId);
+
+	if (!canView('documents') || !attachment || !patient) {
+		return (
+			<Screen>
+				<ScreenHeader />
+				<MissingAttachment />
+			</Screen>
+		);
+	}
+	return <AttachmentViewer key={attachmentId} attachment={attachment} patient={patient} />;
+}
