@@ -18,6 +18,9 @@ beforeEach(async () => {
 	services.network.setOnline(false);
 	await services.keyValueStore.multiSet(Object.entries(fixture.keyValueStore));
 	for (const entry of Object.entries(fixture.keyStore)) await services.keyStore.setItem(...entry);
+	for (const [path, base64] of Object.entries(fixture.fileStore)) {
+		await services.fileStore.writeFile(path, Buffer.from(base64, 'base64'));
+	}
 	device = await createDevice(services, { id: fixture.spaceId }).relaunch();
 });
 
@@ -42,6 +45,14 @@ test('the draft keeps its text and the record that it was opened on', () => {
 	expect(device.getState('drafts').items).toMatchObject([
 		{ value: { text: 'Unfinished draft' }, openedRecord: { text: 'Cached note' } },
 	]);
+});
+
+test('the unsent attachment keeps its file', async () => {
+	const [attachment] = device.listRecords('attachment');
+
+	const bytes = await device.getAccount().attachments.readBytes(attachment);
+
+	expect(Buffer.from(bytes).toString()).toContain('Unsent file');
 });
 
 test('the rejected list keeps the content and reason of each item', () => {

@@ -105,3 +105,20 @@ test('a kill while two edits leave the queue does not show the earlier one', asy
 	expect(relaunchedDevice.listPendingItems()).toHaveLength(1);
 	expect(relaunchedDevice.listNoteTexts()).toEqual(['Later']);
 });
+
+test('a rejected change leaves the queue even when the cache cannot be written', async () => {
+	const { device, owner, patient, note } = await createSyncedPractice(server);
+	await saveNote(device, patient, 'Accepted');
+	await device.getActions().updateRecord('note', note, { text: 'Rejected' });
+	await pushChanges(owner, [buildDelete('note', note)]);
+	const { keyValueStore } = device.services;
+	const { multiSet } = keyValueStore;
+	keyValueStore.multiSet = async (entries) => {
+		if (entries.some(([key]) => key.includes('/records/'))) throw new Error('disk is full');
+		await multiSet(entries);
+	};
+
+	await device.client.syncNow();
+
+	expect(device.listPendingItems()).toMatchObject([{ change: { payload: { text: 'Accepted' } } }]);
+});
