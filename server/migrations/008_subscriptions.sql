@@ -11,6 +11,8 @@ CREATE TABLE subscriptions (
 	-- In the grace status, the end of the grace period.
 	expires_at timestamptz NOT NULL,
 	will_renew boolean NOT NULL,
+	-- Google refunds a purchase that is not acknowledged within 3 days.
+	needs_acknowledgement boolean NOT NULL,
 	checked_at timestamptz NOT NULL,
 	PRIMARY KEY (store, purchase_id)
 );

@@ -1,13 +1,8 @@
 import { z } from 'zod';
+import { commaSeparatedList, httpUrl, requiredText } from './settingSchemas.js';
+import { storeSettingsSchema } from './subscriptions/storeSettingsSchema.js';
 
 const MIN_AUTH_SECRET_LENGTH = 32;
-
-const requiredText = z.string('is required').min(1, 'is required');
-const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
-const commaSeparatedList = z
-	.string()
-	.transform((value) => value.split(',').map((item) => item.trim()))
-	.default([]);
 
 const databaseSettingsSchema = z.object({
 	DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -76,6 +71,7 @@ export function readConfig(environment) {
 		rxnavUrl: settings.RXNAV_URL,
 		allowedOrigins: settings.ALLOWED_ORIGINS.map((url) => new URL(url).origin),
 		trustedProxies: settings.TRUSTED_PROXIES,
+		appStores: parseSettings(storeSettingsSchema, environment),
 		passkeys: {
 			rpId: settings.PASSKEY_RP_ID ?? new URL(settings.PUBLIC_URL).hostname,
 			iosAppIds: settings.PASSKEY_IOS_APP_IDS,

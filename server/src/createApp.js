@@ -16,6 +16,10 @@ import { createMemberRouter } from './members/memberRoutes.js';
 import { createPasskeyRouter } from './passkeys/passkeyRoutes.js';
 import { createWellKnownRouter } from './passkeys/wellKnownRoutes.js';
 import { createSpaceRouter } from './spaces/spaceRoutes.js';
+import {
+	createStoreNotificationRouter,
+	createSubscriptionRouter,
+} from './subscriptions/subscriptionRoutes.js';
 import { createSyncRouter } from './sync/syncRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
 
@@ -38,6 +42,7 @@ export function createApp(dependencies) {
 	app.use(createHealthRouter(dependencies));
 	app.use(createWellKnownRouter(dependencies));
 	app.use(createSignInRouter(dependencies));
+	app.use(createStoreNotificationRouter(dependencies));
 
 	// Every route below requires a session, and a large body is read only once there is one.
 	app.use(createAuthenticate(dependencies));
@@ -51,6 +56,7 @@ export function createApp(dependencies) {
 	app.use(createInvitationRouter(dependencies));
 	app.use(createSyncRouter(dependencies));
 	app.use(createDrugRouter(dependencies));
+	app.use(createSubscriptionRouter(dependencies));
 
 	app.use(handleUnknownRoute);
 	app.use(handleError);

@@ -11,6 +11,7 @@ const PUBLIC_ROUTES = [
 	'POST /auth/passkey/verify',
 	'POST /auth/request',
 	'POST /auth/verify',
+	'POST /store-notifications/:store',
 ];
 
 let server;

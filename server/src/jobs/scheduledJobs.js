@@ -1,5 +1,6 @@
 import { deleteUnusedBlobs } from '../attachments/deleteBlobs.js';
 import { deleteOldInvitations } from '../invitations/invitationQueries.js';
+import { refreshDueSubscriptions } from '../subscriptions/refreshDueSubscriptions.js';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
 import { eraseExpiredPatients } from './eraseExpiredPatients.js';
 import { eraseExpiredSpaces } from './eraseExpiredSpaces.js';
@@ -13,4 +14,5 @@ export const SCHEDULED_JOBS = [
 	{ name: 'delete-old-invitations', cron: HOURLY, run: deleteOldInvitations },
 	{ name: 'delete-expired-credentials', cron: HOURLY, run: deleteExpiredCredentials },
 	{ name: 'delete-unused-blobs', cron: HOURLY, run: deleteUnusedBlobs },
+	{ name: 'refresh-due-subscriptions', cron: HOURLY, run: refreshDueSubscriptions },
 ];
