@@ -27,13 +27,14 @@ function getDefaultDetails({ template, side }, { openedEvaluation, consultation,
 
 /**
  * The unsaved state of the evaluation form, kept as a draft. `target` is `{ template, patientId?,
- * side?, site?, consultationId?, evaluation? }` as the form was opened. `patient` is the one chosen.
+ * side?, site?, consultationId?, evaluation?, isCheckIn? }` as the form was opened. `patient` is the
+ * one chosen. A check-in reads no earlier evaluation, so that the patient sees no earlier result.
  */
 export function useEvaluationForm(target, patient) {
 	const { template } = target;
 	const { clock } = useServices();
 	const getTemplate = useGetTemplate();
-	const evaluations = usePatientRecords('evaluation', patient?.id);
+	const evaluations = usePatientRecords('evaluation', target.isCheckIn ? undefined : patient?.id);
 	const consultation = useRecord('consultation', target.consultationId);
 	const { initialDraft, openedEvaluation, reopenEvaluation, draftError, storeDraft, clearDraft } =
 		useEvaluationDraft(target);

@@ -14,6 +14,7 @@ export function createAccountStores({ userId, catalogue }) {
 		files: createStore(() => ({ names: new Set() })),
 		preferences: createStore(() => ({})),
 		lock: createStore(() => ({ isLocked: false, isInBackground: false, hasPasscode: true })),
+		checkIn: createStore(() => ({ current: null })),
 		sync: createStore(() => ({
 			/** Null until the first pull. */
 			spaces: null,

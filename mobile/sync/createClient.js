@@ -12,6 +12,7 @@ import { createMutex } from '../storage/createMutex.js';
 import { deleteCredentials, readCredentials, writeCredentials } from '../storage/credentials.js';
 import { createAccountStores } from '../stores/createAccountStores.js';
 import { resetAppLock } from './loadAppLock.js';
+import { resetCheckIn } from './loadCheckIn.js';
 import { openAccount } from './openAccount.js';
 
 const PROFILE_ENTRY_NAME = 'profile';
@@ -105,6 +106,7 @@ export function createClient(services) {
 		const storage = await openAccountStorage(services, user.id);
 		await storage.writeValue(PROFILE_ENTRY_NAME, user);
 		await resetAppLock({ services, storage });
+		await resetCheckIn({ storage });
 		await writeCredentials(keyStore, { userId: user.id, token });
 		await openSession({ storage, token, user });
 	}

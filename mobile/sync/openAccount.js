@@ -12,6 +12,7 @@ import { createRejectedActions } from './createRejectedActions.js';
 import { createSyncEngine } from './createSyncEngine.js';
 import { createSyncScheduler } from './createSyncScheduler.js';
 import { loadAppLock } from './loadAppLock.js';
+import { loadCheckIn } from './loadCheckIn.js';
 import { loadQueue } from './loadQueue.js';
 
 /** A move between two lists writes first and removes second, so a kill can leave both. */
@@ -27,15 +28,17 @@ async function finishInterruptedMoves({ queue, uploads, rejected }) {
 export async function openAccount({ services, storage, api, userId }) {
 	const stores = createAccountStores({ userId, catalogue: services.catalogue });
 	const allNames = await storage.listNames();
-	const [checkpoint, preferences, queue, uploads, rejected, drafts, lock] = await Promise.all([
-		loadCheckpoint({ storage, store: stores.sync }),
-		loadPreferences({ storage, store: stores.preferences }),
-		loadQueue({ storage, allNames, stores }),
-		loadUploads({ storage, allNames, stores }),
-		loadStoredList({ storage, allNames, directory: REJECTED_DIRECTORY, store: stores.rejected }),
-		loadStoredList({ storage, allNames, directory: 'drafts', store: stores.drafts }),
-		loadAppLock({ services, storage, store: stores.lock }),
-	]);
+	const [checkpoint, preferences, queue, uploads, rejected, drafts, lock, checkIn] =
+		await Promise.all([
+			loadCheckpoint({ storage, store: stores.sync }),
+			loadPreferences({ storage, store: stores.preferences }),
+			loadQueue({ storage, allNames, stores }),
+			loadUploads({ storage, allNames, stores }),
+			loadStoredList({ storage, allNames, directory: REJECTED_DIRECTORY, store: stores.rejected }),
+			loadStoredList({ storage, allNames, directory: 'drafts', store: stores.drafts }),
+			loadAppLock({ services, storage, store: stores.lock }),
+			loadCheckIn({ services, storage, allNames, store: stores.checkIn }),
+		]);
 	await finishInterruptedMoves({ queue, uploads, rejected });
 
 	const lists = [queue, uploads, rejected, drafts];
@@ -70,6 +73,7 @@ export async function openAccount({ services, storage, api, userId }) {
 		scheduler,
 		billing,
 		lock,
+		checkIn,
 		preferences,
 		drafts,
 		attachments,

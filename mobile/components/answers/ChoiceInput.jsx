@@ -14,7 +14,7 @@ const ICONS = {
 	checkbox: { selected: 'checkbox', unselected: 'square-outline' },
 };
 
-function Option({ role, label, points, isSelected, className, onPress }) {
+function Option({ role, label, points, isSelected, isLarge, className, onPress }) {
 	const { t } = useTranslation();
 	const hasPoints = points !== null;
 	return (
@@ -27,15 +27,16 @@ function Option({ role, label, points, isSelected, className, onPress }) {
 			className={twMerge(
 				'min-h-11 flex-row items-center gap-3 border-border px-3.5 py-2.5',
 				isSelected ? 'bg-tint-surface active:opacity-70' : 'bg-card active:bg-border',
+				isLarge && 'min-h-16 px-4',
 				className,
 			)}
 		>
 			<Icon
 				name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
-				size={22}
+				size={isLarge ? 28 : 22}
 				color={isSelected ? 'tint' : 'muted-foreground'}
 			/>
-			<Text className="flex-1">{label}</Text>
+			<Text className={twMerge('flex-1', isLarge && 'text-xl')}>{label}</Text>
 			{hasPoints ? <Text variant="secondary">{points}</Text> : null}
 		</Pressable>
 	);
@@ -55,13 +56,14 @@ function getAnswerAfterPress(item, selectedIndexes, index) {
 }
 
 /** The options of a single, multi or yesno item. A second press clears an optional answer. */
-export function ChoiceInput({ item, input, errorCode, showsPoints, onChange }) {
+export function ChoiceInput({ item, input, errorCode, showsPoints, isCheckIn, onChange }) {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
 	const { label, options } = item;
 	const selectedIndexes = listSelectedIndexes(input);
 	const isMulti = item.type === 'multi';
 	const isInline =
+		!isCheckIn &&
 		options.length === 2 &&
 		options.every((option) => option.label.length <= MAX_INLINE_LABEL_LENGTH);
 	const separatorClass = isInline ? 'border-l' : 'border-t';
@@ -86,6 +88,7 @@ export function ChoiceInput({ item, input, errorCode, showsPoints, onChange }) {
 						label={option.label}
 						points={showsPoints ? option.points : null}
 						isSelected={selectedIndexes.includes(index)}
+						isLarge={isCheckIn}
 						className={twMerge(isInline && 'flex-1', index > 0 && separatorClass)}
 						onPress={() => pressOption(index)}
 					/>

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/TextField';
 
-export function FreeTextInput({ ref, item, input, errorCode, onChange }) {
+// The keyboard's suggestions include words that it learnt from other patients' records.
+const NO_SUGGESTION_PROPS = { autoComplete: 'off', autoCorrect: false, spellCheck: false };
+
+export function FreeTextInput({ ref, item, input, errorCode, isCheckIn, onChange }) {
 	const { t } = useTranslation();
 	return (
 		<TextField
@@ -12,7 +15,8 @@ export function FreeTextInput({ ref, item, input, errorCode, onChange }) {
 			error={errorCode && t(`evaluations.errors.${errorCode}`)}
 			onChange={onChange}
 			className="mt-0"
-			inputClassName="min-h-20"
+			inputClassName={isCheckIn ? 'min-h-32 text-[20px]' : 'min-h-20'}
+			{...(isCheckIn && NO_SUGGESTION_PROPS)}
 		/>
 	);
 }

@@ -2,21 +2,12 @@ import { memo, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { ChoiceInput } from '@/components/answers/ChoiceInput';
-import { FreeTextInput } from '@/components/answers/FreeTextInput';
-import { NumberInput } from '@/components/answers/NumberInput';
+import { ItemInput } from '@/components/answers/ItemInput';
 import { Icon } from '@/components/ui/Icon';
 import { useScrollIntoView } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/constants/tones';
 
-const INPUT_COMPONENTS = {
-	single: ChoiceInput,
-	multi: ChoiceInput,
-	yesno: ChoiceInput,
-	number: NumberInput,
-	text: FreeTextInput,
-};
 const NOTE_ICONS = { tint: 'document-text-outline', warning: 'alert-circle' };
 
 function ItemHeading({ item, position, hasError }) {
@@ -71,7 +62,6 @@ export const ItemField = memo(function ItemField({
 	const viewRef = useRef(null);
 	const inputRef = useRef(null);
 	const scrollIntoView = useScrollIntoView();
-	const ItemInput = INPUT_COMPONENTS[item.type];
 
 	useImperativeHandle(ref, () => ({
 		scrollIntoView: () => scrollIntoView(viewRef.current),

@@ -1,11 +1,13 @@
 import { isTypedNumber, listInputUnits } from '@curvalis/domain/evaluations/answerInputs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { SIGNED_KEYBOARD_TYPE } from '@/constants/keyboard';
 import { usePreference } from '@/hooks/usePreference';
 import {
 	formatInputRange,
@@ -15,11 +17,6 @@ import {
 } from '@/lib/formatNumberInput';
 import { showErrorToast } from '@/lib/toast';
 
-// The numeric keypads of iOS have no minus sign.
-const SIGNED_KEYBOARD_TYPE = Platform.select({
-	ios: 'numbers-and-punctuation',
-	default: 'numeric',
-});
 const NUMBER_PREFIX_PATTERN = /^[-+]?[.,]?$/;
 
 function getKeyboardType(item) {
@@ -41,7 +38,7 @@ function useInputUnit(item, input) {
 }
 
 /** Changing the unit keeps the digits of a typed number, and converts a prefilled or saved one. */
-export function NumberInput({ ref, item, input, errorCode, onChange, onNext }) {
+export function NumberInput({ ref, item, input, errorCode, isCheckIn, onChange, onNext }) {
 	const { t } = useTranslation();
 	const [isFocused, setIsFocused] = useState(false);
 	const [unit, setPreferredUnit] = useInputUnit(item, input);
@@ -50,8 +47,9 @@ export function NumberInput({ ref, item, input, errorCode, onChange, onNext }) {
 	const hasError = Boolean(errorCode) && !(isFocused && isUnfinishedNumber(text, errorCode));
 
 	function changeUnit(newUnit) {
-		setPreferredUnit(newUnit).catch(showErrorToast);
-		if (isTypedNumber(input)) onChange({ text, unit: newUnit });
+		// A patient's choice must not become the practitioner's default unit.
+		if (!isCheckIn) setPreferredUnit(newUnit).catch(showErrorToast);
+		if (isCheckIn || isTypedNumber(input)) onChange({ text, unit: newUnit });
 	}
 
 	return (
@@ -78,7 +76,7 @@ export function NumberInput({ ref, item, input, errorCode, onChange, onNext }) {
 					onFocus={() => setIsFocused(true)}
 					onBlur={() => setIsFocused(false)}
 					onSubmitEditing={onNext}
-					className="w-32 grow"
+					className={isCheckIn ? 'min-h-16 w-32 grow text-[24px]' : 'w-32 grow'}
 				/>
 				{units.length > 1 ? (
 					<SegmentedControl
@@ -90,7 +88,9 @@ export function NumberInput({ ref, item, input, errorCode, onChange, onNext }) {
 					/>
 				) : null}
 				{units.length === 1 && unit ? (
-					<Text className="min-w-12 text-muted-foreground">{unit}</Text>
+					<Text className={twMerge('min-w-12 text-muted-foreground', isCheckIn && 'text-xl')}>
+						{unit}
+					</Text>
 				) : null}
 			</View>
 		</Field>

@@ -41,7 +41,7 @@ function DateRow({ day, minDate, onChange }) {
 }
 
 /** The patient, where `onChoosePatient` can change it, and the date once there is a patient. */
-export function DetailFields({ patient, day, onChangeDay, onChoosePatient }) {
+export function DetailFields({ patient, day, onChangeDay, onChoosePatient, onStartCheckIn }) {
 	const { t } = useTranslation();
 	if (!patient && !onChoosePatient) return null;
 	return (
@@ -55,6 +55,14 @@ export function DetailFields({ patient, day, onChangeDay, onChoosePatient }) {
 				/>
 			) : null}
 			{patient ? <DateRow day={day} minDate={patient.birthDate} onChange={onChangeDay} /> : null}
+			{onStartCheckIn ? (
+				<ListRow
+					icon="phone-portrait-outline"
+					title={t('checkIn.start.title')}
+					subtitle={t('checkIn.start.subtitle')}
+					onPress={onStartCheckIn}
+				/>
+			) : null}
 		</GroupedCard>
 	);
 }

@@ -12,6 +12,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 import { useSaveEvaluation } from '@/hooks/useSaveEvaluation';
 import { useServices } from '@/hooks/useServices';
+import { useStartCheckIn } from '@/hooks/useStartCheckIn';
 import { formatPatientLabel } from '@/lib/formatPatient';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
@@ -33,6 +34,8 @@ export function EvaluationForm({ template, patientId, side, site, consultationId
 		canKeepDraft: Boolean(patientId) && !form.draftError,
 	});
 	const save = useSaveEvaluation({ target, form, leaveForm });
+	const checkInStart = useStartCheckIn(target, patient);
+	const canStartCheckIn = template.isCheckIn && Boolean(patientId) && !evaluation;
 	const title = formatSeriesTitle({ template, side: form.details.side });
 	const returnToAnswers = () => setStep('answer');
 
@@ -44,6 +47,12 @@ export function EvaluationForm({ template, patientId, side, site, consultationId
 		else if (!patient) setStep('choosePatient');
 		else if (form.mismatchedKeys.length > 0) setStep('resolveMismatch');
 		else save.run();
+	}
+
+	function startCheckIn() {
+		Keyboard.dismiss();
+		if (form.isSideMissing) bodyRef.current.validate();
+		else checkInStart.run();
 	}
 
 	function choosePatient({ id }) {
@@ -64,7 +73,7 @@ export function EvaluationForm({ template, patientId, side, site, consultationId
 			saveLabel={patient ? undefined : t('evaluations.form.saveToPatient')}
 			onSave={canSave ? submitForm : undefined}
 			isSaving={save.isRunning}
-			error={save.error}
+			error={save.error ?? checkInStart.error}
 		>
 			<EvaluationFormBody
 				ref={bodyRef}
@@ -72,6 +81,7 @@ export function EvaluationForm({ template, patientId, side, site, consultationId
 				form={form}
 				patient={patient}
 				onChoosePatient={canSave && !patientId ? () => setStep('choosePatient') : undefined}
+				onStartCheckIn={canStartCheckIn ? startCheckIn : undefined}
 			/>
 			{step === 'confirmPatient' && patient ? (
 				<AlertDialog

@@ -14,7 +14,14 @@ import { openScoreAbout } from '@/lib/evaluationNavigation';
 import { formatPrefillNotes } from '@/lib/formatPrefillNotes';
 
 /** `ref.validate()` highlights the errors, scrolls to the first and returns whether there is none. */
-export function EvaluationFormBody({ ref, target, form, patient, onChoosePatient }) {
+export function EvaluationFormBody({
+	ref,
+	target,
+	form,
+	patient,
+	onChoosePatient,
+	onStartCheckIn,
+}) {
 	const { t } = useTranslation();
 	const sideFieldRef = useRef(null);
 	const itemListRef = useRef(null);
@@ -44,6 +51,7 @@ export function EvaluationFormBody({ ref, target, form, patient, onChoosePatient
 					day={form.details.day}
 					onChangeDay={(day) => form.changeDetails({ day })}
 					onChoosePatient={onChoosePatient}
+					onStartCheckIn={onStartCheckIn}
 				/>
 				{template.hasLaterality ? (
 					<SideField

@@ -17,6 +17,7 @@ export function Button({
 	label,
 	icon,
 	variant = 'primary',
+	isLarge = false,
 	isLoading = false,
 	disabled = false,
 	className,
@@ -32,6 +33,7 @@ export function Button({
 			className={twMerge(
 				'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-5 py-2 active:opacity-70',
 				surface,
+				isLarge && 'min-h-14 px-6',
 				disabled && 'opacity-50',
 				className,
 			)}
@@ -39,7 +41,10 @@ export function Button({
 		>
 			{isLoading ? <Spinner color={color} /> : null}
 			{icon && !isLoading ? <Icon name={icon} color={color} /> : null}
-			<Text variant="rowTitle" className={twMerge('shrink text-center', text)}>
+			<Text
+				variant="rowTitle"
+				className={twMerge('shrink text-center', isLarge && 'text-xl', text)}
+			>
 				{label}
 			</Text>
 		</Pressable>

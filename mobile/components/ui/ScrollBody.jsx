@@ -17,7 +17,13 @@ export function useScrollIntoView() {
 }
 
 /** Padded scrolling content that keeps the focused field above the keyboard. */
-export function ScrollBody({ refreshing = false, onRefresh, className, children }) {
+export function ScrollBody({
+	refreshing = false,
+	onRefresh,
+	keyboardOffset = KEYBOARD_OFFSET,
+	className,
+	children,
+}) {
 	const scrollViewRef = useRef(null);
 	const contentRef = useRef(null);
 	const insets = useSafeAreaInsets();
@@ -41,7 +47,7 @@ export function ScrollBody({ refreshing = false, onRefresh, className, children 
 				ref={scrollViewRef}
 				style={{ flex: 1 }}
 				contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
-				bottomOffset={KEYBOARD_OFFSET}
+				bottomOffset={keyboardOffset}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="interactive"
 				refreshControl={

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useCheckIn } from '@/hooks/useCheckIn';
 
 // Clears a tab bar or a BottomBar.
 const BOTTOM_OFFSET = 88;
@@ -27,6 +28,9 @@ const TOAST_RENDERERS = {
 
 export function ToastHost() {
 	const insets = useSafeAreaInsets();
+	const checkIn = useCheckIn();
+	// A toast may name another patient.
+	if (checkIn) return null;
 	return (
 		<Toast
 			config={TOAST_RENDERERS}

@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import calendar from './calendar.json';
 import charts from './charts.json';
+import checkIn from './checkIn.json';
 import common from './common.json';
 import conflicts from './conflicts.json';
 import consultations from './consultations.json';
@@ -26,6 +27,7 @@ export const en = {
 	accounts,
 	calendar,
 	charts,
+	checkIn,
 	common,
 	conflicts,
 	consultations,

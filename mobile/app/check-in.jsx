@@ -1,0 +1,20 @@
+import { Redirect } from 'expo-router';
+import { CheckInScreen } from '@/components/checkIn/CheckInScreen';
+import { LaunchScreen } from '@/components/navigation/LaunchScreen';
+import { SpaceScope } from '@/components/providers/SpaceScope';
+import { useCheckIn } from '@/hooks/useCheckIn';
+import { useEndCheckIn } from '@/hooks/useEndCheckIn';
+import { useSession } from '@/hooks/useSession';
+
+export default function CheckInRoute() {
+	const { status } = useSession();
+	const checkIn = useCheckIn();
+	const exit = useEndCheckIn();
+	if (!checkIn)
+		return status === 'loading' || exit.isRunning ? <LaunchScreen /> : <Redirect href="/" />;
+	return (
+		<SpaceScope value={checkIn.spaceId}>
+			<CheckInScreen checkIn={checkIn} exit={exit} />
+		</SpaceScope>
+	);
+}

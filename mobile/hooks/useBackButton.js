@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the caller is mounted, Android's back button calls `onBack`, if given, and nothing else. */
+export function useBackButton(onBack) {
+	const handleBack = useEffectEvent(() => {
+		onBack?.();
+		return true;
+	});
+
+	useEffect(() => {
+		if (Platform.OS !== 'android') return undefined;
+		const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+		return () => subscription.remove();
+	}, []);
+}
