@@ -2,7 +2,9 @@ import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '@/services/createDeviceServices';
+import { readCredentials } from '@/storage/credentials';
 import { biometrics } from './fakes/biometrics';
+import { createAppStore } from './fakes/createAppStore';
 import { createPrinter } from './fakes/createPrinter';
 import { fileStore } from './fakes/fileStore';
 import { getUptimeMs } from './fakes/getUptimeMs';
@@ -51,7 +53,18 @@ function createBrowserServices() {
 	};
 }
 
-/** Returns the real device services on a phone, and stand-ins for those that a browser lacks. */
+/** Each user has a store account of their own, so that any test login can subscribe. */
+function createDevAppStore(services) {
+	const { hostname } = new URL(services.apiUrl);
+	return createAppStore({
+		name: Platform.OS === 'android' ? 'google' : 'apple',
+		storeUrl: window.previewStoreUrl ?? `http://${hostname}:${process.env.EXPO_PUBLIC_STORE_PORT}`,
+		getBuyerId: async () => (await readCredentials(services.keyStore))?.userId,
+	});
+}
+
+/** Returns the real device services, with stand-ins for the store and for what a browser lacks. */
 export function createDevServices() {
-	return Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+	const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+	return { ...services, appStore: createDevAppStore(services) };
 }

@@ -46,12 +46,14 @@ async function runServers(databaseUrl) {
 		port: metroPort,
 		apiPort,
 		printerUrl: backend.printerUrl,
+		storePort: new URL(backend.store.url).port,
 	});
 
 	printSummary({
 		phoneUrl: `exp://${hostname}:${metroPort}`,
 		previewUrl,
 		inboxUrl: inboxPage.url,
+		storeUrl: backend.store.url,
 		apiUrl: backend.url,
 	});
 	const [exitCode] = await once(metroProcess, 'exit');

@@ -13,13 +13,14 @@ function isServing(port) {
 }
 
 /** Starts Expo's bundler for the dev entry, and resolves with its process once it answers. */
-export async function startMetro({ hostname, port, apiPort, printerUrl }) {
+export async function startMetro({ hostname, port, apiPort, printerUrl, storePort }) {
 	const metroProcess = spawnExpo({
 		workspace: 'dev',
 		args: ['start', '--port', String(port)],
 		environment: {
 			EXPO_PUBLIC_API_PORT: String(apiPort),
 			EXPO_PUBLIC_PRINTER_URL: printerUrl,
+			EXPO_PUBLIC_STORE_PORT: storePort,
 			REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
 		},
 	});

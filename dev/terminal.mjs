@@ -5,7 +5,7 @@ export function printMessage({ to, subject, code }) {
 	console.log(code ? `\nCode for ${to}: ${code}\n` : `\nMail for ${to}: ${subject}\n`);
 }
 
-export function printSummary({ phoneUrl, previewUrl, inboxUrl, apiUrl }) {
+export function printSummary({ phoneUrl, previewUrl, inboxUrl, storeUrl, apiUrl }) {
 	const loginLines = Object.values(TEST_LOGINS).map(
 		({ email, displayName, description }) => `  ${email}  ${displayName}, ${description}`,
 	);
@@ -14,6 +14,7 @@ export function printSummary({ phoneUrl, previewUrl, inboxUrl, apiUrl }) {
 	console.log(`  Phone    ${phoneUrl}
   Preview  ${previewUrl}
   Inbox    ${inboxUrl}
+  Store    ${storeUrl}
   API      ${apiUrl}
 
 Test logins (the sign-in code appears here and in the inbox):

@@ -44,7 +44,12 @@ test('changes nothing when the seed runs again after an edit', async () => {
 	await pushChanges(owner, [buildUpdate('patient', patient, { firstName: 'Edited' })]);
 	const expected = await pullAll(owner);
 
-	await seedDemoPractice({ pool: server.pool, catalogue: loadCatalogue(), apiUrl: server.url });
+	await seedDemoPractice({
+		pool: server.pool,
+		catalogue: loadCatalogue(),
+		apiUrl: server.url,
+		store: server.store,
+	});
 
 	expect(await pullAll(owner)).toEqual(expected);
 });

@@ -7,6 +7,7 @@ import { seedDemoPractice } from '../seed/seedDemoPractice.mjs';
 import { startInbox } from './inbox.mjs';
 import { startPrinter } from './printer.mjs';
 import { startRxNav } from './rxnav.mjs';
+import { startStore } from './store/startStore.mjs';
 
 /**
  * Starts the real API and an SMTP inbox on the migrated database at `databaseUrl`, and seeds the
@@ -24,7 +25,11 @@ export async function startBackend({
 	const inbox = await startInbox({ onMessage });
 	const rxnav = await startRxNav();
 	const printer = await startPrinter({ allowedOrigins });
+	// A phone reaches the store over the network, as it does the API.
+	const storeHost = hostname === 'localhost' ? '127.0.0.1' : '0.0.0.0';
+	const store = await startStore({ host: storeHost, allowedOrigins });
 	const config = readConfig({
+		...store.environment,
 		DATABASE_URL: databaseUrl,
 		SMTP_URL: inbox.smtpUrl,
 		MAIL_FROM: 'Curvalis <no-reply@curvalis.test>',
@@ -40,20 +45,23 @@ export async function startBackend({
 	const dependencies = createDependencies(config, { logger });
 	const server = await startServer(dependencies);
 	const url = `http://localhost:${port}`;
+	store.connect({ url, pool: dependencies.pool });
 
 	async function stop() {
 		await server.stop();
 		await inbox.stop();
 		await rxnav.stop();
 		await printer.stop();
+		await store.stop();
 	}
 
 	try {
 		const { pool, catalogue } = dependencies;
-		const practice = await seedDemoPractice({ pool, catalogue, apiUrl: url });
+		const practice = await seedDemoPractice({ pool, catalogue, apiUrl: url, store });
 		return {
 			url,
 			printerUrl: printer.url,
+			store,
 			pool,
 			dependencies,
 			messages: inbox.messages,

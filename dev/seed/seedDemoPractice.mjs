@@ -9,6 +9,7 @@ import { seedPractice } from './practice.mjs';
 import { pushRecords } from './pushRecords.mjs';
 import { buildTreatments } from './treatments.mjs';
 import { seedDeletedPatient, seedInvitation } from './sharing.mjs';
+import { seedSubscriptions } from './subscriptions.mjs';
 
 /**
  * Pushed in this order. Each returns `[{ entity, key, payload, createdAt, author }]`: the record's
@@ -24,8 +25,9 @@ export const RECORD_BUILDERS = [
 ];
 
 /** Adds whatever the demo practice lacks, and leaves edited and deleted records as they are. */
-export async function seedDemoPractice({ pool, catalogue, apiUrl }) {
+export async function seedDemoPractice({ pool, catalogue, apiUrl, store }) {
 	const practice = await seedPractice(pool);
+	await seedSubscriptions({ pool, store }, practice);
 	for (const buildRecords of RECORD_BUILDERS) {
 		const records = buildRecords({ catalogue, users: practice.users });
 		// Not fatal: a developer may have deleted the record's patient or removed its author.

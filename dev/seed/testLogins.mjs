@@ -6,7 +6,7 @@ export const TEST_LOGINS = {
 		email: 'sofia@example.org',
 		displayName: 'Dr Sofia Marin',
 		profession: 'physician',
-		description: 'owner',
+		description: 'owner, with Premium',
 	},
 	member: {
 		email: 'jonas@example.org',

@@ -18,9 +18,10 @@ async function resumeAction(action) {
 /**
  * `openPaywall(action)` opens the Paywall, and runs `action` if the user returns with Premium.
  * `requirePremium(action)` does the same, except that for a subscriber it returns `action()`.
+ * `reason` chooses the headline: `spaces`, `templates`, `reports` or `readOnly`.
  * The calling component must stay mounted under the Paywall, which a menu or a dialog does not.
  */
-export function usePaywall() {
+export function usePaywall(reason) {
 	const billing = useBilling();
 	const pendingActionRef = useRef(null);
 
@@ -37,7 +38,7 @@ export function usePaywall() {
 
 	function openPaywall(action) {
 		pendingActionRef.current = action;
-		router.navigate('/paywall');
+		router.navigate({ pathname: '/paywall', params: { reason } });
 	}
 
 	function requirePremium(action) {

@@ -15,7 +15,7 @@ import { useSubscription } from '@/hooks/useSubscription';
  */
 export function useReportShareLimit() {
 	const { hasPremium } = useSubscription();
-	const { requirePremium } = usePaywall();
+	const { requirePremium } = usePaywall('reports');
 	const [shares, setShares] = usePreference('reportShares', null);
 	const month = useCurrentDate().slice(0, 'YYYY-MM'.length);
 

@@ -2,6 +2,7 @@ import { buildFileName } from '@curvalis/domain/attachments/fileNames';
 import { getFileExtension } from '@curvalis/domain/attachments/fileTypes';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAttachmentFiles } from '@/hooks/useAttachmentFiles';
+import { useReportShareLimit } from '@/hooks/useReportShareLimit';
 import { useServices } from '@/hooks/useServices';
 import { showErrorToast } from '@/lib/toast';
 
@@ -9,8 +10,9 @@ import { showErrorToast } from '@/lib/toast';
 export function useShareAttachment() {
 	const { sharing } = useServices();
 	const attachmentFiles = useAttachmentFiles();
+	const { shareWithinLimit } = useReportShareLimit();
 
-	async function shareAttachment(attachment) {
+	async function shareFile(attachment) {
 		const { title, mime } = attachment;
 		const bytes = await attachmentFiles.readBytes(attachment);
 		await sharing.shareFile({
@@ -18,6 +20,11 @@ export function useShareAttachment() {
 			mime,
 			bytes,
 		});
+	}
+
+	function shareAttachment(attachment) {
+		if (attachment.kind !== 'report') return shareFile(attachment);
+		return shareWithinLimit(attachment.id, () => shareFile(attachment));
 	}
 
 	const { run, isRunning } = useAsyncAction(shareAttachment, { onError: showErrorToast });

@@ -1,5 +1,6 @@
 import { appFocus } from '@/services/appFocus';
 import { appState } from '@/services/appState';
+import { createAppStore } from '@/services/appStore/createAppStore';
 import { biometrics } from '@/services/biometrics';
 import { createBundledCatalogue } from '@/services/catalogue';
 import { cipher } from '@/services/cipher';
@@ -31,6 +32,7 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
 		apiUrl,
 		appFocus,
 		appState,
+		appStore: createAppStore(),
 		biometrics,
 		catalogue: createBundledCatalogue(),
 		cipher,

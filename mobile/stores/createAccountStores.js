@@ -13,6 +13,7 @@ export function createAccountStores({ userId, catalogue }) {
 		uploads: createStore(() => ({ items: [], activeId: null, progress: 0 })),
 		files: createStore(() => ({ names: new Set() })),
 		preferences: createStore(() => ({})),
+		billing: createStore(() => ({ hasUnconfirmedPurchase: false })),
 		lock: createStore(() => ({ isLocked: false, isInBackground: false, hasPasscode: true })),
 		checkIn: createStore(() => ({ current: null })),
 		sync: createStore(() => ({

@@ -52,6 +52,7 @@ export function createClient(services) {
 		if (isStarted) {
 			account.scheduler.start();
 			account.attachments.start();
+			account.billing.start();
 		}
 	}
 

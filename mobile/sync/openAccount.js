@@ -84,6 +84,7 @@ export async function openAccount({ services, storage, api, userId }) {
 		async close() {
 			scheduler.stop();
 			lock.stop();
+			billing.stop();
 			await attachments.close();
 			await Promise.all(lists.map((list) => list.waitForWrites()));
 			await storage.close();

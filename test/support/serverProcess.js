@@ -11,12 +11,12 @@ function waitUntilListening(child) {
 }
 
 /**
- * Runs `startTestServer({ environment })` in a child process, for screen tests: the React Native
- * presets cannot load the server's ES modules. Returns `{ url, pool, mailbox, stop }`.
+ * Runs `startTestServer(options)` in a child process, for screen tests: the React Native
+ * presets cannot load the server's ES modules. Returns `{ url, storeUrl, pool, mailbox, stop }`.
  */
-export async function startServerProcess({ environment = {} } = {}) {
-	const child = fork('test/support/serverProcessMain.js', [JSON.stringify(environment)]);
-	const { url, databaseUrl } = await waitUntilListening(child);
+export async function startServerProcess(options = {}) {
+	const child = fork('test/support/serverProcessMain.js', [JSON.stringify(options)]);
+	const { url, databaseUrl, storeUrl } = await waitUntilListening(child);
 	const pool = new pg.Pool({ connectionString: databaseUrl });
 
 	// The child answers in order, so each answer belongs to the oldest request.
@@ -30,6 +30,7 @@ export async function startServerProcess({ environment = {} } = {}) {
 
 	return {
 		url,
+		storeUrl,
 		pool,
 		mailbox: {
 			getMessages,

@@ -1,8 +1,8 @@
 // The child process of startServerProcess(). It stops when its parent disconnects or exits.
 import { startTestServer } from './testServer.js';
 
-const server = await startTestServer({ environment: JSON.parse(process.argv[2]) });
+const server = await startTestServer(JSON.parse(process.argv[2]));
 
 process.on('message', () => process.send(server.mailbox.messages));
 process.once('disconnect', () => server.stop());
-process.send({ url: server.url, databaseUrl: server.databaseUrl });
+process.send({ url: server.url, databaseUrl: server.databaseUrl, storeUrl: server.store?.url });

@@ -3,6 +3,7 @@ import { createDependencies } from '@curvalis/server/createDependencies';
 import { createLogger } from '@curvalis/server/createLogger';
 import { startServer } from '@curvalis/server/startServer';
 import { startRxNav } from '../../dev/backend/rxnav.mjs';
+import { startStore } from '../../dev/backend/store/startStore.mjs';
 import { createMailbox } from './mailbox.js';
 import { createTestDatabase } from './testDatabase.js';
 
@@ -19,14 +20,16 @@ export const TEST_ENVIRONMENT = {
 /**
  * Starts the real server in this process, on a free port and a new database. `environment` adds
  * configuration variables; any other option, such as `clock`, replaces that dependency.
- * Drug lookups always go to the local RxNav stand-in.
+ * Drug lookups always go to the local RxNav stand-in. `hasStore` adds the stand-in app `store`.
  */
-export async function startTestServer({ environment, ...overrides } = {}) {
+export async function startTestServer({ environment, hasStore = false, ...overrides } = {}) {
 	const database = await createTestDatabase();
 	const rxnav = await startRxNav();
+	const store = hasStore ? await startStore() : null;
 	const config = readConfig({
 		...TEST_ENVIRONMENT,
 		DATABASE_URL: database.url,
+		...store?.environment,
 		...environment,
 		RXNAV_URL: rxnav.url,
 	});
@@ -34,17 +37,21 @@ export async function startTestServer({ environment, ...overrides } = {}) {
 	const logger = createLogger().child({}, { level: 'error' });
 	const dependencies = createDependencies(config, { mailer: mailbox, logger, ...overrides });
 	const server = await startServer(dependencies);
+	const url = `http://127.0.0.1:${server.port}`;
+	store?.connect({ url, pool: dependencies.pool });
 
 	return {
-		url: `http://127.0.0.1:${server.port}`,
+		url,
 		databaseUrl: database.url,
 		app: server.app,
 		dependencies,
 		pool: dependencies.pool,
 		mailbox,
+		store,
 		async stop() {
 			await server.stop();
 			await rxnav.stop();
+			await store?.stop();
 			await database.drop();
 		},
 	};

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { loadCatalogue } from '@curvalis/server/catalogue/loadCatalogue';
 import axios from 'axios';
 
+import { unavailableAppStore } from '../../mobile/services/appStore/unavailableAppStore.js';
 import { createMemoryKeyStore, createMemoryKeyValueStore } from './memoryStores.js';
 import { nodeCipher } from './nodeCipher.js';
 import { createTestBiometrics } from './testBiometrics.js';
@@ -74,6 +75,7 @@ export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...ove
 		...createTestFileServices(),
 		appFocus: { subscribe: active.subscribe, isFocused: active.getValue },
 		appState: { subscribe: active.subscribe, setActive: active.setValue },
+		appStore: unavailableAppStore,
 		biometrics: createTestBiometrics(),
 		cipher: nodeCipher,
 		clipboard: createMemoryClipboard(),

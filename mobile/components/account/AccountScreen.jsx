@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppearanceSection } from '@/components/account/AppearanceSection';
 import { ProfileCard } from '@/components/account/ProfileCard';
 import { SecuritySection } from '@/components/security/SecuritySection';
+import { SubscriptionSection } from '@/components/subscriptions/SubscriptionSection';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -21,6 +22,7 @@ export function AccountScreen() {
 			<ScreenHeader title={t('accounts.title')} />
 			<ScrollBody>
 				<ProfileCard />
+				<SubscriptionSection />
 				<SecuritySection />
 				<AppearanceSection />
 				<Section footnote={t('accounts.signOut.footnote')}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppointmentMonth } from '@/components/calendar/AppointmentMonth';
 import { TabHeader } from '@/components/navigation/TabHeader';
+import { ReadOnlySpaceNotice } from '@/components/subscriptions/ReadOnlySpaceNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { BottomDialog } from '@/components/ui/BottomDialog';
 import { Button } from '@/components/ui/Button';
@@ -43,6 +44,7 @@ export function CalendarHeader({ selection, currentDate }) {
 				}
 			/>
 			<SyncBanner className="mx-4 my-1" />
+			<ReadOnlySpaceNotice className="mx-4 my-1" />
 			<View className="flex-row flex-wrap items-center justify-between pl-4 pr-1">
 				<ChipGroup
 					label={t('calendar.filters.label')}

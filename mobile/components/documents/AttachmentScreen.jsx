@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AttachmentContent } from '@/components/documents/AttachmentContent';
 import { MissingAttachment } from '@/components/documents/MissingAttachment';
 import { UploadNotice } from '@/components/documents/UploadNotice';
+import { ReportShareCount } from '@/components/subscriptions/ReportShareCount';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -66,6 +67,7 @@ function AttachmentViewer({ attachment, patient }) {
 				<Text variant="secondary">
 					{`${formatAttachmentDetails(attachment)}, ${formatTime(createdAt)} · ${getMemberName(authorId)}`}
 				</Text>
+				{attachment.kind === 'report' ? <ReportShareCount /> : null}
 				<UploadNotice attachmentId={id} className="mt-2" />
 			</View>
 			<AttachmentContent attachment={attachment} />

@@ -1,5 +1,4 @@
 import { SIDES } from '@curvalis/domain/schemas/evaluation';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EvaluationForm } from '@/components/evaluationForm/EvaluationForm';
 import { MissingEvaluation } from '@/components/evaluations/MissingEvaluation';
@@ -10,8 +9,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { usePaywall } from '@/hooks/usePaywall';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
+import { useSubscription } from '@/hooks/useSubscription';
 import { useTemplate } from '@/hooks/useTemplate';
 import { formatPatientLabel } from '@/lib/formatPatient';
 import { formatSeriesTitle } from '@/lib/formatSeries';
@@ -49,13 +50,14 @@ function MissingTemplateState() {
 
 function PremiumState() {
 	const { t } = useTranslation();
+	const { openPaywall } = usePaywall('templates');
 	return (
 		<EmptyState
 			icon="sparkles-outline"
 			title={t('evaluations.premium.title')}
 			message={t('evaluations.premium.message')}
 			actionLabel={t('evaluations.premium.action')}
-			onAction={() => router.push('/paywall')}
+			onAction={() => openPaywall()}
 		/>
 	);
 }
@@ -65,6 +67,7 @@ export function EvaluationFormSheet({ evaluationId, side, site, consultationId, 
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();
 	const space = useCurrentSpace();
+	const { hasPremium } = useSubscription();
 	const evaluation = useRecord('evaluation', evaluationId);
 	const { patientId, templateId, templateVersion } = evaluation ?? params;
 	const patient = useRecord('patient', patientId);
@@ -76,7 +79,9 @@ export function EvaluationFormSheet({ evaluationId, side, site, consultationId, 
 		if (patientId && !patient) return <MissingPatient />;
 		if (!template) return <MissingTemplateState />;
 		const needsSubscription = Boolean(template.familyId) && !evaluation;
-		return needsSubscription && !space?.canUseCustomTemplates ? <PremiumState /> : null;
+		// After a purchase, `hasPremium` is known one pull before the space's flag.
+		const isSubscribed = hasPremium || space?.canUseCustomTemplates;
+		return needsSubscription && !isSubscribed ? <PremiumState /> : null;
 	}
 
 	const unavailableState = renderUnavailableState();

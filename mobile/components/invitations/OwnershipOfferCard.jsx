@@ -4,21 +4,25 @@ import { acceptOwnership, declineOwnership } from '@/api/membersApi';
 import { AnswerCard } from '@/components/invitations/AnswerCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { usePaywall } from '@/hooks/usePaywall';
 import { useSharingRequest } from '@/hooks/useSharingRequest';
 import { showSuccessToast } from '@/lib/toast';
 
 export function OwnershipOfferCard({ offer }) {
 	const { t } = useTranslation();
 	const sendRequest = useSharingRequest();
+	const { openPaywall } = usePaywall('spaces');
 	const [isOverFreeLimit, setIsOverFreeLimit] = useState(false);
 
 	async function acceptOffer() {
+		setIsOverFreeLimit(false);
 		try {
 			await sendRequest(acceptOwnership, offer);
 			showSuccessToast(t('invitations.ownership.accepted', { name: offer.spaceName }));
 		} catch (error) {
 			if (error.code !== 'subscription_required') throw error;
 			setIsOverFreeLimit(true);
+			openPaywall(acceptOffer);
 		}
 	}
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { InvitationsRow } from '@/components/invitations/InvitationsRow';
 import { TabHeader } from '@/components/navigation/TabHeader';
+import { ReadOnlySpaceNotice } from '@/components/subscriptions/ReadOnlySpaceNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Avatar } from '@/components/ui/Avatar';
 import { GroupedCard } from '@/components/ui/Card';
@@ -20,6 +21,7 @@ export function MoreMenu() {
 			<TabHeader title={t('navigation.tabs.more')} />
 			<ScrollBody>
 				<SyncBanner />
+				<ReadOnlySpaceNotice />
 				<GroupedCard>
 					<ListRow
 						aria-label={t('navigation.more.account')}

@@ -6,6 +6,7 @@ import { PatientActionBar } from '@/components/patients/PatientActionBar';
 import { MENU_ACTIONS } from '@/components/patients/patientActions';
 import { PatientHeader } from '@/components/patients/PatientHeader';
 import { RECORD_TABS } from '@/components/patients/recordTabs';
+import { ReadOnlySpaceNotice } from '@/components/subscriptions/ReadOnlySpaceNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
@@ -48,6 +49,7 @@ export function PatientRecord({ patientId }) {
 			/>
 			<PatientHeader patient={patient} />
 			<SyncBanner className="mx-4 mt-0.5" />
+			<ReadOnlySpaceNotice className="mx-4 mt-1" />
 			<TabStrip
 				options={tabs.map(({ key }) => ({ value: key, label: t(`patients.record.tabs.${key}`) }))}
 				value={selectedTab.key}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PatientList } from '@/components/patients/PatientList';
 import { TabHeader } from '@/components/navigation/TabHeader';
+import { ReadOnlySpaceNotice } from '@/components/subscriptions/ReadOnlySpaceNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -52,6 +53,7 @@ export function PatientsScreen() {
 		<Screen>
 			<TabHeader title={t('patients.title')} />
 			<SyncBanner className="mx-4 mt-1.5" />
+			<ReadOnlySpaceNotice className="mx-4 mt-1.5" />
 			{hasPatients ? (
 				<PatientList onSelect={openRecord} />
 			) : (

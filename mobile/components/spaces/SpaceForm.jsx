@@ -8,6 +8,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { useApi } from '@/hooks/useApi';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { usePaywall } from '@/hooks/usePaywall';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
 import { useSyncNow } from '@/hooks/useSyncNow';
@@ -33,6 +34,7 @@ export function SpaceForm() {
 	const api = useApi();
 	const syncNow = useSyncNow();
 	const { haptics } = useServices();
+	const { openPaywall } = usePaywall('spaces');
 	const { control, isDirty, submit, isSubmitting, submitError } = useSchemaForm({
 		schema: spaceSchema,
 		defaultValues: { name: '' },
@@ -41,7 +43,12 @@ export function SpaceForm() {
 	const leaveForm = useDiscardGuard(isDirty);
 
 	async function saveSpace(values) {
-		await createSpace(api, values);
+		try {
+			await createSpace(api, values);
+		} catch (error) {
+			if (error.code === 'subscription_required') openPaywall(submit);
+			throw error;
+		}
 		await syncNow();
 		haptics.notifySuccess();
 		leaveForm();

@@ -1,3 +1,4 @@
+import { MAX_FREE_OWNED_SPACES } from '@curvalis/domain/subscriptions/freeLimits';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { usePaywall } from '@/hooks/usePaywall';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSession } from '@/hooks/useSession';
 import { useSpaces } from '@/hooks/useSpaces';
@@ -23,6 +25,13 @@ export function SpacesScreen() {
 	const { user } = useSession();
 	const { spaces } = useSpaces();
 	const refreshProps = useRefresh();
+	const { requirePremium } = usePaywall('spaces');
+
+	function startNewSpace() {
+		const ownedSpaceCount = spaces.filter(({ role }) => role === 'owner').length;
+		if (ownedSpaceCount < MAX_FREE_OWNED_SPACES) openSpaceForm();
+		else requirePremium(openSpaceForm);
+	}
 
 	return (
 		<Screen>
@@ -48,13 +57,13 @@ export function SpacesScreen() {
 			<ScrollBody {...refreshProps}>
 				<SyncBanner />
 				<InvitationsNotice />
-				<SpaceList onCreate={openSpaceForm} />
+				<SpaceList onCreate={startNewSpace} />
 				{spaces.length > 0 ? (
 					<Button
 						variant="tinted"
 						icon="add"
 						label={t('spaces.newSpace')}
-						onPress={openSpaceForm}
+						onPress={startNewSpace}
 						className="mt-2"
 					/>
 				) : null}

@@ -18,6 +18,7 @@ import scores from './scores.json';
 import security from './security.json';
 import sharing from './sharing.json';
 import spaces from './spaces.json';
+import subscriptions from './subscriptions.json';
 import sync from './sync.json';
 import timeline from './timeline.json';
 import treatments from './treatments.json';
@@ -44,6 +45,7 @@ export const en = {
 	security,
 	sharing,
 	spaces,
+	subscriptions,
 	sync,
 	timeline,
 	treatments,

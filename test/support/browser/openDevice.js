@@ -55,12 +55,13 @@ export async function openDevice({
 	context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 	context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
 	await context.addInitScript(
-		({ apiUrl, printerUrl }) => {
+		({ apiUrl, printerUrl, storeUrl }) => {
 			globalThis.previewApiUrl = apiUrl;
 			globalThis.previewPrinterUrl = printerUrl;
+			globalThis.previewStoreUrl = storeUrl;
 			globalThis.previewBiometrics = { hasPasscode: true, isRecognised: true };
 		},
-		{ apiUrl: server.url, printerUrl: server.printerUrl },
+		{ apiUrl: server.url, printerUrl: server.printerUrl, storeUrl: server.store.url },
 	);
 	// Without Metro's sockets, saving a source file does not reload the page.
 	await context.routeWebSocket(/\/(hot|message)\b/, () => {});
