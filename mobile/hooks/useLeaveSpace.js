@@ -6,6 +6,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
 import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { useUnsentUploads } from '@/hooks/useUnsentUploads';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 function useUnsentCount(spaceId) {
@@ -16,7 +17,8 @@ function useUnsentCount(spaceId) {
 	const countItems = ({ items }) => items.filter((item) => item.spaceId === spaceId).length;
 	const draftCount = useAccountStore('drafts', countItems);
 	const rejectedCount = useAccountStore('rejected', countItems);
-	return changeCount + draftCount + rejectedCount;
+	const uploadCount = countItems({ items: useUnsentUploads() });
+	return changeCount + draftCount + rejectedCount + uploadCount;
 }
 
 /** `confirmLeave()` says how much work in `space` is unsent, and leaves if the user agrees. */

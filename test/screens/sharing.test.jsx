@@ -137,7 +137,7 @@ describe('a member', () => {
 		await saveNoteDraft(device, patient, 'Unfinished');
 		await renderApp({ server, services: device.services, location: '/space-settings' });
 		await pressButton('Leave space');
-		await screen.findByText(/1 change or draft has not been sent/);
+		await screen.findByText(/1 change, draft or file has not been sent/);
 
 		await pressButton('Leave without sending');
 
