@@ -13,3 +13,11 @@ export const TONES = {
 
 /** Tone of a band's or a patient's `priority`. */
 export const PRIORITY_TONES = { none: 'success', low: 'warning', high: 'destructive' };
+
+/** Tone of each result of `getAllergyStatus`. */
+export const ALLERGY_TONES = {
+	listed: 'destructive',
+	noneKnown: 'success',
+	notRecorded: 'warning',
+	hidden: 'neutral',
+};

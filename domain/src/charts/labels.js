@@ -1,15 +1,12 @@
-// Text cannot be measured in a pure function; these widths, in ems, slightly overestimate system fonts.
-const NARROW_CHARACTER_WIDTH = 0.32;
-const CHARACTER_WIDTH = 0.63;
-const NARROW_CHARACTERS = /[ .,:;()'ijlftrI]/;
+import { measureText } from '../text/measureText.js';
+
+// At small sizes, the system font of iOS is wider than the fonts of `measureText`.
+const SYSTEM_FONT_SCALE = 1.09;
 const CAP_HEIGHT = 0.8;
 const ANCHOR_OFFSETS = { start: 0, middle: 0.5, end: 1 };
 
 export function estimateTextWidth(text, fontSize) {
-	const widths = [...text].map((character) =>
-		NARROW_CHARACTERS.test(character) ? NARROW_CHARACTER_WIDTH : CHARACTER_WIDTH,
-	);
-	return widths.reduce((sum, width) => sum + width, 0) * fontSize;
+	return measureText(text, { fontSize }) * SYSTEM_FONT_SCALE;
 }
 
 /** Shortens `text` with an ellipsis until it fits `maxWidth`. */

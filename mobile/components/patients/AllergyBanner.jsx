@@ -2,13 +2,14 @@ import { getAllergyStatus } from '@curvalis/domain/patients/patientAllergies';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
+import { ALLERGY_TONES } from '@/constants/tones';
 import { usePermissions } from '@/hooks/usePermissions';
 
-const APPEARANCE_BY_STATUS = {
-	listed: { tone: 'destructive', icon: 'warning' },
-	noneKnown: { tone: 'success', icon: 'checkmark-circle' },
-	notRecorded: { tone: 'warning', icon: 'help-circle' },
-	hidden: { tone: 'neutral', icon: 'eye-off-outline' },
+const ICONS_BY_STATUS = {
+	listed: 'warning',
+	noneKnown: 'checkmark-circle',
+	notRecorded: 'help-circle',
+	hidden: 'eye-off-outline',
 };
 
 export function AllergyBanner({ patient }) {
@@ -24,7 +25,8 @@ export function AllergyBanner({ patient }) {
 					? () => router.navigate(`/patient-form?patientId=${patient.id}`)
 					: undefined
 			}
-			{...APPEARANCE_BY_STATUS[status]}
+			tone={ALLERGY_TONES[status]}
+			icon={ICONS_BY_STATUS[status]}
 		/>
 	);
 }

@@ -14,6 +14,7 @@ import invitations from './invitations.json';
 import navigation from './navigation.json';
 import notes from './notes.json';
 import patients from './patients.json';
+import reports from './reports.json';
 import scores from './scores.json';
 import security from './security.json';
 import sharing from './sharing.json';
@@ -41,6 +42,7 @@ export const en = {
 	navigation,
 	notes,
 	patients,
+	reports,
 	scores,
 	security,
 	sharing,

@@ -1,0 +1,75 @@
+import chunk from 'lodash/chunk.js';
+import { measureText } from '../../text/measureText.js';
+import { wrapText } from '../../text/wrapText.js';
+import { createPanel } from './blocks.js';
+import { CONTENT_WIDTH, TEXT_STYLES } from './styles.js';
+import { drawText } from './svg.js';
+
+/** The most lines in one block. Longer text is divided, so that every block fits on a page. */
+export const MAX_BLOCK_LINE_COUNT = 40;
+
+const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+const RIGHT_TO_LEFT_START_PATTERN = /^\P{L}*[\u05d0-\u08ff]/u;
+const CALLOUT_PADDING = { paddingX: 12, paddingY: 6 };
+const BADGE_PADDING = { paddingX: 7, paddingY: 2.5 };
+
+/** Control characters become spaces, and consecutive blank lines become one. */
+function splitParagraphs(text) {
+	return text
+		.trim()
+		.split(LINE_BREAK_PATTERN)
+		.map((paragraph) => paragraph.replace(/\p{Cc}/gu, ' ').trimEnd())
+		.filter((paragraph, index, paragraphs) => paragraph !== '' || paragraphs[index - 1]);
+}
+
+function getLinePosition(paragraph, width, isRightAligned) {
+	if (RIGHT_TO_LEFT_START_PATTERN.test(paragraph)) return { x: width, direction: 'rtl' };
+	return isRightAligned ? { x: width, anchor: 'end' } : { x: 0 };
+}
+
+function createLine(text, style, position) {
+	const baseline = style.lineHeight / 2 + style.fontSize * 0.35;
+	return {
+		height: style.lineHeight,
+		markup: text && drawText({ text, y: baseline, ...position }, style),
+	};
+}
+
+/** Returns a block per line, and none without `text`. No line of a paragraph is alone on a page. */
+export function layOutText(text, style, { width = CONTENT_WIDTH, isRightAligned } = {}) {
+	return splitParagraphs(text ?? '').flatMap((paragraph) => {
+		const lines = wrapText(paragraph, style, width);
+		// A short right-to-left text, such as a name, stays beside the left-aligned text around it.
+		const usedWidth = lines.length > 1 || isRightAligned ? width : measureText(paragraph, style);
+		const position = getLinePosition(paragraph, usedWidth, isRightAligned);
+		return lines.map((line, index) => ({
+			...createLine(line, style, position),
+			keepsWithNext: lines.length > 1 && (index === 0 || index === lines.length - 2),
+		}));
+	});
+}
+
+/** Returns the first line of `text`, with an ellipsis if there is more. */
+export function shortenToLine(text, style, width) {
+	const [firstLine, secondLine] = wrapText(splitParagraphs(text).join(' '), style, width);
+	return secondLine === undefined ? firstLine : `${firstLine}…`;
+}
+
+/** Lays out a full-width banner in the colours of `tone`. */
+export function layOutCallout({ text, tone }) {
+	const style = { ...TEXT_STYLES.cell, isBold: true, color: tone };
+	const lines = layOutText(text, style, { width: CONTENT_WIDTH - 2 * CALLOUT_PADDING.paddingX });
+	const panelOptions = { width: CONTENT_WIDTH, color: `${tone}-surface`, ...CALLOUT_PADDING };
+	return chunk(lines, MAX_BLOCK_LINE_COUNT).map((part) => createPanel(part, panelOptions));
+}
+
+/** Returns a block as wide as `label`, up to `maxWidth`, in the colours of `tone`. */
+export function createBadge({ label, tone }, maxWidth) {
+	const style = { ...TEXT_STYLES.cell, isBold: true, color: tone };
+	const paddingWidth = 2 * BADGE_PADDING.paddingX;
+	return createPanel(layOutText(label, style, { width: maxWidth - paddingWidth }), {
+		width: Math.min(measureText(label, style) + paddingWidth, maxWidth),
+		color: `${tone}-surface`,
+		...BADGE_PADDING,
+	});
+}

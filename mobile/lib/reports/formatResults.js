@@ -1,0 +1,79 @@
+import { getScoreChange } from '@curvalis/domain/evaluations/getScoreChange';
+import { formatDecimal } from '@curvalis/domain/scoring/formatAnswer';
+import { formatTotal, formatTotalSuffix } from '@curvalis/domain/scoring/formatTotal';
+import { PRIORITY_TONES } from '@/constants/tones';
+import { formatDate } from '@/lib/formatDate';
+import { appendOutcome, formatChangeAmount, formatMeasuredValue } from '@/lib/formatScoreChange';
+import { getChartFormatters } from '@/lib/formatSeries';
+import { i18n } from '@/lib/i18n';
+
+function addTone(band) {
+	return band && { ...band, tone: PRIORITY_TONES[band.priority] };
+}
+
+function formatCurve(series) {
+	const { points, bands } = series;
+	return {
+		series: { ...series, bands: bands.map(addTone) },
+		formatters: getChartFormatters(series),
+		caption: i18n.t('reports.letter.curveCaption', {
+			count: points.length,
+			start: formatDate(points[0].date),
+			end: formatDate(points.at(-1).date),
+		}),
+	};
+}
+
+function formatComparison(measure, change, { value, date }) {
+	return {
+		remark: appendOutcome(formatChangeAmount(change, measure), change),
+		previous: i18n.t('reports.letter.previous', {
+			value: formatMeasuredValue(measure, value),
+			date: formatDate(date),
+		}),
+	};
+}
+
+function formatScore({ key, template, scale, total, band, change, previous }, curves) {
+	const series = curves.find(({ subscaleKey }) => subscaleKey === key);
+	const fields = {
+		subscaleKey: key,
+		label: key ? scale.label : i18n.t('reports.letter.result'),
+		curve: series && formatCurve(series),
+	};
+	if (total === null) {
+		return { ...fields, value: '–', remark: i18n.t('reports.letter.notCalculated') };
+	}
+	return {
+		...fields,
+		value: formatTotal(scale, total),
+		suffix: formatTotalSuffix(template, key),
+		band: addTone(band),
+		...(change && formatComparison(scale, change, { value: previous.total, date: previous.date })),
+	};
+}
+
+function formatStoredResults({ total, bandLabel, bandPriority }) {
+	if (!Number.isFinite(total)) return [];
+	const band = bandLabel ? addTone({ label: bandLabel, priority: bandPriority }) : null;
+	return [{ label: i18n.t('reports.letter.result'), value: formatDecimal(total), band }];
+}
+
+/** Returns the fields of a `result` element for the total and each subscale of an evaluation. */
+export function formatResults({ evaluation, template, scores }, curves = []) {
+	if (!template) return formatStoredResults(evaluation);
+	return scores.map((score) => formatScore(score, curves));
+}
+
+/** Returns the fields of a `result` element for the series of a form's number item. */
+export function formatMeasurement(series) {
+	const [previous, latest] = series.points.slice(-2);
+	const change = getScoreChange(previous.value, latest.value, series.scoreDirection);
+	return {
+		label: series.label,
+		value: formatDecimal(latest.value),
+		suffix: series.unit,
+		curve: formatCurve(series),
+		...formatComparison(series, change, previous),
+	};
+}
