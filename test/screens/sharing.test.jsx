@@ -144,14 +144,14 @@ describe('a member', () => {
 		expect(await screen.findByText('No spaces yet')).toBeOnTheScreen();
 	});
 
-	test('who owns a space is told that a second one needs Premium', async () => {
+	test('who owns a space gets the Paywall on accepting a second one', async () => {
 		await createSpace(member, 'Own space');
 		await offerOwnership();
 		await renderAt('/invitations', member);
 
 		await pressButton('Accept Clinic A');
 
-		expect(await screen.findByText('A second space needs Curvalis Premium')).toBeOnTheScreen();
+		expect(await screen.findByRole('heading', { name: 'Curvalis Premium' })).toBeOnTheScreen();
 	});
 
 	test("is refused at a link to an owner's sheet", async () => {

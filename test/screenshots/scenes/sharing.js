@@ -107,6 +107,7 @@ export const scenes = [
 			await owner.put(`/spaces/${space.id}/ownership-offer`, { userId: users.member.id });
 			await page.reload();
 			await pressButton(page, 'Accept');
+			await pressButton(page, 'Close');
 			await page.getByText('A second space needs Curvalis Premium').waitFor();
 		},
 	},
