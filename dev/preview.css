@@ -7,3 +7,8 @@ textarea {
 * {
 	scrollbar-width: none;
 }
+
+/* Dragging a zoomed photo moves it, as on a phone. */
+img {
+	-webkit-user-drag: none;
+}

@@ -1,6 +1,7 @@
 // What a subject may do with the fixture of markedSpace.js. Each row has a `name` and
 // `isAllowed(rights)`. A new kind of content, change or route is a new row here.
 import { SECTIONS } from '@curvalis/domain/permissions/permissions';
+import { buildUpload } from '../support/attachments.js';
 import { buildCreate, buildDelete, buildRestore, buildUpdate } from '../support/changes.js';
 import { buildPatient } from '../support/factories.js';
 import {
@@ -120,11 +121,33 @@ export const CHANGES = [
 	},
 ];
 
+function listFileRows(recordName, sourceSections) {
+	const canViewFile = requireView('documents', ...sourceSections);
+	return [
+		{
+			name: `download ${recordName}`,
+			isAllowed: canViewFile,
+			sendRequest: (apiUser, { records }) => apiUser.get(`/attachments/${records[recordName].id}`),
+		},
+		{
+			name: `announce ${recordName}`,
+			isAllowed: (rights) => rights.canEdit('documents') && canViewFile(rights),
+			sendRequest(apiUser, { records }) {
+				const { kind } = records[recordName];
+				return apiUser.post('/attachments', buildUpload(records.patient, { kind, sourceSections }));
+			},
+		},
+	];
+}
+
 /**
  * Routes outside sync. `sendRequest(apiUser, fixture)` returns the response, and must leave the
  * fixture's records unchanged. Routes that change the space are in administration.test.js.
  */
 export const REQUESTS = [
+	...listFileRows('attachment', []),
+	...listFileRows('notesReport', ['notes']),
+	...listFileRows('fullReport', SECTIONS),
 	{
 		name: 'list members',
 		isAllowed: isOwner,

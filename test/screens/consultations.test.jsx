@@ -220,7 +220,7 @@ describe('a saved consultation', () => {
 	});
 
 	test('hides its scores from a member without view on evaluations', async () => {
-		const permissions = { identity: 'view', consultations: 'edit' };
+		const permissions = { identity: 'view', consultations: 'edit', documents: 'view' };
 
 		await renderConsultation(await createMember(server, space, permissions));
 

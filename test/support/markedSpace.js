@@ -1,6 +1,7 @@
 // A space in which every kind of content holds a marker, so that a test can search any response,
 // device storage or database for content that should not be there.
 import { createSpace, setSubscription } from './apiUsers.js';
+import { uploadAttachment } from './attachments.js';
 import { buildCreate, buildDelete, buildUpdate, pullAll, pushChanges } from './changes.js';
 import {
 	buildAppointment,
@@ -11,7 +12,7 @@ import {
 	buildTemplate,
 	buildTreatment,
 } from './factories.js';
-import { storeAttachment } from './storeAttachment.js';
+import { buildPdfBytes } from './sampleFiles.js';
 
 /** The free-text field of each entity that holds its marker. */
 export const MARKED_FIELDS = {
@@ -70,7 +71,7 @@ export function buildEditedValues(entity, record) {
 	return { [field]: `${record[field]} edited` };
 }
 
-async function createChildren(server, { owner, space, patient, template }) {
+async function createChildren({ owner, space, patient, template }) {
 	const payloads = Object.entries(buildMarkedChildren({ patient, template }));
 	const creates = payloads.map(([entity, payload]) => [
 		entity,
@@ -78,9 +79,13 @@ async function createChildren(server, { owner, space, patient, template }) {
 	]);
 
 	function storeFile(markerName, kind, sourceSections) {
-		const file = { kind, sourceSections, mime: 'application/pdf', sizeBytes: 900 };
-		const values = { ...file, patientId: patient.id, title: buildMarker(markerName) };
-		return storeAttachment(server, { author: owner, space }, values);
+		const title = buildMarker(markerName);
+		return uploadAttachment(owner, patient, {
+			kind,
+			sourceSections,
+			title,
+			bytes: buildPdfBytes(title),
+		});
 	}
 
 	return {
@@ -137,7 +142,7 @@ export async function createMarkedSpace(server, owner) {
 	const records = {
 		patient,
 		template,
-		...(await createChildren(server, { owner, space, patient, template })),
+		...(await createChildren({ owner, space, patient, template })),
 		...(await createDeletedRecords({ owner, space, patient })),
 	};
 	const updatedRecords = await createConflicts(owner, records);

@@ -9,7 +9,6 @@ export function PrivateImage({ mime, base64, label, ...props }) {
 			cachePolicy="none"
 			accessible={Boolean(label)}
 			accessibilityLabel={label ?? ''}
-			draggable={false}
 			style={StyleSheet.absoluteFill}
 			{...props}
 		/>

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { attachmentSchema } from '@curvalis/domain/schemas/attachment';
 import { idSchema, instantSchema } from '@curvalis/domain/schemas/fields';
@@ -30,6 +31,14 @@ async function sendChunks(response, chunks) {
 	}
 }
 
+/** A phone reads the response only once it has sent its whole body, so the rest is discarded. */
+function discardBody(error, request, _response, next) {
+	request.resume();
+	// Answering at once would close this connection while the client is still writing.
+	if (request.get('Connection') === 'close') finished(request, () => next(error));
+	else next(error);
+}
+
 /** Must come before any body parser, which would consume bytes that are declared as JSON. */
 export function createAttachmentRouter(dependencies) {
 	const storeUpload = createStoreUpload(dependencies);
@@ -42,13 +51,15 @@ export function createAttachmentRouter(dependencies) {
 		response.status(201).json({ attachment, uploadUrl });
 	});
 
-	router.put('/spaces/:spaceId/uploads/:id', async (request, response) => {
+	async function receiveBytes(request, response) {
 		const attachment = await storeUpload(
 			{ ...parsePathIds(request), authorId: request.user.id },
 			{ chunks: readChunks(request), contentLength: Number(request.get('Content-Length') ?? 0) },
 		);
 		response.json({ attachment: { ...attachment, uploadState: 'stored' } });
-	});
+	}
+
+	router.put('/spaces/:spaceId/uploads/:id', receiveBytes, discardBody);
 
 	router.get('/attachments/:attachmentId', async (request, response) => {
 		const { attachment, chunks } = await openAttachment(dependencies, {

@@ -18,9 +18,6 @@ export async function* readChunks(request) {
 		}
 	} catch (error) {
 		throw new HttpError(400, 'validation_failed', 'The body was cut short', { cause: error });
-	} finally {
-		// A phone reads the response only once it has sent its whole body.
-		request.resume();
 	}
 	if (byteCount > 0) yield Buffer.concat(parts);
 }

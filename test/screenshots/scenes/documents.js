@@ -103,7 +103,7 @@ export const scenes = [
 				.getByText('Upload failed', { exact: true })
 				.waitFor({ timeout: RETRIES_DURATION_MS });
 			await capture('grid');
-			await pressButton(page, /^Left ankle ulcer/);
+			await pressButton(page, /^Left ankle ulcer, after/);
 		},
 	},
 	{

@@ -16,6 +16,9 @@ jest.mock('react-native-reanimated/mock', () => ({
 	useReducedMotion: () => true,
 }));
 
+// A DOM component runs in a web view, so only the browser tests see its content.
+jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
+
 // Nothing is laid out under Jest, and FlashList renders no row until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 	const measureList = () => ({ x: 0, y: 0, width: 390, height: 844 });

@@ -19,7 +19,7 @@ import {
 	buildTreatment,
 } from '../../../../test/support/factories.js';
 import { createMember, createPractice } from '../../../../test/support/practice.js';
-import { storeAttachment } from '../../../../test/support/storeAttachment.js';
+import { uploadAttachment } from '../../../../test/support/attachments.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
 
 let server;
@@ -264,7 +264,7 @@ describe('an attachment', () => {
 	}
 
 	function storeReport() {
-		return storeAttachment(server, { author: owner, space }, buildAttachmentCreate().payload);
+		return uploadAttachment(owner, patient, buildAttachmentCreate().payload);
 	}
 
 	test('cannot be created by a push', async () => {
