@@ -11,7 +11,7 @@ export function getErrorMessage(error) {
 		});
 		return i18n.t('errors.rate_limited_with_delay', { delay });
 	}
-	return i18n.t([`errors.${error.code}`, 'errors.unknown']);
+	return i18n.t([`errors.${error.code}`, 'errors.unknown'], error.textValues);
 }
 
 /** Returns the user's text for a schema message such as `too_long`. */

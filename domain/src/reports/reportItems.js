@@ -6,6 +6,7 @@ import { canViewRecord } from '../permissions/filterRecord.js';
 import { groupTreatments, isTreatmentActive } from '../treatments/treatmentPhase.js';
 
 export const REPORT_ENTITIES = ['consultation', 'evaluation', 'treatment', 'note', 'attachment'];
+export const MAX_REPORT_MESSAGE_LENGTH = 5000;
 
 // Together they bound the memory that printing takes. 1,000 pixels print at 300 per inch.
 export const MAX_REPORT_PHOTO_COUNT = 12;
@@ -68,4 +69,12 @@ export function getDefaultSelection(items, context) {
 		includesAnswers: true,
 		message: '',
 	};
+}
+
+/** Returns `report_empty` or `report_photo_limit` if `selection` cannot be printed, else null. */
+export function getSelectionErrorCode(items, { recordIds, message }) {
+	const countSelected = (entity) => filterByIds(items[entity], recordIds).length;
+	if (countSelected('attachment') > MAX_REPORT_PHOTO_COUNT) return 'report_photo_limit';
+	const hasContent = message.trim() !== '' || REPORT_ENTITIES.some(countSelected);
+	return hasContent ? null : 'report_empty';
 }

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { ConsultationScores } from '@/components/consultations/ConsultationScores';
 import { ConsultationAttachments } from '@/components/documents/ConsultationAttachments';
 import { AllergyBanner } from '@/components/patients/AllergyBanner';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -91,6 +93,17 @@ export function ConsultationLayout({
 					</>
 				) : null}
 			</ScrollBody>
+			{patient ? (
+				<BottomBar>
+					<Button
+						variant="secondary"
+						icon="document-text-outline"
+						label={t('reports.generate')}
+						onPress={() => saveAndOpen('/report')}
+						className="flex-1"
+					/>
+				</BottomBar>
+			) : null}
 		</Screen>
 	);
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EvaluationMenu } from '@/components/evaluationResult/EvaluationMenu';
@@ -48,11 +49,25 @@ function LoadedEvaluation({ evaluation, patient }) {
 	const template = useTemplate(templateId, templateVersion);
 	const title = formatEvaluationTitle(evaluation, template);
 
+	function openReport() {
+		const params = { patientId: patient.id, evaluationId: evaluation.id };
+		router.navigate({ pathname: '/report', params });
+	}
+
 	return (
 		<Screen>
 			<ScreenHeader
 				action={
-					<EvaluationMenu evaluation={evaluation} title={title} hasTemplate={Boolean(template)} />
+					<View className="flex-row items-center gap-2">
+						<Button
+							variant="plain"
+							icon="document-text-outline"
+							label={t('reports.title')}
+							onPress={openReport}
+							className="gap-1"
+						/>
+						<EvaluationMenu evaluation={evaluation} title={title} hasTemplate={Boolean(template)} />
+					</View>
 				}
 			/>
 			<View className="px-4 pb-2">

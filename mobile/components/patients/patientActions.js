@@ -10,6 +10,12 @@ export const MENU_ACTIONS = [
 		pathname: '/patient-form',
 		isPermitted: ({ canEdit }) => canEdit('identity'),
 	},
+	{
+		key: 'generateReport',
+		icon: 'document-text-outline',
+		pathname: '/report',
+		isPermitted: () => true,
+	},
 ];
 
 /** The bottom bar: the first permitted action is the wide button, and the others are under "+". */

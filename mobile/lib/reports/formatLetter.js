@@ -16,7 +16,7 @@ import { formatScoreSection } from '@/lib/reports/formatScoreSection';
 import { formatSummarySections } from '@/lib/reports/formatSummarySections';
 
 /** Returns "Report 8 Jan 2027 at 09.42". It names the file, so it says nothing of the content. */
-export function formatReportTitle(now) {
+function formatReportTitle(now) {
 	return i18n.t('reports.fileTitle', { date: formatDate(now), time: format(now, 'HH.mm') });
 }
 

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PdfViewer } from '@/components/pdf/PdfViewer';
+import { ReportActionBar } from '@/components/reports/ReportActionBar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { useReportPdf } from '@/hooks/useReportPdf';
+import { getErrorMessage } from '@/lib/errorMessages';
+
+function PreviewBody({ report, onEdit, ...actionProps }) {
+	const { t } = useTranslation();
+	const { pdf, error, retry } = useReportPdf(report);
+
+	if (pdf) {
+		return (
+			<>
+				<PdfViewer base64={pdf.base64} />
+				<ReportActionBar report={report} pdf={pdf} {...actionProps} />
+			</>
+		);
+	}
+	if (error) {
+		return (
+			<ScrollBody>
+				<EmptyState
+					icon="alert-circle-outline"
+					tone="warning"
+					title={t('reports.preview.failed')}
+					message={getErrorMessage(error)}
+					actionLabel={t('reports.preview.changeItems')}
+					onAction={onEdit}
+				>
+					<Button variant="plain" label={t('common.retry')} onPress={() => retry()} />
+				</EmptyState>
+			</ScrollBody>
+		);
+	}
+	return (
+		<View className="flex-1 items-center justify-center gap-3 bg-card">
+			<Spinner size="large" />
+			<Text variant="secondary">{t('reports.preview.creating')}</Text>
+		</View>
+	);
+}
+
+/** Prints `report` and shows its pages. `onComplete` is called once it is saved or shared. */
+export function ReportPreview({ report, consultationId, onEdit, onComplete }) {
+	const { t } = useTranslation();
+	const patientLabel = usePatientLabel(report.patient.id);
+	return (
+		<Screen>
+			<ScreenHeader
+				title={t('reports.title')}
+				subtitle={patientLabel}
+				action={
+					<Button variant="plain" label={t('common.edit')} onPress={onEdit} className="mr-2" />
+				}
+			/>
+			<View className="mt-2 flex-1">
+				<PreviewBody
+					report={report}
+					consultationId={consultationId}
+					onEdit={onEdit}
+					onComplete={onComplete}
+				/>
+			</View>
+		</Screen>
+	);
+}

@@ -1,0 +1,53 @@
+import { PDF_MIME } from '@curvalis/domain/attachments/fileTypes';
+import { useState } from 'react';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useConsultationLink } from '@/hooks/useConsultationLink';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecordActions } from '@/hooks/useRecordActions';
+import { useServices } from '@/hooks/useServices';
+import { useShareAttachment } from '@/hooks/useShareAttachment';
+import { showErrorToast } from '@/lib/toast';
+
+/**
+ * Returns `{ canSave, isSaved, saving, sharing }` for the `pdf` of `report`. The last two are
+ * results of `useAsyncAction`. Sharing saves first, if the user may add documents.
+ */
+export function useReportActions({ report, pdf, consultationId, onComplete }) {
+	const { haptics } = useServices();
+	const { canEdit } = usePermissions();
+	const { createAttachment } = useRecordActions();
+	const linkRecord = useConsultationLink(consultationId);
+	const { shareAttachment } = useShareAttachment();
+	const [savedAttachment, setSavedAttachment] = useState(null);
+	const canSave = canEdit('documents');
+	const values = {
+		patientId: report.patient.id,
+		kind: 'report',
+		title: pdf.title,
+		mime: PDF_MIME,
+		sourceSections: report.sourceSections,
+	};
+
+	async function saveReport() {
+		if (savedAttachment) return savedAttachment;
+		const attachment = await createAttachment(values, pdf.bytes);
+		setSavedAttachment(attachment);
+		onComplete();
+		if (canEdit('consultations')) await linkRecord('attachment', attachment.id);
+		haptics.notifySuccess();
+		return attachment;
+	}
+
+	async function shareReport() {
+		const attachment = canSave ? await saveReport() : { ...values, id: report.id };
+		await shareAttachment(attachment, pdf.bytes);
+		onComplete();
+	}
+
+	return {
+		canSave,
+		isSaved: savedAttachment !== null,
+		saving: useAsyncAction(saveReport, { onError: showErrorToast }),
+		sharing: useAsyncAction(shareReport, { onError: showErrorToast }),
+	};
+}
