@@ -5,4 +5,4 @@ const server = await startTestServer(JSON.parse(process.argv[2]));
 
 process.on('message', () => process.send(server.mailbox.messages));
 process.once('disconnect', () => server.stop());
-process.send({ url: server.url, databaseUrl: server.databaseUrl, storeUrl: server.store?.url });
+process.send({ url: server.url, databaseUrl: server.databaseUrl, storeUrl: server.storeUrl });

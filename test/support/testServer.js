@@ -48,6 +48,7 @@ export async function startTestServer({ environment, hasStore = false, ...overri
 		pool: dependencies.pool,
 		mailbox,
 		store,
+		storeUrl: store?.url,
 		async stop() {
 			await server.stop();
 			await rxnav.stop();

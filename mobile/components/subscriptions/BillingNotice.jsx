@@ -20,10 +20,10 @@ const APPEARANCES = {
 };
 
 /**
- * Explains a billing `error`, and scrolls to it. A paid purchase that the server has not accepted
- * yet comes before any error, so that the user is never told that nothing was charged.
+ * Explains a billing `error`. A paid purchase that the server has not accepted yet comes before
+ * any error, so that the user is never told that nothing was charged.
  */
-export function BillingNotice({ error }) {
+export function BillingNotice({ error, scrollsIntoView = false }) {
 	const { t } = useTranslation();
 	const viewRef = useRef(null);
 	const scrollIntoView = useScrollIntoView();
@@ -37,7 +37,7 @@ export function BillingNotice({ error }) {
 		<View
 			ref={viewRef}
 			collapsable={false}
-			onLayout={() => error && scrollIntoView(viewRef.current)}
+			onLayout={() => scrollsIntoView && scrollIntoView(viewRef.current)}
 		>
 			{APPEARANCES[code] ? (
 				<Notice

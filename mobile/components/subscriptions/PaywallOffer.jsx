@@ -56,7 +56,7 @@ export function PaywallOffer({ reason }) {
 	return (
 		<>
 			<ScrollBody className="pt-1">
-				<BillingNotice error={checkout.error} />
+				<BillingNotice scrollsIntoView error={checkout.error} />
 				<PaywallHero reason={REASONS.includes(reason) ? reason : 'general'} />
 				<BenefitList />
 				{checkout.isLoading ? <SkeletonList rowCount={2} /> : null}

@@ -13,7 +13,7 @@ export function ReadOnlySpaceNotice({ className }) {
 	const isOwner = space.role === 'owner';
 	return (
 		<Notice
-			tone="warning"
+			tone="neutral"
 			icon="lock-closed"
 			title={t(`subscriptions.readOnly.${isOwner ? 'owner' : 'member'}`)}
 			onPress={isOwner ? () => openPaywall() : undefined}

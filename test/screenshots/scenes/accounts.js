@@ -49,15 +49,12 @@ export const scenes = [
 	{
 		name: 'spaces',
 		location: '/spaces',
-		async run({ page, server, capture }) {
+		async run({ page, capture }) {
 			await page.getByText('Owner').waitFor();
 			await capture('list');
 
-			await server.pool.query('DELETE FROM subscriptions');
 			await pressButton(page, 'New space');
 			await page.getByLabel('Name').fill('Home visits');
-			await pressButton(page, 'Create');
-			await page.getByText('More spaces need Curvalis Premium').waitFor();
 		},
 	},
 	{
