@@ -21,3 +21,9 @@ export const ALLERGY_TONES = {
 	notRecorded: 'warning',
 	hidden: 'neutral',
 };
+
+export const PRIORITY_FILL_CLASSES = {
+	none: 'bg-success',
+	low: 'bg-warning',
+	high: 'bg-destructive',
+};

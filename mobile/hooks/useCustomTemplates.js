@@ -1,9 +1,9 @@
-import { readTemplateRecord } from '@curvalis/domain/catalogue/customTemplates';
+import { readTemplateRecords } from '@curvalis/domain/catalogue/customTemplates';
 import { useMemo } from 'react';
 import { useSpaceRecords } from '@/hooks/useSpaceRecords';
 
 /** Returns every published version of the current space's templates, archived ones included. */
 export function useCustomTemplates() {
 	const records = useSpaceRecords('template');
-	return useMemo(() => records.map(readTemplateRecord), [records]);
+	return useMemo(() => readTemplateRecords(records), [records]);
 }

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { useGetUnsentTemplate } from '@/hooks/useGetUnsentTemplate';
 import { useMemberName } from '@/hooks/useMemberName';
 import { listFieldRows } from '@/lib/fieldRows';
 
@@ -9,7 +9,7 @@ import { listFieldRows } from '@/lib/fieldRows';
  */
 export function useFieldRows() {
 	const getMemberName = useMemberName();
-	const getTemplate = useGetTemplate();
+	const getTemplate = useGetUnsentTemplate();
 	return useCallback(
 		(entity, values, record) => {
 			const { templateId, templateVersion } = { ...record, ...values };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTemplate } from '@/hooks/useTemplate';
+import { useGetUnsentTemplate } from '@/hooks/useGetUnsentTemplate';
 import { formatFieldValue } from '@/lib/formatFieldValue';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
@@ -16,7 +16,7 @@ const TITLE_FIELDS = {
 /** Returns "Treatment · Sertraline", or just "Treatment" if `record` is undefined or partial. */
 export function useRecordTitle(entity, record = {}) {
 	const { t } = useTranslation();
-	const template = useTemplate(record.templateId, record.templateVersion);
+	const template = useGetUnsentTemplate()(record.templateId, record.templateVersion);
 	const field = TITLE_FIELDS[entity];
 	return [
 		template ? formatSeriesTitle({ template }) : t(`fields.entities.${entity}`),

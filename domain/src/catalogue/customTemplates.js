@@ -1,9 +1,19 @@
+import sortBy from 'lodash/sortBy.js';
+
 /**
- * Returns a synced template record in the shape of a built-in template. The record's `version`
- * counts sync writes, whereas `versionNumber` counts publications and is set by the server.
+ * Returns synced template records in the shape of built-in templates. A record's `version` counts
+ * sync writes, whereas `versionNumber` counts publications and is set by the server. A record that
+ * has not reached the server gets the next number of its family, which may still change.
  */
-export function readTemplateRecord(record) {
-	return { ...record, familyId: getFamilyId(record), version: record.versionNumber ?? 1 };
+export function readTemplateRecords(records) {
+	const latestVersions = new Map();
+	// sortBy puts an undefined versionNumber last.
+	return sortBy(records, ['versionNumber', 'createdAt']).map((record) => {
+		const familyId = getFamilyId(record);
+		const version = record.versionNumber ?? (latestVersions.get(familyId) ?? 0) + 1;
+		latestVersions.set(familyId, version);
+		return { ...record, familyId, version };
+	});
 }
 
 /** Returns the id that all versions of `template` share. */
@@ -13,13 +23,7 @@ export function getFamilyId(template) {
 
 /** Returns the latest version of each family, unless that version is archived. */
 export function listCurrentTemplates(customTemplates) {
-	// A version that the server has not numbered yet is newer than every numbered one.
-	const getOrder = (template) => template.versionNumber ?? Number.MAX_SAFE_INTEGER;
-	const oldestFirst = [...customTemplates].sort(
-		(first, second) =>
-			getOrder(first) - getOrder(second) ||
-			Date.parse(first.createdAt) - Date.parse(second.createdAt),
-	);
+	const oldestFirst = sortBy(customTemplates, 'version');
 	const latestByFamilyId = new Map(oldestFirst.map((template) => [template.familyId, template]));
 	return [...latestByFamilyId.values()].filter((template) => !template.archivedAt);
 }

@@ -13,7 +13,7 @@ function scoreGroup(group, getTemplate) {
 }
 
 function getPoints(scoredEvaluations, subscaleKey) {
-	return scoredEvaluations.flatMap(({ evaluation, result }) => {
+	return scoredEvaluations.flatMap(({ evaluation, template, result }) => {
 		const score = subscaleKey ? result.subscales.find(({ key }) => key === subscaleKey) : result;
 		if (!Number.isFinite(score?.total)) return [];
 		return {
@@ -21,7 +21,7 @@ function getPoints(scoredEvaluations, subscaleKey) {
 			date: evaluation.date,
 			value: score.total,
 			band: score.band,
-			versionNumber: evaluation.templateVersion,
+			versionNumber: template.version,
 		};
 	});
 }

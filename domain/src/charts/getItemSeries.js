@@ -4,7 +4,7 @@ import { compareByClinicalDate } from '../patients/clinicalOrder.js';
 import { hasTotal, listSummedItems } from '../scoring/scales.js';
 
 /** Item keys that mean the same measurement in every template. */
-const SHARED_ITEM_KEYS = new Set([
+export const SHARED_ITEM_KEYS = new Set([
 	'weight',
 	'height',
 	'systolic',
@@ -36,7 +36,8 @@ function getSeriesIdentity(item, evaluation, template) {
 		return { key: `item.${item.key}.${item.unit}`, template: null, side: null, site: null };
 	}
 	return {
-		key: `${getGroupKey(evaluation, template)}.item.${item.key}`,
+		// Another version of the template may measure the item in another unit.
+		key: [getGroupKey(evaluation, template), 'item', item.key, item.unit].filter(Boolean).join('.'),
 		template,
 		side: evaluation.side ?? null,
 		site: getSiteLabel(evaluation, template),

@@ -7,6 +7,8 @@ const SEX_OPTION_INDEXES = { f: 0, m: 1 };
 const IDENTITY_KEYS = ['age', 'sex'];
 const MEASUREMENT_KEYS = ['weight', 'height'];
 
+export const PREFILLED_ITEM_KEYS = [...IDENTITY_KEYS, ...MEASUREMENT_KEYS];
+
 /**
  * Returns the answers that the record already holds for an evaluation on `day` ('YYYY-MM-DD'),
  * as `{ [itemKey]: { answer, measuredAt? } }`. A patient stub gives no age or sex.

@@ -14,12 +14,13 @@ import {
 } from './templateParts.js';
 
 export const MAX_ITEM_COUNT = 200;
+export const MAX_TITLE_LENGTH = 120;
 // Keeps a custom template within one sync request and one entry of the device's cache.
 const MAX_JSON_LENGTH = 100_000;
 
 const definitionShape = {
 	...scaleShape,
-	title: createTextSchema(120),
+	title: createTextSchema(MAX_TITLE_LENGTH),
 	abbreviation: createTextSchema(30).optional(),
 	specialty: z.enum(SPECIALTIES, 'required'),
 	keywords: createListSchema(createTextSchema(60), 30).optional(),
@@ -28,6 +29,8 @@ const definitionShape = {
 	instructions: createTextSchema(2000).optional(),
 	citation: createTextSchema(1000).optional(),
 	sources: createListSchema(sourceSchema, 10).optional(),
+	// The title of the built-in template that a custom one was copied from.
+	adaptedFrom: createTextSchema(MAX_TITLE_LENGTH).optional(),
 	recommended: z.boolean('required'),
 	isCheckIn: z.boolean('required'),
 	isWordingAdapted: z.boolean().optional(),

@@ -6,8 +6,8 @@ export const ITEM_TYPES = ['single', 'multi', 'number', 'text', 'yesno'];
 export const BAND_PRIORITIES = ['none', 'low', 'high'];
 export const SCORE_DIRECTIONS = ['higherIsWorse', 'higherIsBetter', 'neutral'];
 
-const MAX_OPTION_COUNT = 50;
-const MAX_BAND_COUNT = 50;
+export const MAX_OPTION_COUNT = 50;
+export const MAX_BAND_COUNT = 50;
 const MAX_MAGNITUDE = 1_000_000;
 
 export function createTextSchema(maxLength) {

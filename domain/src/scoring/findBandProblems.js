@@ -11,7 +11,8 @@ function getItemDecimalPlaces(item) {
 	return Math.max(0, ...item.options.map(({ points }) => countDecimalPlaces(points ?? 0)));
 }
 
-function getDecimalPlaces(template, scale) {
+/** Returns the number of decimal places that a score of `scale` can have. */
+export function getDecimalPlaces(template, scale) {
 	if (scale.decimalPlaces !== undefined) return scale.decimalPlaces;
 	if (scale.formula) return MAX_DECIMAL_PLACES;
 	return Math.max(...listSummedItems(template).map(getItemDecimalPlaces));

@@ -16,11 +16,22 @@ import { useStartCheckIn } from '@/hooks/useStartCheckIn';
 import { formatPatientLabel } from '@/lib/formatPatient';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
-/** Runs `template`, or corrects `evaluation`. Without `patientId`, saving first asks for a patient. */
-export function EvaluationForm({ template, patientId, side, site, consultationId, evaluation }) {
+/**
+ * Runs `template`, or corrects `evaluation`. Without `patientId`, saving first asks for a patient.
+ * With `onClosePreview`, it previews an unpublished `template` and cannot save.
+ */
+export function EvaluationForm({
+	template,
+	patientId,
+	side,
+	site,
+	consultationId,
+	evaluation,
+	onClosePreview,
+}) {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
-	const canSave = usePermissions().canEdit('evaluations');
+	const canSave = usePermissions().canEdit('evaluations') && !onClosePreview;
 	const bodyRef = useRef(null);
 	const [chosenPatientId, setChosenPatientId] = useState(patientId);
 	// One of 'answer', 'choosePatient', 'confirmPatient' and 'resolveMismatch'.
@@ -37,6 +48,9 @@ export function EvaluationForm({ template, patientId, side, site, consultationId
 	const checkInStart = useStartCheckIn(target, patient);
 	const canStartCheckIn = template.isCheckIn && Boolean(patientId) && !evaluation;
 	const title = formatSeriesTitle({ template, side: form.details.side });
+	const noPatientLabel = t(
+		onClosePreview ? 'templateForm.preview.subtitle' : 'evaluations.form.noPatient',
+	);
 	const returnToAnswers = () => setStep('answer');
 
 	function submitForm() {
@@ -69,7 +83,8 @@ export function EvaluationForm({ template, patientId, side, site, consultationId
 	return (
 		<Sheet
 			title={evaluation ? t('evaluations.form.correctTitle', { title }) : title}
-			subtitle={patient ? formatPatientLabel(patient) : t('evaluations.form.noPatient')}
+			subtitle={patient ? formatPatientLabel(patient) : noPatientLabel}
+			onClose={onClosePreview}
 			saveLabel={patient ? undefined : t('evaluations.form.saveToPatient')}
 			onSave={canSave ? submitForm : undefined}
 			isSaving={save.isRunning}

@@ -68,13 +68,15 @@ export function EvaluationFormBody({
 					notes={formatPrefillNotes(target, form)}
 				/>
 				<LiveSubscales answerState={answerState} />
-				<Button
-					variant="plain"
-					icon="information-circle-outline"
-					label={t('scores.about.title')}
-					onPress={() => openScoreAbout(template)}
-					className="mt-1.5"
-				/>
+				{template.id ? (
+					<Button
+						variant="plain"
+						icon="information-circle-outline"
+						label={t('scores.about.title')}
+						onPress={() => openScoreAbout(template)}
+						className="mt-1.5"
+					/>
+				) : null}
 			</ScrollBody>
 			<LiveResultBar
 				template={template}

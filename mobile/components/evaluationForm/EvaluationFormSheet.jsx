@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { EvaluationForm } from '@/components/evaluationForm/EvaluationForm';
 import { MissingEvaluation } from '@/components/evaluations/MissingEvaluation';
 import { MissingPatient } from '@/components/patients/MissingPatient';
+import { MissingTemplate } from '@/components/templates/MissingTemplate';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePaywall } from '@/hooks/usePaywall';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
@@ -26,25 +24,6 @@ function ReadOnlyState() {
 			title={t('evaluations.form.readOnlyTitle')}
 			message={t('evaluations.form.readOnlyMessage')}
 		/>
-	);
-}
-
-function MissingTemplateState() {
-	const { t } = useTranslation();
-	const isLoaded = useIsLoaded('template');
-	return (
-		<ScrollBody>
-			{isLoaded ? (
-				<EmptyState
-					icon="cloud-download-outline"
-					tone="neutral"
-					title={t('scores.about.missing.title')}
-					message={t('scores.about.missing.message')}
-				/>
-			) : (
-				<SkeletonList rowCount={3} />
-			)}
-		</ScrollBody>
 	);
 }
 
@@ -77,7 +56,7 @@ export function EvaluationFormSheet({ evaluationId, side, site, consultationId, 
 		if ((patientId || evaluationId) && !canEdit('evaluations')) return <ReadOnlyState />;
 		if (evaluationId && !evaluation) return <MissingEvaluation />;
 		if (patientId && !patient) return <MissingPatient />;
-		if (!template) return <MissingTemplateState />;
+		if (!template) return <MissingTemplate />;
 		const needsSubscription = Boolean(template.familyId) && !evaluation;
 		// After a purchase, `hasPremium` is known one pull before the space's flag.
 		const isSubscribed = hasPremium || space?.canUseCustomTemplates;

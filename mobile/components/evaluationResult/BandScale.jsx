@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
+import { PRIORITY_FILL_CLASSES } from '@/constants/tones';
 
-const FILL_CLASSES = { none: 'bg-success', low: 'bg-warning', high: 'bg-destructive' };
 const MAX_LABELLED_BAND_COUNT = 10;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
@@ -16,7 +16,7 @@ function Segment({ band, markerPosition, isLabelled }) {
 				<View
 					className={twMerge(
 						'h-2 rounded-full',
-						FILL_CLASSES[band.priority],
+						PRIORITY_FILL_CLASSES[band.priority],
 						!isCurrent && 'opacity-25',
 					)}
 				/>

@@ -77,6 +77,9 @@ function LoadedEvaluation({ evaluation, patient }) {
 				<Text className="font-medium">{formatPatientLabel(patient)}</Text>
 				<Text variant="secondary">
 					{`${formatDate(date)}, ${formatTime(date)} · ${getMemberName(authorId)}`}
+					{template?.familyId
+						? ` · ${t('templates.version', { version: template.version })}`
+						: null}
 				</Text>
 			</View>
 			<ScrollBody {...refreshProps} className="pt-1">

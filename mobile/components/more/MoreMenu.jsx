@@ -15,7 +15,7 @@ import { useSession } from '@/hooks/useSession';
 export function MoreMenu() {
 	const { t } = useTranslation();
 	const { user } = useSession();
-	const { isOwner } = usePermissions();
+	const { isOwner, canView } = usePermissions();
 	return (
 		<Screen>
 			<TabHeader title={t('navigation.tabs.more')} />
@@ -37,6 +37,13 @@ export function MoreMenu() {
 						title={t('sharing.settings.title')}
 						onPress={() => router.navigate('/space-settings')}
 					/>
+					{canView('evaluations') ? (
+						<ListRow
+							icon="construct-outline"
+							title={t('templates.title')}
+							onPress={() => router.navigate('/templates')}
+						/>
+					) : null}
 					{isOwner ? (
 						<ListRow
 							icon="trash-outline"

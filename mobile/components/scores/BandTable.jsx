@@ -1,28 +1,17 @@
-import { formatTotal } from '@curvalis/domain/scoring/formatTotal';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BandBadge } from '@/components/evaluations/BandBadge';
 import { GroupedCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-
-function formatBandRange(t, scale, band) {
-	const [from, to] = [band.from, band.to].map((limit) =>
-		limit === null ? null : formatTotal(scale, limit),
-	);
-	if (from === to) return from ?? t('scores.about.anyTotal');
-	if (from === null) return t('scores.about.upTo', { to });
-	if (to === null) return t('scores.about.orMore', { from });
-	return t('scores.about.range', { from, to });
-}
+import { formatRange } from '@/lib/formatRange';
 
 function BandRow({ scale, band }) {
-	const { t } = useTranslation();
 	return (
 		<View className="gap-1 px-3.5 py-3">
 			<View className="flex-row items-center justify-between gap-3">
 				<BandBadge band={band} />
-				<Text className="font-semibold">{formatBandRange(t, scale, band)}</Text>
+				<Text className="font-semibold">{formatRange(band, scale)}</Text>
 			</View>
 			{band.description ? <Text variant="secondary">{band.description}</Text> : null}
 		</View>

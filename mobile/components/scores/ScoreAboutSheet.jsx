@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { BandTable } from '@/components/scores/BandTable';
 import { FavouriteButton } from '@/components/scores/FavouriteButton';
-import { Badge } from '@/components/ui/Badge';
+import { ScoreBadges } from '@/components/scores/ScoreBadges';
+import { AdaptedNotice } from '@/components/templates/AdaptedNotice';
 import { Card, GroupedCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -17,7 +18,6 @@ import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { showErrorToast } from '@/lib/toast';
 
 function ScoreHeading({ template }) {
-	const { t } = useTranslation();
 	return (
 		<>
 			<View className="flex-row items-center gap-2">
@@ -26,14 +26,7 @@ function ScoreHeading({ template }) {
 				</Text>
 				<FavouriteButton template={template} />
 			</View>
-			<View className="flex-row flex-wrap gap-1.5">
-				<Badge label={t(`scores.specialties.${template.specialty}`)} />
-				<Badge label={t('scores.itemCount', { count: template.items.length })} />
-				{template.isCheckIn ? <Badge label={t('scores.about.checkIn')} /> : null}
-				{template.recommended ? (
-					<Badge tone="success" label={t('scores.filters.recommended')} />
-				) : null}
-			</View>
+			<ScoreBadges template={template} />
 		</>
 	);
 }
@@ -75,6 +68,7 @@ function ScoreDetails({ template }) {
 	return (
 		<>
 			<ScoreHeading template={template} />
+			<AdaptedNotice template={template} />
 			<TextSection title={t('scores.about.purpose')} text={template.description} />
 			<TextSection title={t('scores.about.population')} text={template.population} />
 			{listScales(template).map((scale) => (

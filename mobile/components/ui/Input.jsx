@@ -14,6 +14,7 @@ export function Input({ hasError = false, multiline = false, className, ...props
 				'min-h-11 rounded-xl border bg-card px-3.5 py-2.5 text-[16px] text-foreground',
 				hasError ? 'border-destructive focus:border-destructive' : 'border-card focus:border-tint',
 				multiline && 'min-h-28',
+				props.readOnly && 'text-muted-foreground',
 				className,
 			)}
 			{...props}

@@ -21,6 +21,8 @@ import sharing from './sharing.json';
 import spaces from './spaces.json';
 import subscriptions from './subscriptions.json';
 import sync from './sync.json';
+import templateForm from './templateForm.json';
+import templates from './templates.json';
 import timeline from './timeline.json';
 import treatments from './treatments.json';
 import validation from './validation.json';
@@ -49,6 +51,8 @@ export const en = {
 	spaces,
 	subscriptions,
 	sync,
+	templateForm,
+	templates,
 	timeline,
 	treatments,
 	validation,

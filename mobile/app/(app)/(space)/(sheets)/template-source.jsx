@@ -1,0 +1,1 @@
+export { TemplateSourceSheet as default } from '@/components/templates/TemplateSourceSheet';

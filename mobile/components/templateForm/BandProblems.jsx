@@ -1,0 +1,15 @@
+import { Notice } from '@/components/ui/Notice';
+import { formatBandProblem } from '@/lib/formatTemplate';
+
+/** Pressing a gap passes it to `onFillGap`. The parent sets the spacing. */
+export function BandProblems({ problems, onFillGap }) {
+	return problems.map((problem, index) => (
+		<Notice
+			key={index}
+			tone="destructive"
+			icon="alert-circle"
+			title={formatBandProblem(problem)}
+			onPress={onFillGap && problem.code === 'gap' ? () => onFillGap(problem) : undefined}
+		/>
+	));
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { TemplateForm } from '@/components/templateForm/TemplateForm';
+import { MissingTemplate } from '@/components/templates/MissingTemplate';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecord } from '@/hooks/useRecord';
+import { useTemplate } from '@/hooks/useTemplate';
+
+/** Opens TemplateForm once its templates are loaded and the member may use it. */
+export function TemplateFormSheet({ templateId, sourceId, draftKey }) {
+	const { t } = useTranslation();
+	const { canEdit } = usePermissions();
+	const baseTemplate = useRecord('template', templateId);
+	const sourceTemplate = useTemplate(sourceId);
+
+	if (!canEdit('evaluations')) {
+		return (
+			<Sheet title={t('fields.entities.template')}>
+				<EmptyState
+					icon="lock-closed-outline"
+					tone="neutral"
+					title={t('templates.readOnly')}
+					message={t('evaluations.form.readOnlyMessage')}
+				/>
+			</Sheet>
+		);
+	}
+	if ((templateId && !baseTemplate) || (sourceId && !sourceTemplate)) {
+		return (
+			<Sheet title={t('fields.entities.template')}>
+				<MissingTemplate />
+			</Sheet>
+		);
+	}
+	return (
+		<TemplateForm
+			key={[templateId, sourceId, draftKey].join('/')}
+			baseTemplate={baseTemplate}
+			sourceTemplate={sourceTemplate}
+			draftKey={draftKey}
+		/>
+	);
+}

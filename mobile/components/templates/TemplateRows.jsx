@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { PendingBadge } from '@/components/sync/PendingBadge';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/hooks/useServices';
+import { formatDateTime } from '@/lib/formatDate';
+import { openTemplate, openTemplateForm } from '@/lib/templateNavigation';
+
+/** `draft` is a stored item of `useDraft`. */
+export function TemplateDraftRow({ draft: { key, value, openedRecord, savedAt } }) {
+	const { t } = useTranslation();
+	const { clock } = useServices();
+	const { title } = { ...openedRecord, ...value };
+	return (
+		<ListRow
+			leading={<Avatar icon="create-outline" tone="warning" />}
+			title={title.trim() || t('templates.untitled')}
+			subtitle={t(openedRecord ? 'templates.draft.nextVersion' : 'templates.draft.new', {
+				time: formatDateTime(savedAt, clock.now()),
+			})}
+			onPress={() => openTemplateForm(openedRecord ? { templateId: key } : { draftKey: key })}
+		/>
+	);
+}
+
+export function TemplateRow({ template }) {
+	const { t } = useTranslation();
+	const { title, version, versionNumber, items, isCheckIn, archivedAt } = template;
+	const details = [
+		t('templates.version', { version }),
+		t('scores.itemCount', { count: items.length }),
+		isCheckIn && t('templates.checkIn'),
+	];
+	return (
+		<ListRow
+			leading={
+				archivedAt ? (
+					<Avatar icon="archive-outline" tone="neutral" />
+				) : (
+					<Avatar icon="clipboard-outline" />
+				)
+			}
+			title={title}
+			subtitle={details.filter(Boolean).join(' · ')}
+			trailing={versionNumber ? null : <PendingBadge />}
+			onPress={() => openTemplate(template)}
+		/>
+	);
+}
