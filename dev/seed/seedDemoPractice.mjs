@@ -7,6 +7,7 @@ import { buildNotes } from './notes.mjs';
 import { buildPatients } from './patients.mjs';
 import { seedPractice } from './practice.mjs';
 import { pushRecords } from './pushRecords.mjs';
+import { buildTemplates } from './templates.mjs';
 import { buildTreatments } from './treatments.mjs';
 import { seedDeletedPatient, seedInvitation } from './sharing.mjs';
 import { seedSubscriptions } from './subscriptions.mjs';
@@ -18,6 +19,7 @@ import { seedSubscriptions } from './subscriptions.mjs';
 export const RECORD_BUILDERS = [
 	buildPatients,
 	buildEvaluations,
+	buildTemplates,
 	buildConsultations,
 	buildNotes,
 	buildAppointments,
