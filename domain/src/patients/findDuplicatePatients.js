@@ -26,25 +26,17 @@ export function findNewDuplicatePatients(patients, values, originalPatient) {
 	);
 }
 
-function getDuplicateReason(patient, candidate) {
-	const patientKeys = getPatientKeys(patient);
-	const candidateKeys = getPatientKeys(candidate);
-	if (patient.birthDate === candidate.birthDate && hasSameName(patientKeys, candidateKeys)) {
-		return 'nameAndBirthDate';
-	}
-	if (
-		candidateKeys.recordNumber !== '' &&
-		candidateKeys.recordNumber === patientKeys.recordNumber
-	) {
-		return 'recordNumber';
-	}
-	return null;
+/** Returns `{ nameAndBirthDate, recordNumber }`. Patients who share a non-empty key are duplicates. */
+export function getDuplicateKeys(patient) {
+	const { lastName, firstName, recordNumber } = getPatientKeys(patient);
+	// Swapped first and last names are a common registration error.
+	const name = lastName < firstName ? `${lastName} ${firstName}` : `${firstName} ${lastName}`;
+	return { nameAndBirthDate: `${name} ${patient.birthDate}`, recordNumber };
 }
 
-// Swapped first and last names are a common registration error.
-function hasSameName(first, second) {
-	return (
-		(first.lastName === second.lastName && first.firstName === second.firstName) ||
-		(first.lastName === second.firstName && first.firstName === second.lastName)
-	);
+function getDuplicateReason(patient, candidate) {
+	const patientKeys = getDuplicateKeys(patient);
+	const { nameAndBirthDate, recordNumber } = getDuplicateKeys(candidate);
+	if (nameAndBirthDate === patientKeys.nameAndBirthDate) return 'nameAndBirthDate';
+	return recordNumber !== '' && recordNumber === patientKeys.recordNumber ? 'recordNumber' : null;
 }
