@@ -3,6 +3,7 @@ import { readConfig } from '@curvalis/server/config';
 import { createDependencies } from '@curvalis/server/createDependencies';
 import { createLogger } from '@curvalis/server/createLogger';
 import { startServer } from '@curvalis/server/startServer';
+import { findFreePort } from '../addresses.mjs';
 import { seedDemoPractice } from '../seed/seedDemoPractice.mjs';
 import { startInbox } from './inbox.mjs';
 import { startPrinter } from './printer.mjs';
@@ -17,7 +18,7 @@ import { startStore } from './store/startStore.mjs';
 export async function startBackend({
 	databaseUrl,
 	hostname,
-	port,
+	port: requestedPort,
 	allowedOrigins,
 	rxnavUrl,
 	onMessage,
@@ -28,6 +29,8 @@ export async function startBackend({
 	// A phone reaches the store over the network, as it does the API.
 	const storeHost = hostname === 'localhost' ? '127.0.0.1' : '0.0.0.0';
 	const store = await startStore({ host: storeHost, allowedOrigins });
+	// Chosen last, so that no stand-in takes it first.
+	const port = requestedPort ?? (await findFreePort());
 	const config = readConfig({
 		...store.environment,
 		DATABASE_URL: databaseUrl,

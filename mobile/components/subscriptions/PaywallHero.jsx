@@ -1,10 +1,12 @@
 import { MAX_FREE_REPORT_SHARES } from '@curvalis/domain/subscriptions/freeLimits';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Polyline, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 
+/** On a shorter screen, the illustration would push the plans out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 const ROW_OFFSETS = [22, 44, 66];
 const CURVE_POINTS = [
 	[16, 52],
@@ -72,15 +74,16 @@ function PagesIllustration() {
 /** `reason` is a key of `subscriptions.reasons`. */
 export function PaywallHero({ reason }) {
 	const { t } = useTranslation();
+	const { height } = useWindowDimensions();
 	return (
-		<View className="items-center gap-1 overflow-hidden rounded-3xl bg-primary px-4 pt-5">
+		<View className="items-center gap-1 overflow-hidden rounded-3xl bg-primary px-4 pt-4">
 			<Text variant="heading" role="heading" className="text-center text-primary-foreground">
 				{t(`subscriptions.reasons.${reason}.title`)}
 			</Text>
-			<Text className="mb-3 text-center text-sm text-primary-foreground">
+			<Text className="mb-4 text-center text-sm text-primary-foreground">
 				{t(`subscriptions.reasons.${reason}.message`, { reportLimit: MAX_FREE_REPORT_SHARES })}
 			</Text>
-			<PagesIllustration />
+			{height >= MIN_ILLUSTRATED_HEIGHT ? <PagesIllustration /> : null}
 		</View>
 	);
 }

@@ -1,4 +1,3 @@
-import { findFreePort } from '../../../dev/addresses.mjs';
 import { startBackend } from '../../../dev/backend/startBackend.mjs';
 import { findLatestCode } from '../mailbox.js';
 import { createTestDatabase } from '../testDatabase.js';
@@ -12,7 +11,6 @@ export async function startDemoServer({ allowedOrigins = [] } = {}) {
 	const backend = await startBackend({
 		databaseUrl: database.url,
 		hostname: 'localhost',
-		port: await findFreePort(),
 		allowedOrigins,
 	});
 
