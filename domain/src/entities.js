@@ -22,6 +22,8 @@ function defineEntity(definition) {
 		fieldGroups: {},
 		// Timestamps used as flags. Two members who set one agree, so it never conflicts.
 		flagFields: [],
+		// Arrays of ids of another section's records, each with the section that reveals it.
+		linkSections: {},
 		...definition,
 	};
 }
@@ -68,6 +70,7 @@ export const ENTITIES = {
 		schema: consultationSchema,
 		section: 'consultations',
 		setFields: ['evaluationIds', 'attachmentIds'],
+		linkSections: { evaluationIds: 'evaluations', attachmentIds: 'documents' },
 	}),
 	note: defineEntity({ schema: noteSchema, section: 'notes' }),
 	attachment: defineEntity({

@@ -1,13 +1,11 @@
+import isEqual from 'lodash/isEqual.js';
+
 /** The owner's copy of a soft-deleted patient keeps its content, and so is not a tombstone. */
 const isTombstone = (record) => Boolean(record.deletedAt) && record.updatedAt === undefined;
 
-/** A permission change alters the fields of a patient, but not its version. */
+/** A permission change alters a patient's fields and a consultation's links, but no version. */
 function isSameCopy(cachedRecord, record) {
-	return (
-		cachedRecord?.version === record.version &&
-		cachedRecord.updatedAt === record.updatedAt &&
-		Object.keys(cachedRecord).length === Object.keys(record).length
-	);
+	return cachedRecord?.version === record.version && isEqual(cachedRecord, record);
 }
 
 /** Groups `[entity, record]` pairs by collection, keeping the last copy of each record. */

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import { ENTITIES } from '../entities.js';
 import { SECTIONS, canRestorePatient, canView, canViewAllergies } from './permissions.js';
 
@@ -15,10 +16,17 @@ export function getSourceSections(entity, record) {
 	return record.sourceSections ?? SECTIONS;
 }
 
+/** Returns the fields of `entity` that link to records of a section hidden from `membership`. */
+export function listHiddenLinkFields(membership, entity) {
+	const { linkSections } = ENTITIES[entity];
+	return Object.keys(linkSections).filter((field) => !canView(membership, linkSections[field]));
+}
+
 function canViewConflict(membership, { entity, field, sourceSections }) {
 	// A device's copy of a tombstone has no entity, and no content to hide.
 	if (!entity) return true;
 	if (entity === 'patient' && ALLERGY_FIELDS.includes(field)) return canViewAllergies(membership);
+	if (listHiddenLinkFields(membership, entity).includes(field)) return false;
 	const sections = [ENTITIES[entity].section, ...sourceSections];
 	return sections.every((section) => canView(membership, section));
 }
@@ -43,9 +51,22 @@ function buildPatientStub(membership, patient) {
 		: stub;
 }
 
+/** The result reads as if `fields` had never held a link. */
+function removeLinks(record, fields) {
+	const isWritten = (field) => record[field].length > 0 || record.fieldWrites?.[field];
+	if (!fields.some(isWritten)) return record;
+	const fieldWrites = omit(record.fieldWrites, fields);
+	return {
+		...record,
+		...Object.fromEntries(fields.map((field) => [field, []])),
+		fieldWrites: Object.keys(fieldWrites).length > 0 ? fieldWrites : null,
+	};
+}
+
 /**
- * Returns `record` as `membership` may see it: the same object, a patient stub, a tombstone, or
- * null when it is hidden. The server filters its responses with it, and a device its cache.
+ * Returns `record` as `membership` may see it: the same object, a copy without hidden links, a
+ * patient stub, a tombstone, or null when it is hidden. The server filters its responses with it,
+ * and a device its cache.
  */
 export function filterRecord(membership, entity, record) {
 	if (!canViewRecord(membership, entity, record)) return null;
@@ -57,5 +78,5 @@ export function filterRecord(membership, entity, record) {
 	if (entity === 'patient' && !canView(membership, 'identity')) {
 		return buildPatientStub(membership, record);
 	}
-	return record;
+	return removeLinks(record, listHiddenLinkFields(membership, entity));
 }

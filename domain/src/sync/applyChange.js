@@ -1,5 +1,7 @@
+import omit from 'lodash/omit.js';
 import { ENTITIES, PATIENT_CHILD_ENTITIES } from '../entities.js';
 import { canApplyChange } from '../permissions/canApplyChange.js';
+import { canViewRecord, listHiddenLinkFields } from '../permissions/filterRecord.js';
 import { applyUpdate } from './applyUpdate.js';
 import { buildRecord } from './buildRecord.js';
 import { ChangeError } from './ChangeError.js';
@@ -53,16 +55,17 @@ function isUnseenConflict({ id, resolvedAt }, { seenConflictIds }) {
 function applyDelete(storedRecord, change, context) {
 	if (storedRecord.deletedAt) return 'applied';
 	const { entity, entityId, baseValues } = change;
-	const { recordSet, currentTime: deletedAt } = context;
+	const { recordSet, membership, currentTime: deletedAt } = context;
 	const { editableFields, flagFields } = ENTITIES[entity];
 
 	const contentFields = editableFields.filter((field) => !flagFields.includes(field));
 	const baseFields = contentFields.filter((field) => field in baseValues);
 	const comparedFields = baseFields.length > 0 ? baseFields : contentFields;
 	const conflicts = listConflictsToDelete(recordSet, change);
+	const visibleConflicts = conflicts.filter((row) => canViewRecord(membership, 'conflict', row));
 	if (
 		comparedFields.some((field) => hasChangedSinceBase(storedRecord, change, field)) ||
-		conflicts.some((conflict) => isUnseenConflict(conflict, change))
+		visibleConflicts.some((conflict) => isUnseenConflict(conflict, change))
 	) {
 		throw new ChangeError('record_changed', `${entity} ${entityId} changed before the delete`);
 	}
@@ -93,13 +96,22 @@ function applyRestore(patient, change, context) {
 	return 'applied';
 }
 
+/** The member's copy has no hidden link, so those fields are neither written nor compared. */
+function omitHiddenLinks(change, membership) {
+	const fields = listHiddenLinkFields(membership, change.entity);
+	if (fields.length === 0) return change;
+	const { payload, baseValues } = change;
+	return { ...change, payload: omit(payload, fields), baseValues: omit(baseValues, fields) };
+}
+
 /**
  * Applies one change to `context.recordSet` and returns `applied` or `conflict`. A rejection is a
  * ChangeError, thrown before anything is written.
  */
-export function applyChange(change, context) {
-	const { entity, entityId, op } = change;
+export function applyChange(pushedChange, context) {
 	const { recordSet, membership } = context;
+	const change = omitHiddenLinks(pushedChange, membership);
+	const { entity, entityId, op } = change;
 	const storedRecord = recordSet.getRecord(entity, entityId);
 	if (!canApplyChange(membership, change, storedRecord)) {
 		throw new ChangeError('forbidden', `${op} of ${entity} ${entityId} is not permitted`);
