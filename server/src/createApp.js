@@ -3,11 +3,13 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { createAttachmentRouter } from './attachments/attachmentRoutes.js';
+import { createAuditRouter } from './audit/auditRoutes.js';
 import { createAuthenticate } from './auth/authenticate.js';
 import { createSessionRouter } from './auth/sessionRoutes.js';
 import { createSignInRouter } from './auth/signInRoutes.js';
 import { createDrugRouter } from './drugs/drugRoutes.js';
 import { createHealthRouter } from './health/healthRoutes.js';
+import { createHistoryRouter } from './history/historyRoutes.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { disableCaching } from './http/disableCaching.js';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
@@ -55,6 +57,8 @@ export function createApp(dependencies) {
 	app.use(createMemberRouter(dependencies));
 	app.use(createInvitationRouter(dependencies));
 	app.use(createSyncRouter(dependencies));
+	app.use(createHistoryRouter(dependencies));
+	app.use(createAuditRouter(dependencies));
 	app.use(createDrugRouter(dependencies));
 	app.use(createSubscriptionRouter(dependencies));
 

@@ -1,11 +1,12 @@
 import { finished } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { attachmentSchema } from '@curvalis/domain/schemas/attachment';
 import { idSchema, instantSchema } from '@curvalis/domain/schemas/fields';
 import { sanitizeJson } from '@curvalis/domain/sync/sanitizeJson';
 import express, { Router } from 'express';
 import { z } from 'zod';
+import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { parsePathIds } from '../http/parsePathIds.js';
+import { sendChunks } from '../http/sendChunks.js';
 import { announceUpload } from './announceUpload.js';
 import { createStoreUpload } from './createStoreUpload.js';
 import { openAttachment } from './openAttachment.js';
@@ -21,15 +22,6 @@ const uploadSchema = attachmentSchema.extend({
 });
 
 const downloadQuerySchema = z.object({ spaceId: idSchema.optional() });
-
-async function sendChunks(response, chunks) {
-	try {
-		await pipeline(chunks, response);
-	} catch (error) {
-		const hasClientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-		if (!hasClientDisconnected) throw error;
-	}
-}
 
 /** A phone reads the response only once it has sent its whole body, so the rest is discarded. */
 function discardBody(error, request, _response, next) {
@@ -66,6 +58,14 @@ export function createAttachmentRouter(dependencies) {
 			...parsePathIds(request),
 			...downloadQuerySchema.parse(request.query),
 			userId: request.user.id,
+		});
+		await recordAuditEvent(dependencies.pool, {
+			spaceId: attachment.spaceId,
+			actorId: request.user.id,
+			action: 'attachment_downloaded',
+			patientId: attachment.patientId,
+			entity: 'attachment',
+			entityId: attachment.id,
 		});
 		// No file name: a title can identify the patient.
 		response.attachment().type(attachment.mime).set('Content-Length', attachment.sizeBytes);

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { buildRecord } from '@curvalis/domain/sync/buildRecord';
 import { withTransaction } from '../database/withTransaction.js';
+import { recordRevisions } from '../history/recordRevisions.js';
 import { HttpError } from '../http/HttpError.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
 import { createKeyedQueue } from '../sync/createKeyedQueue.js';
@@ -51,6 +52,7 @@ async function commitUpload(client, upload, blob) {
 		changedRecords: { attachment: [record] },
 		counter: version,
 	});
+	await recordRevisions(client, { spaceId, authorId }, [{ change, record }]);
 	await linkBlob(client, blob, id);
 	await deleteUpload(client, upload);
 	return record;

@@ -1,3 +1,4 @@
+import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { HttpError } from '../http/HttpError.js';
 import { withSpaceLock } from '../members/spaceAccess.js';
 import { findSpace, insertMembership } from '../spaces/spaceQueries.js';
@@ -26,13 +27,20 @@ export function acceptInvitation(pool, { invitationId, user, now }) {
 		const { spaceId, role, permissions } = invitation;
 		await setInvitationStatus(client, invitationId, 'accepted');
 		await insertMembership(client, { spaceId, userId: user.id, role, permissions });
+		await recordAuditEvent(client, {
+			spaceId,
+			actorId: user.id,
+			action: 'invitation_accepted',
+			access: { role, permissions },
+		});
 		await notifyUserChanged(client, user.id);
 		return findSpace(client, { spaceId, userId: user.id });
 	});
 }
 
 export function declineInvitation(pool, { invitationId, user, now }) {
-	return withReceivedInvitation(pool, { invitationId, user, now }, async (client) => {
+	return withReceivedInvitation(pool, { invitationId, user, now }, async (client, { spaceId }) => {
 		await setInvitationStatus(client, invitationId, 'declined');
+		await recordAuditEvent(client, { spaceId, actorId: user.id, action: 'invitation_declined' });
 	});
 }

@@ -1,6 +1,7 @@
 import { getEffectivePermissions } from '@curvalis/domain/permissions/permissions';
 import { INVITATION_LIFETIME_DAYS } from '@curvalis/domain/schemas/membership';
 import { millisecondsInDay } from 'date-fns/constants';
+import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { HttpError } from '../http/HttpError.js';
 import { findMemberByEmail } from '../members/memberQueries.js';
 import { withOwnedSpaceLock } from '../members/spaceAccess.js';
@@ -20,13 +21,20 @@ export async function requireSentInvitation(database, { spaceId, invitationId, n
 }
 
 async function saveInvitation(client, { spaceId, actorId, email, role, permissions, now }) {
+	const access = { role, permissions: getEffectivePermissions({ role, permissions }) };
 	const invitationId = await upsertInvitation(client, {
 		spaceId,
 		email,
-		role,
-		permissions: getEffectivePermissions({ role, permissions }),
+		...access,
 		inviterId: actorId,
 		expiresAt: new Date(now.getTime() + INVITATION_LIFETIME_DAYS * millisecondsInDay),
+	});
+	await recordAuditEvent(client, {
+		spaceId,
+		actorId,
+		action: 'invitation_sent',
+		invitationId,
+		access,
 	});
 	return findUnansweredInvitation(client, { invitationId, now });
 }
@@ -53,5 +61,11 @@ export function revokeInvitation(pool, { spaceId, actorId, invitationId, now }) 
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
 		await requireSentInvitation(client, { spaceId, invitationId, now });
 		await setInvitationStatus(client, invitationId, 'revoked');
+		await recordAuditEvent(client, {
+			spaceId,
+			actorId,
+			action: 'invitation_revoked',
+			invitationId,
+		});
 	});
 }

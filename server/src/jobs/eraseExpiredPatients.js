@@ -8,6 +8,7 @@ import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
 /** The tables whose rows are deleted with their patient. Each has `space_id` and `patient_id`. */
 const PATIENT_CONTENT_TABLES = [
 	...PATIENT_CHILD_ENTITIES.map((entity) => RECORD_TABLES[entity].name),
+	'record_revisions',
 ];
 
 /** A device that receives it drops the patient's other records, so those need no tombstone. */

@@ -1,3 +1,4 @@
+import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { HttpError } from '../http/HttpError.js';
 import { deleteMembership, findMember, setMemberAccess } from './memberQueries.js';
 import { requireMembership, withOwnedSpaceLock, withSpaceLock } from './spaceAccess.js';
@@ -18,8 +19,18 @@ export async function requireNonOwnerMember(database, { spaceId, userId }) {
 export function changeMemberAccess(pool, { spaceId, actorId, userId, role, permissions }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
 		await requireNonOwnerMember(client, { spaceId, userId });
-		await setMemberAccess(client, { spaceId, userId, role, permissions });
-		return findMember(client, { spaceId, userId });
+		const isChanged = await setMemberAccess(client, { spaceId, userId, role, permissions });
+		const member = await findMember(client, { spaceId, userId });
+		if (isChanged) {
+			await recordAuditEvent(client, {
+				spaceId,
+				actorId,
+				action: 'access_changed',
+				memberId: userId,
+				access: { role, permissions: member.permissions },
+			});
+		}
+		return member;
 	});
 }
 
@@ -27,6 +38,12 @@ export function removeMember(pool, { spaceId, actorId, userId }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
 		await requireNonOwnerMember(client, { spaceId, userId });
 		await deleteMembership(client, { spaceId, userId });
+		await recordAuditEvent(client, {
+			spaceId,
+			actorId,
+			action: 'member_removed',
+			memberId: userId,
+		});
 	});
 }
 
@@ -35,5 +52,11 @@ export function leaveSpace(pool, { spaceId, userId }) {
 	return withSpaceLock(pool, { spaceId, authorize }, async (client) => {
 		await requireNonOwnerMember(client, { spaceId, userId });
 		await deleteMembership(client, { spaceId, userId });
+		await recordAuditEvent(client, {
+			spaceId,
+			actorId: userId,
+			action: 'member_left',
+			memberId: userId,
+		});
 	});
 }

@@ -28,13 +28,14 @@ export async function findMemberByEmail(database, { spaceId, email }) {
 	return rows[0];
 }
 
-/** If the access differs, the new epoch makes the member's devices pull the space from zero. */
+/** Returns whether the access differed. The new epoch makes the member's devices pull from zero. */
 export async function setMemberAccess(database, { spaceId, userId, role, permissions }) {
-	await database.query(
+	const { rowCount } = await database.query(
 		`UPDATE memberships SET role = $3, permissions = $4, sync_epoch = gen_random_uuid()
 		WHERE space_id = $1 AND user_id = $2 AND (role <> $3 OR permissions <> $4)`,
 		[spaceId, userId, role, JSON.stringify(getEffectivePermissions({ role, permissions }))],
 	);
+	return rowCount > 0;
 }
 
 export async function deleteMembership(database, { spaceId, userId }) {

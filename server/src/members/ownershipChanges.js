@@ -1,4 +1,5 @@
 import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
+import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { HttpError } from '../http/HttpError.js';
 import { assertCanOwnAnotherSpace } from '../spaces/createSpace.js';
 import { notifyUserSpacesChanged } from '../spaces/notifyUserSpacesChanged.js';
@@ -32,18 +33,26 @@ export function offerOwnership(pool, { spaceId, actorId, userId }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
 		await requireNonOwnerMember(client, { spaceId, userId });
 		await setOwnershipOffer(client, { spaceId, userId });
+		await recordAuditEvent(client, {
+			spaceId,
+			actorId,
+			action: 'ownership_offered',
+			memberId: userId,
+		});
 	});
 }
 
 export function withdrawOwnershipOffer(pool, { spaceId, actorId }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
 		await setOwnershipOffer(client, { spaceId, userId: null });
+		await recordAuditEvent(client, { spaceId, actorId, action: 'ownership_offer_withdrawn' });
 	});
 }
 
 export function declineOwnership(pool, { spaceId, userId }) {
 	return withOfferedSpaceLock(pool, { spaceId, userId }, async (client) => {
 		await setOwnershipOffer(client, { spaceId, userId: null });
+		await recordAuditEvent(client, { spaceId, actorId: userId, action: 'ownership_declined' });
 	});
 }
 
@@ -61,6 +70,12 @@ export function acceptOwnership(pool, { spaceId, userId }) {
 		});
 		await setMemberAccess(client, { spaceId, userId, role: 'owner', permissions });
 		await setOwnershipOffer(client, { spaceId, userId: null });
+		await recordAuditEvent(client, {
+			spaceId,
+			actorId: userId,
+			action: 'ownership_accepted',
+			memberId: previousOwnerId,
+		});
 		// Another space of the previous owner may have become writable.
 		await notifyUserSpacesChanged(client, previousOwnerId);
 	});

@@ -1,5 +1,6 @@
 import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
 import { MAX_FREE_OWNED_SPACES } from '@curvalis/domain/subscriptions/freeLimits';
+import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { withTransaction } from '../database/withTransaction.js';
 import { HttpError } from '../http/HttpError.js';
 import { hasPremium } from '../subscriptions/subscriptionQueries.js';
@@ -27,6 +28,7 @@ export function createSpace(pool, { name, ownerId }) {
 			role: 'owner',
 			permissions: buildUniformPermissions('edit'),
 		});
+		await recordAuditEvent(client, { spaceId, actorId: ownerId, action: 'space_created' });
 		await notifyUserChanged(client, ownerId);
 		return findSpace(client, { spaceId, userId: ownerId });
 	});

@@ -1,3 +1,4 @@
+import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { withOwnedSpaceLock } from '../members/spaceAccess.js';
 import { notifyUserSpacesChanged } from './notifyUserSpacesChanged.js';
 import { findSpace } from './spaceQueries.js';
@@ -14,6 +15,7 @@ export function renameSpace(pool, { spaceId, actorId, name }) {
 export function deleteSpace(pool, { spaceId, actorId, now }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
 		await client.query('UPDATE spaces SET deleted_at = $2 WHERE id = $1', [spaceId, now]);
+		await recordAuditEvent(client, { spaceId, actorId, action: 'space_deleted' });
 		// Another space of the owner may have become writable.
 		await notifyUserSpacesChanged(client, actorId);
 	});

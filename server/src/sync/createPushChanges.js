@@ -5,6 +5,7 @@ import { ChangeError, buildRejection } from '@curvalis/domain/sync/ChangeError';
 import { parseWithSchema } from '@curvalis/domain/sync/parseValues';
 import { eraseDeletedAttachments } from '../attachments/deleteBlobs.js';
 import { withTransaction } from '../database/withTransaction.js';
+import { recordRevisions } from '../history/recordRevisions.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
 import { hasPremium } from '../subscriptions/subscriptionQueries.js';
 import { createKeyedQueue } from './createKeyedQueue.js';
@@ -55,8 +56,8 @@ export function createPushChanges({ pool, clock, catalogue, blobStore }) {
 			createId: randomUUID,
 		});
 
-		// Every write of a push happens here. `batch.revisions` lists each change that took effect.
 		await writeSpaceRecords(client, spaceId, batch);
+		await recordRevisions(client, { spaceId, authorId: userId }, batch.revisions);
 		await insertOutcomes(client, spaceId, batch.newOutcomes);
 		return batch.results;
 	}
