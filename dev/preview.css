@@ -12,3 +12,8 @@ textarea {
 img {
 	-webkit-user-drag: none;
 }
+
+/* react-native-web ignores thumbColor on a switch that is on. */
+div:has(+ input[role='switch']) {
+	background-color: white !important;
+}

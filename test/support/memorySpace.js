@@ -27,7 +27,7 @@ export function createMemorySpace({ applyBatch = applyChanges } = {}) {
 			storedOutcomes,
 			userId: 'owner',
 			membership: { role: 'owner', permissions: {} },
-			canPublishTemplates: true,
+			canPublishTemplate: () => true,
 			catalogue,
 			currentTime: new Date().toISOString(),
 			createId: randomUUID,

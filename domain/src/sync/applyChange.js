@@ -25,7 +25,7 @@ function getNextVersionNumber(recordSet, familyId) {
 function applyCreate(change, context) {
 	const { entity } = change;
 	const { recordSet } = context;
-	if (entity === 'template' && !context.canPublishTemplates) {
+	if (entity === 'template' && !context.canPublishTemplate(change.entityId)) {
 		throw new ChangeError('subscription_required', 'publishing a template needs a subscription');
 	}
 	const values = parseValues(entity, change.payload);

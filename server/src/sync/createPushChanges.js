@@ -7,8 +7,8 @@ import { eraseDeletedAttachments } from '../attachments/deleteBlobs.js';
 import { withTransaction } from '../database/withTransaction.js';
 import { recordRevisions } from '../history/recordRevisions.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
-import { hasPremium } from '../subscriptions/subscriptionQueries.js';
 import { createKeyedQueue } from './createKeyedQueue.js';
+import { listPublishableTemplateIds } from './listPublishableTemplateIds.js';
 import { loadBatchRecords } from './loadBatchRecords.js';
 import { findMemberships, findOutcomes, insertOutcomes } from './pushQueries.js';
 
@@ -42,7 +42,7 @@ export function createPushChanges({ pool, clock, catalogue, blobStore }) {
 		if (!membership) return rejectAsNonMember(spaceId, changes);
 
 		const changeIds = changes.map((change) => change.id);
-		const hasTemplate = changes.some((change) => change.entity === 'template');
+		const publishableIds = await listPublishableTemplateIds(client, userId, changes);
 		const batch = applyChanges({
 			changes,
 			records: await loadBatchRecords(client, spaceId, changes),
@@ -50,7 +50,7 @@ export function createPushChanges({ pool, clock, catalogue, blobStore }) {
 			storedOutcomes: await findOutcomes(client, spaceId, changeIds),
 			userId,
 			membership,
-			canPublishTemplates: hasTemplate && (await hasPremium(client, userId)),
+			canPublishTemplate: (templateId) => publishableIds.includes(templateId),
 			catalogue,
 			currentTime: clock.now().toISOString(),
 			createId: randomUUID,
