@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
 import { changeAccess } from '../support/apiUsers.js';
+import { requestHistory } from '../support/audit.js';
 import { buildDelete, buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
 import { buildConsultation } from '../support/factories.js';
 import { createMember, createPractice } from '../support/practice.js';
@@ -65,9 +66,7 @@ describe.each([
 	test('is not in the history', async () => {
 		await replaceLinksWithConflict();
 
-		const response = await member.get(
-			`/spaces/${space.id}/history/consultation/${consultation.id}`,
-		);
+		const response = await requestHistory(member, 'consultation', consultation);
 
 		expect(response.body.revisions).toHaveLength(1);
 		expect(response.text).not.toContain(field);

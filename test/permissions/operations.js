@@ -2,6 +2,7 @@
 // `isAllowed(rights)`. A new kind of content, change or route is a new row here.
 import { SECTIONS } from '@curvalis/domain/permissions/permissions';
 import { buildUpload } from '../support/attachments.js';
+import { buildOpening, requestHistory, sendDeviceEvents } from '../support/audit.js';
 import { buildCreate, buildDelete, buildRestore, buildUpdate } from '../support/changes.js';
 import { buildPatient } from '../support/factories.js';
 import {
@@ -21,12 +22,14 @@ const requireEdit =
 	(rights) =>
 		rights.canEdit(...sections);
 const isOwner = (rights) => rights.isOwner;
+const isNobody = () => false;
+const canViewAllergies = ({ canView }) => canView('identity') || canView('treatments');
 const canEditNotesReport = ({ canEdit, canView }) => canEdit('documents') && canView('notes');
 
 /** The markers that a subject may receive. Those of deleted notes have no row: nobody does. */
 const MARKERS = [
 	...SECTIONS.map((section) => ({ name: section, isAllowed: requireView(section) })),
-	{ name: 'allergies', isAllowed: ({ canView }) => canView('identity') || canView('treatments') },
+	{ name: 'allergies', isAllowed: canViewAllergies },
 	{ name: 'notesReport', isAllowed: requireView('documents', 'notes') },
 	{ name: 'fullReport', isAllowed: requireView(...SECTIONS) },
 	{ name: 'deletedPatient', isAllowed: isOwner },
@@ -140,6 +143,14 @@ function listFileRows(recordName, sourceSections) {
 	];
 }
 
+function buildHistoryRow(entity, isAllowed, recordName = entity) {
+	return {
+		name: `read history of ${recordName}`,
+		isAllowed,
+		sendRequest: (apiUser, { records }) => requestHistory(apiUser, entity, records[recordName]),
+	};
+}
+
 /**
  * Routes outside sync. `sendRequest(apiUser, fixture)` returns the response, and must leave the
  * fixture's records unchanged. Routes that change the space are in administration.test.js.
@@ -148,6 +159,28 @@ export const REQUESTS = [
 	...listFileRows('attachment', []),
 	...listFileRows('notesReport', ['notes']),
 	...listFileRows('fullReport', SECTIONS),
+	buildHistoryRow('patient', canViewAllergies),
+	buildHistoryRow('treatment', requireView('treatments')),
+	buildHistoryRow('consultation', requireView('consultations')),
+	buildHistoryRow('note', requireView('notes')),
+	buildHistoryRow('evaluation', requireView('evaluations')),
+	buildHistoryRow('appointment', requireView('calendar')),
+	buildHistoryRow('attachment', requireView('documents')),
+	buildHistoryRow('attachment', requireView('documents', 'notes'), 'notesReport'),
+	buildHistoryRow('patient', isOwner, 'deletedPatient'),
+	buildHistoryRow('note', isNobody, 'deletedNote'),
+	buildHistoryRow('note', isNobody, 'deletedPatientNote'),
+	{
+		name: 'report an opening',
+		isAllowed: ({ isMember, wasRemoved }) => isMember || wasRemoved,
+		sendRequest: (apiUser, { space, records }) =>
+			sendDeviceEvents(apiUser, space, [buildOpening(records.patient)]),
+	},
+	...['audit-events', 'audit-events/export', 'audit-actors'].map((path) => ({
+		name: `read ${path}`,
+		isAllowed: isOwner,
+		sendRequest: (apiUser, { space }) => apiUser.get(`/spaces/${space.id}/${path}`),
+	})),
 	{
 		name: 'list members',
 		isAllowed: isOwner,

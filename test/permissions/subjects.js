@@ -87,6 +87,7 @@ export const OUTSIDER_SUBJECTS = [
 	{ name: 'a non-member', createUser: createApiUser },
 	{
 		name: 'a removed member',
+		rights: { wasRemoved: true },
 		async createUser(server, fixture) {
 			const { owner, space } = fixture;
 			const member = await createUserWithAccess(server, fixture, FULL_ACCESS);
@@ -110,4 +111,4 @@ export const OUTSIDER_SUBJECTS = [
 			return owner;
 		},
 	},
-].map((subject) => ({ ...subject, rights: NO_RIGHTS }));
+].map((subject) => ({ ...subject, rights: { ...NO_RIGHTS, ...subject.rights } }));
