@@ -61,7 +61,9 @@ export function assertNoRestoreReported(app) {
 export function assertNoEditUndone({ app, replacedTexts }, ledger) {
 	if (app.listRejectedItems().length > 0 || !app.getState('sync').spaces) replacedTexts.clear();
 	for (const [entity, field] of Object.entries(TEXT_FIELDS)) {
-		for (const { [field]: text } of app.listRecords(entity)) {
+		for (const { id, [field]: text } of app.listRecords(entity)) {
+			// The server rejects the edits of a deleted patient that are queued before its restore.
+			if (app.getTable(entity).getConfirmedRecord(id)?.deletedAt) continue;
 			const isUndone = replacedTexts.has(text) && !ledger.resentTexts.has(text);
 			assert.ok(!isUndone, `${text} is shown again after its user replaced it`);
 		}
