@@ -2,6 +2,7 @@ import { buildFileName } from '@curvalis/domain/attachments/fileNames';
 import { getFileExtension } from '@curvalis/domain/attachments/fileTypes';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAttachmentFiles } from '@/hooks/useAttachmentFiles';
+import { useAuditQueue } from '@/hooks/useAuditQueue';
 import { useReportShareLimit } from '@/hooks/useReportShareLimit';
 import { useServices } from '@/hooks/useServices';
 import { showErrorToast } from '@/lib/toast';
@@ -13,14 +14,18 @@ import { showErrorToast } from '@/lib/toast';
 export function useShareAttachment() {
 	const { sharing } = useServices();
 	const attachmentFiles = useAttachmentFiles();
+	const auditQueue = useAuditQueue();
 	const { shareWithinLimit } = useReportShareLimit();
 
 	async function shareFile(attachment, bytes) {
 		const { title, mime } = attachment;
+		const fileBytes = bytes ?? (await attachmentFiles.readBytes(attachment));
+		// Recorded first, because the app can be killed while the share sheet is open.
+		await auditQueue.recordShare(attachment);
 		await sharing.shareFile({
 			fileName: buildFileName(title, getFileExtension(mime)),
 			mime,
-			bytes: bytes ?? (await attachmentFiles.readBytes(attachment)),
+			bytes: fileBytes,
 		});
 	}
 

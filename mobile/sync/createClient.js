@@ -53,6 +53,7 @@ export function createClient(services) {
 			account.scheduler.start();
 			account.attachments.start();
 			account.billing.start();
+			account.auditQueue.start();
 		}
 	}
 
@@ -137,6 +138,7 @@ export function createClient(services) {
 			const { account, api } = sessionStore.getState();
 			if (!account) return;
 			await runExclusive(() => wipeSession(account.userId));
+			await account.auditQueue.sendEvents();
 			// Signing out must work offline. The only copy of the token is gone in either case.
 			await Promise.allSettled([deleteCurrentSession(api)]);
 		},
@@ -151,7 +153,8 @@ export function createClient(services) {
 
 		/** Deletes the account on the server, and then erases it from the device. */
 		async deleteAccount(email) {
-			const { api } = sessionStore.getState();
+			const { account, api } = sessionStore.getState();
+			await account.auditQueue.sendEvents();
 			await deleteUser(api, email);
 			await runExclusive(() => wipeDeletedAccount(api));
 		},

@@ -12,6 +12,7 @@ import { createRejectedActions } from './createRejectedActions.js';
 import { createSyncEngine } from './createSyncEngine.js';
 import { createSyncScheduler } from './createSyncScheduler.js';
 import { loadAppLock } from './loadAppLock.js';
+import { loadAuditQueue } from './loadAuditQueue.js';
 import { loadCheckIn } from './loadCheckIn.js';
 import { loadQueue } from './loadQueue.js';
 
@@ -61,6 +62,7 @@ export async function openAccount({ services, storage, api, userId }) {
 		getRecordActions: (spaceId) => createRecordActions({ services, queue, stores, spaceId }),
 		syncNow: () => scheduler.syncNow(),
 	});
+	const auditQueue = await loadAuditQueue({ ...context, allNames, syncStore: stores.sync });
 	const engine = createSyncEngine({ ...context, attachments });
 	const scheduler = createSyncScheduler({ services, engine, stores });
 	const billing = createBilling({ services, api, stores, scheduler, userId });
@@ -77,6 +79,7 @@ export async function openAccount({ services, storage, api, userId }) {
 		preferences,
 		drafts,
 		attachments,
+		auditQueue,
 		rejectedActions: createRejectedActions({ ...context, attachments }),
 		getRecordActions: attachments.getRecordActions,
 
@@ -85,6 +88,7 @@ export async function openAccount({ services, storage, api, userId }) {
 			scheduler.stop();
 			lock.stop();
 			billing.stop();
+			await auditQueue.close();
 			await attachments.close();
 			await Promise.all(lists.map((list) => list.waitForWrites()));
 			await storage.close();

@@ -15,6 +15,7 @@ import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { openHistory } from '@/lib/openHistory';
 import { openConflict } from '@/lib/openRecord';
 
 /**
@@ -46,6 +47,11 @@ export function ConsultationLayout({
 	}
 
 	const menuActions = [
+		{
+			label: t('history.title'),
+			icon: 'time-outline',
+			onPress: () => openHistory('consultation', consultation),
+		},
 		canEdit('consultations') && {
 			label: t('consultations.delete.action'),
 			icon: 'trash-outline',

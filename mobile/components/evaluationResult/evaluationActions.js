@@ -10,4 +10,10 @@ export const EVALUATION_ACTIONS = [
 		pathname: '/evaluation-form',
 		isPermitted: ({ canEdit }) => canEdit('evaluations'),
 	},
+	{
+		key: 'history',
+		icon: 'time-outline',
+		pathname: '/history',
+		isPermitted: ({ canView }) => canView('evaluations'),
+	},
 ];

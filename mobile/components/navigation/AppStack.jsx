@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OpeningRecorder } from '@/components/audit/OpeningRecorder';
 import { ProtectedContent } from '@/components/lock/ProtectedContent';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useRaiseLock } from '@/hooks/useRaiseLock';
@@ -10,9 +11,12 @@ function getScreenOptions({ route }) {
 }
 
 // A native sheet has its own insets and lies outside the root view, so each screen is wrapped.
-function renderScreenLayout({ children }) {
+function renderScreenLayout({ route, children }) {
+	// A group, such as `(space)`, keeps the parameters of the link that first opened it.
+	const isGroup = route.name.endsWith(')');
 	return (
 		<SafeAreaProvider>
+			{isGroup ? null : <OpeningRecorder params={route.params} />}
 			<ProtectedContent>
 				<OverlayHost>{children}</OverlayHost>
 			</ProtectedContent>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HistoryRow } from '@/components/history/HistoryRow';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { GroupedCard } from '@/components/ui/Card';
@@ -90,6 +91,7 @@ export function NoteDetails({ note }) {
 						</Text>
 					)}
 				</View>
+				<HistoryRow entity="note" record={note} />
 			</GroupedCard>
 			{canEdit('notes') ? (
 				<DeleteNoteRow note={note} hasConflict={Boolean(conflict)} />

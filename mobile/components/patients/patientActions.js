@@ -16,6 +16,12 @@ export const MENU_ACTIONS = [
 		pathname: '/report',
 		isPermitted: () => true,
 	},
+	{
+		key: 'history',
+		icon: 'time-outline',
+		pathname: '/history',
+		isPermitted: ({ canViewAllergies }) => canViewAllergies,
+	},
 ];
 
 /** The bottom bar: the first permitted action is the wide button, and the others are under "+". */

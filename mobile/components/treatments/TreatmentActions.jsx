@@ -1,6 +1,7 @@
 import { isTreatmentActive } from '@curvalis/domain/treatments/treatmentPhase';
 import { isResumedAsNewCourse } from '@curvalis/domain/treatments/treatmentStatus';
 import { useTranslation } from 'react-i18next';
+import { HistoryRow } from '@/components/history/HistoryRow';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -13,6 +14,7 @@ export function TreatmentActions({ treatment, onStop, onResume, onDelete }) {
 	return (
 		<Section footnote={isNewCourse ? t('treatments.resume.newCourse') : undefined}>
 			<GroupedCard>
+				<HistoryRow entity="treatment" record={treatment} />
 				{isTreatmentActive(treatment, currentDate) ? (
 					<ListRow
 						icon="stop-circle-outline"

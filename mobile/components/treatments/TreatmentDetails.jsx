@@ -1,5 +1,6 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { useTranslation } from 'react-i18next';
+import { HistoryRow } from '@/components/history/HistoryRow';
 import { AllergyCheck } from '@/components/treatments/AllergyCheck';
 import { TreatmentByline } from '@/components/treatments/TreatmentByline';
 import { GroupedCard } from '@/components/ui/Card';
@@ -36,6 +37,7 @@ export function TreatmentDetails({ patient, treatment }) {
 							value={value || t('treatments.details.notRecorded')}
 						/>
 					))}
+					<HistoryRow entity="treatment" record={treatment} />
 				</GroupedCard>
 			</Section>
 		</ScrollBody>

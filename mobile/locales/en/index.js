@@ -1,4 +1,5 @@
 import accounts from './accounts.json';
+import audit from './audit.json';
 import calendar from './calendar.json';
 import charts from './charts.json';
 import checkIn from './checkIn.json';
@@ -10,6 +11,7 @@ import documents from './documents.json';
 import errors from './errors.json';
 import evaluations from './evaluations.json';
 import fields from './fields.json';
+import history from './history.json';
 import invitations from './invitations.json';
 import navigation from './navigation.json';
 import notes from './notes.json';
@@ -29,6 +31,7 @@ import validation from './validation.json';
 
 export const en = {
 	accounts,
+	audit,
 	calendar,
 	charts,
 	checkIn,
@@ -40,6 +43,7 @@ export const en = {
 	errors,
 	evaluations,
 	fields,
+	history,
 	invitations,
 	navigation,
 	notes,

@@ -1,0 +1,42 @@
+import { PATIENT_CHILD_ENTITIES } from '@curvalis/domain/entities';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useAccountStore } from '@/hooks/useAccountStore';
+import { useAuditQueue } from '@/hooks/useAuditQueue';
+import { useCurrentSpaceId } from '@/hooks/useCurrentSpaceId';
+import { useLockState } from '@/hooks/useLockState';
+
+const PATIENT_ENTITIES = ['patient', ...PATIENT_CHILD_ENTITIES];
+
+function RecordOpening({ spaceId, entity, recordId }) {
+	const auditQueue = useAuditQueue();
+	const { isLocked, isInBackground } = useLockState();
+	const isVisible = useIsFocused() && !isLocked && !isInBackground;
+	const patientId = useAccountStore('records', ({ getTable }) => {
+		const record = getTable(spaceId, entity).getRecord(recordId);
+		return entity === 'patient' ? record?.id : record?.patientId;
+	});
+
+	useEffect(() => {
+		if (isVisible && patientId) auditQueue?.recordOpening({ spaceId, patientId });
+	}, [auditQueue, isVisible, spaceId, patientId]);
+
+	return null;
+}
+
+/**
+ * Records an opening of each patient that a screen's route `params` lead to, through `patientId`,
+ * `noteId` or any other `<entity>Id`, whenever the screen becomes visible.
+ */
+export function OpeningRecorder({ params = {} }) {
+	const currentSpaceId = useCurrentSpaceId();
+	return PATIENT_ENTITIES.filter((entity) => params[`${entity}Id`]).map((entity) => (
+		<RecordOpening
+			key={entity}
+			// A conflict opens from Sync, which lists every space.
+			spaceId={(entity === 'conflict' && params.spaceId) || currentSpaceId}
+			entity={entity}
+			recordId={params[`${entity}Id`]}
+		/>
+	));
+}
