@@ -13,7 +13,7 @@ export function useTemplateActions(latest) {
 	const { t } = useTranslation();
 	const confirm = useConfirm();
 	const { clock, createId } = useServices();
-	const { requirePremium } = usePaywall();
+	const { requirePremium } = usePaywall('templates');
 	const { updateRecord } = useRecordActions();
 	const record = useRecord('template', latest.id);
 

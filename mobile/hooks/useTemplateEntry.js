@@ -11,7 +11,7 @@ export function useTemplateEntry({ editor, field, setEntries, index, newEntry })
 	const entries = editor.values[field];
 	const entry = entries[index] ?? newEntry;
 	const path = `${field}.${index}`;
-	const [isValidated, setIsValidated] = useState(!newEntry);
+	const [isValidated, setIsValidated] = useState(Boolean(editor.check.getErrorCode(path)));
 
 	function replaceEntry(changedEntry) {
 		setEntries([...entries.slice(0, index), changedEntry, ...entries.slice(index + 1)]);
@@ -19,6 +19,7 @@ export function useTemplateEntry({ editor, field, setEntries, index, newEntry })
 
 	return {
 		entry,
+		hasErrors: isValidated && Boolean(editor.check.getErrorCode(path)),
 		replaceEntry,
 		changeEntry: (changes) => replaceEntry({ ...entry, ...changes }),
 		getError: (subpath) =>

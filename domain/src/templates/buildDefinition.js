@@ -84,8 +84,6 @@ export function buildDefinition(values) {
 		bands,
 		unit: readText(scoring.unit),
 		decimalPlaces: scoring.decimalPlaces ?? getDefaultDecimalPlaces({ items, bands, formula }),
-		// The range of a sum follows from its items, so a declared one would become outdated.
-		range: formula ? scoring.range : undefined,
 	});
 }
 

@@ -1,5 +1,5 @@
+import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
-import xor from 'lodash/xor.js';
 import { BAND_PRIORITIES } from '../schemas/templateParts.js';
 import { TOTAL_KEY } from '../scoring/buildScope.js';
 import { findBandProblems } from '../scoring/findBandProblems.js';
@@ -12,7 +12,10 @@ function hasOutdatedCutOffs(definition, values) {
 	const { range, cutOffs } = values.original;
 	if (isEqual(getScoreRange(definition), range)) return false;
 	const newCutOffs = definition.bands.map(({ from }) => from);
-	const hasSameCutOffs = cutOffs.length > 0 && xor(cutOffs, newCutOffs).length === 0;
+	// Adding or deleting a band at one end moves none of the other cut-offs.
+	const keptCount = intersection(cutOffs, newCutOffs).length;
+	const hasSameCutOffs =
+		keptCount > 0 && [cutOffs, newCutOffs].some((limits) => new Set(limits).size === keptCount);
 	return hasSameCutOffs || getReferencedKeys(values).has(TOTAL_KEY);
 }
 

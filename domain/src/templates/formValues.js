@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { getScoreRange } from '../scoring/getScoreRange.js';
 
@@ -43,8 +44,10 @@ export function getBandValues({ from, to, ...band }) {
 	return { ...defaults, ...band, from: formatLimit(from), to: formatLimit(to) };
 }
 
-/** `original` records the range that the cut-offs of `template` were chosen for. */
-export function getFormValues(template) {
+/** `original` records the range that the cut-offs of `definition` were chosen for. */
+export function getFormValues(definition) {
+	// The range of a sum follows from its items, so a declared one would become outdated.
+	const template = definition.formula ? definition : omit(definition, 'range');
 	return {
 		title: template.title,
 		specialty: template.specialty,

@@ -35,6 +35,7 @@ export function BandStep({ editor, index, newEntry, onClose }) {
 		<StepLayout
 			title={[t('templateForm.bands.title'), band.conditionLabel].filter(Boolean).join(' · ')}
 			backLabel={t('templateForm.tabs.scoring')}
+			hasErrors={bandState.hasErrors}
 			onBack={onClose}
 			onDone={() => bandState.submitEntry(onClose)}
 		>

@@ -6,10 +6,12 @@ import { Text } from '@/components/ui/Text';
 import { formatTotalRange } from '@/lib/formatTemplate';
 
 /** The reachable range and the state of the bands, on every tab. `check` is of `checkFormValues`. */
-export function FormBar({ check: { definition, limits, bandProblems }, onPreview }) {
+export function FormBar({ check: { definition, limits, bandProblems, getErrorCode }, onPreview }) {
 	const { t } = useTranslation();
 	const itemCount = t('scores.itemCount', { count: definition.items.length });
 	const bandCount = t('templateForm.bandCount', { count: definition.bands.length });
+	const hasUnfinishedItem = definition.items.length > 0 && getErrorCode('items');
+	const noRangeText = t(hasUnfinishedItem ? 'templateForm.unfinished' : 'templates.noTotal');
 	return (
 		<BottomBar>
 			<View className="flex-1">
@@ -21,9 +23,7 @@ export function FormBar({ check: { definition, limits, bandProblems }, onPreview
 						{t('templateForm.problemCount', { count: bandProblems.length })}
 					</Text>
 				) : (
-					<Text variant="secondary">
-						{limits ? `${itemCount} · ${bandCount}` : t('templates.noTotal')}
-					</Text>
+					<Text variant="secondary">{limits ? `${itemCount} · ${bandCount}` : noRangeText}</Text>
 				)}
 			</View>
 			<Button

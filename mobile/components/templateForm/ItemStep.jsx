@@ -36,6 +36,7 @@ export function ItemStep({ editor, index, newEntry, onOpenStep, onClose }) {
 		<StepLayout
 			title={t('templateForm.item.title', { position: index + 1 })}
 			backLabel={t('templateForm.tabs.items')}
+			hasErrors={itemState.hasErrors}
 			onBack={onClose}
 			onDone={() => submitEntry(onClose)}
 		>

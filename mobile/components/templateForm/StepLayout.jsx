@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 
 /** The frame of an item's or a band's fields. Changes apply at once, so going back loses nothing. */
-export function StepLayout({ title, backLabel, onBack, onDone, children }) {
+export function StepLayout({ title, backLabel, hasErrors, onBack, onDone, children }) {
 	const { t } = useTranslation();
 	return (
 		<Screen>
@@ -17,6 +18,15 @@ export function StepLayout({ title, backLabel, onBack, onDone, children }) {
 					<Button variant="plain" label={t('common.done')} onPress={onDone} className="mr-2" />
 				}
 			/>
+			{hasErrors ? (
+				<Notice
+					role="alert"
+					aria-live="polite"
+					tone="destructive"
+					title={t('templateForm.blocked.details')}
+					className="mx-4 mb-2"
+				/>
+			) : null}
 			<ScrollBody className="pt-1">
 				<Text role="heading" className="text-2xl font-bold">
 					{title}

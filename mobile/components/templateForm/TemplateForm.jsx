@@ -32,22 +32,23 @@ function isTabInvalid(tabName, check) {
 export function TemplateForm({ baseTemplate, sourceTemplate, draftKey }) {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
-	const { requirePremium } = usePaywall();
+	const { requirePremium } = usePaywall('templates');
 	const editor = useTemplateForm({ baseTemplate, sourceTemplate, draftKey });
 	const latest = useTemplateFamily(baseTemplate?.familyId)?.latest;
 	const [tabName, setTabName] = useState('details');
 	// Null, or the props of FormStep.
 	const [step, setStep] = useState(null);
 	const [isConfirming, setIsConfirming] = useState(false);
-	const [isValidated, setIsValidated] = useState(false);
+	const [invalidTabName, setInvalidTabName] = useState(null);
 	const { check, form, values } = editor;
 	const { Content } = TABS[tabName];
 	const newerVersion = latest?.id === baseTemplate?.id ? undefined : latest;
 
 	function showErrors() {
+		const firstTabName = TAB_NAMES.find((name) => isTabInvalid(name, check)) ?? tabName;
 		haptics.notifyError();
-		setIsValidated(true);
-		setTabName(TAB_NAMES.find((name) => isTabInvalid(name, check)) ?? tabName);
+		setInvalidTabName(firstTabName);
+		setTabName(firstTabName);
 	}
 
 	function openStep(newStep) {
@@ -88,7 +89,7 @@ export function TemplateForm({ baseTemplate, sourceTemplate, draftKey }) {
 						notices={<FormNotices editor={editor} newerVersion={newerVersion} />}
 						onOpenStep={openStep}
 					/>
-					{isValidated && isTabInvalid(tabName, check) ? (
+					{tabName === invalidTabName && isTabInvalid(tabName, check) ? (
 						<Notice
 							role="alert"
 							aria-live="polite"

@@ -19,7 +19,7 @@ export function TemplatesScreen() {
 	const insets = useSafeAreaInsets();
 	const { createId } = useServices();
 	const { canView, canEdit } = usePermissions();
-	const { requirePremium } = usePaywall();
+	const { requirePremium } = usePaywall('templates');
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const openMenu = canEdit('evaluations')
 		? () => requirePremium(() => setIsMenuOpen(true))

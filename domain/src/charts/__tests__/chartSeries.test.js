@@ -13,11 +13,13 @@ const PAIN_ITEM = buildNumberItem('pain');
 const TEMPLATES = {
 	'pain-v1': buildTemplate({
 		familyId: 'pain',
+		version: 1,
 		items: [PAIN_ITEM],
 		bands: [{ from: 0, to: 200, label: 'Old band', priority: 'none' }],
 	}),
 	'pain-v2': buildTemplate({
 		familyId: 'pain',
+		version: 2,
 		items: [PAIN_ITEM],
 		bands: [{ from: 0, to: 200, label: 'New band', priority: 'low' }],
 	}),
@@ -30,6 +32,16 @@ const TEMPLATES = {
 	}),
 	renal: buildTemplate({ items: [buildNumberItem('weight', 'kg'), buildNumberItem('age')] }),
 	newborn: buildTemplate({ items: [buildNumberItem('weight', 'g')] }),
+	'walk-v1': buildTemplate({
+		familyId: 'walk',
+		hasTotal: false,
+		items: [buildNumberItem('distance', 'm')],
+	}),
+	'walk-v2': buildTemplate({
+		familyId: 'walk',
+		hasTotal: false,
+		items: [buildNumberItem('distance', 'km')],
+	}),
 	survey: buildTemplate({
 		items: [{ key: 'comment', label: 'Comment', type: 'text', options: [] }],
 	}),
@@ -91,6 +103,18 @@ describe('listChartSeries', () => {
 		const seriesList = listSeries([BODY_FIELDS, RENAL_FIELDS]);
 
 		expect(getValuesByKey(seriesList)['item.weight.kg']).toEqual([70, 72]);
+	});
+
+	test('starts a new series when a version changes the unit of an item', () => {
+		const seriesList = listSeries([
+			{ templateId: 'walk-v1', answers: { distance: 150 } },
+			{ templateId: 'walk-v2', answers: { distance: 2 } },
+		]);
+
+		expect(getValuesByKey(seriesList)).toEqual({
+			'walk.item.distance.m': [150],
+			'walk.item.distance.km': [2],
+		});
 	});
 
 	test('keeps a shared key with another unit apart', () => {

@@ -1,1 +1,5 @@
-export { TemplatesScreen as default } from '@/components/templates/TemplatesScreen';
+import { TemplatesScreen } from '@/components/templates/TemplatesScreen';
+
+export default function TemplatesRoute() {
+	return <TemplatesScreen />;
+}

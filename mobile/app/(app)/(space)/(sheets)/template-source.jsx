@@ -1,1 +1,5 @@
-export { TemplateSourceSheet as default } from '@/components/templates/TemplateSourceSheet';
+import { TemplateSourceSheet } from '@/components/templates/TemplateSourceSheet';
+
+export default function TemplateSourceRoute() {
+	return <TemplateSourceSheet />;
+}

@@ -1,0 +1,199 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { setSubscription } from '../support/apiUsers.js';
+import { pullAll, pushRecord } from '../support/changes.js';
+import { chooseOptions, expectServerEvaluations } from '../support/evaluationActions.js';
+import { buildEvaluation, buildTemplate } from '../support/factories.js';
+import { createMember, createPractice } from '../support/practice.js';
+import { renderApp } from '../support/renderApp.jsx';
+import { buildAllTypesTemplate } from '../support/sampleTemplates.js';
+import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import { startServerProcess } from '../support/serverProcess.js';
+import { createTestDevice } from '../support/testDevice.js';
+
+let server;
+let owner;
+let space;
+let patient;
+
+beforeAll(async () => {
+	server = await startServerProcess();
+});
+beforeEach(async () => {
+	({ owner, space, patient } = await createPractice(server));
+	await setSubscription(server, owner, { status: 'active' });
+});
+afterAll(() => server.stop());
+
+const renderLocation = (location, user = owner) => renderApp({ server, user, space, location });
+const pushTemplate = (values) => pushRecord(owner, space, 'template', buildTemplate(values));
+
+async function publishForm() {
+	await pressButton('Publish');
+	await pressButton('Publish now');
+	await screen.findByText('Template published');
+}
+
+function expectServerTemplates(expected) {
+	return waitFor(async () => {
+		expect((await pullAll(owner)).records.template).toMatchObject(expected);
+	});
+}
+
+describe('the builder', () => {
+	test('refuses to publish overlapping bands', async () => {
+		const { id } = await pushTemplate();
+		await renderLocation(`/template-form?templateId=${id}`);
+		await pressControl('tab', 'Scoring');
+		await pressButton(/^Severe/);
+		await fillField('From', '8');
+		await pressButton('Done');
+
+		await pressButton('Publish');
+
+		expect(await screen.findByText(/^Finish the bands/)).toBeOnTheScreen();
+		expect(screen.getByText('Overlap: 8 to 9 is in two bands')).toBeOnTheScreen();
+	});
+
+	test('previews a copy with the alert of its original', async () => {
+		await renderLocation('/template-form?sourceId=check-in-before-visit');
+		await pressButton('Preview');
+
+		await chooseOptions({ newAllergy: 1 });
+
+		expect(await screen.findByText(/^Reports an allergy/)).toBeOnTheScreen();
+	});
+
+	test('locks the points of an item that an alert reads', async () => {
+		await renderLocation('/template-form?sourceId=phq-9');
+		await pressControl('tab', 'Items');
+
+		await pressButton(/better off dead/);
+
+		expect(await screen.findByLabelText('Points of option 2')).toHaveProp('readOnly', true);
+	});
+
+	test('reopens the draft of a copy after a restart', async () => {
+		const { services, unmount } = await renderLocation('/template-form?sourceId=phq-9');
+		await fillField('Title', 'Mood review');
+		await unmount();
+
+		await renderApp({ server, services, location: '/templates' });
+		await pressButton(/Mood review/);
+
+		expect(await screen.findByText('9 items · 5 bands')).toBeOnTheScreen();
+	});
+
+	test('opens the Paywall for a user without Premium', async () => {
+		await renderLocation('/templates', await createMember(server, space, { evaluations: 'edit' }));
+
+		await pressButton('Create a template');
+
+		expect(await screen.findByRole('heading', { name: 'Curvalis Premium' })).toBeOnTheScreen();
+	});
+
+	test('is closed to a member with evaluations=view', async () => {
+		await renderLocation(
+			'/template-form',
+			await createMember(server, space, { evaluations: 'view' }),
+		);
+
+		expect(await screen.findByText('You cannot change templates here')).toBeOnTheScreen();
+	});
+});
+
+describe('versions', () => {
+	test('reordering items publishes version 2 with the same item keys', async () => {
+		const { id, items } = await pushTemplate(buildAllTypesTemplate());
+		await renderLocation(`/template?familyId=${id}`);
+		await pressButton('Edit');
+		await pressControl('tab', 'Items');
+
+		await pressButton('Actions for item 1');
+		await pressButton('Move down');
+		await publishForm();
+
+		const expectedItems = [items[1], items[0], ...items.slice(2)];
+		await expectServerTemplates([
+			{ items },
+			{ familyId: id, versionNumber: 2, items: expectedItems },
+		]);
+	});
+
+	test('an earlier evaluation shows the bands of its own version', async () => {
+		const { id } = await pushTemplate();
+		const values = { patientId: patient.id, templateId: id, answers: { pain: 14 } };
+		const evaluation = await pushRecord(owner, space, 'evaluation', buildEvaluation(values));
+		await pushTemplate({ familyId: id, bands: [] });
+
+		await renderLocation(`/evaluation?evaluationId=${evaluation.id}`);
+
+		expect(await screen.findByTestId('score-total')).toHaveTextContent(/14 \/ 20Severe/);
+		expect(screen.getByText(/Version 1$/)).toBeOnTheScreen();
+	});
+
+	test('points out a version that was published during an offline edit', async () => {
+		const { id } = await pushTemplate(buildAllTypesTemplate());
+		const { services } = await renderLocation(`/template?familyId=${id}`);
+		await pressButton('Edit');
+		services.network.setOnline(false);
+		await fillField('Title', 'Pain log');
+		await publishForm();
+		await pushTemplate({ familyId: id, baseTemplateId: id });
+
+		services.network.setOnline(true);
+
+		expect(await screen.findByText(/^Version 3 was made without .* version 2/)).toBeOnTheScreen();
+	});
+
+	test('archives a template', async () => {
+		const { id } = await pushTemplate();
+		await renderLocation(`/template?familyId=${id}`);
+
+		await pressButton('More actions');
+		await pressButton('Archive template');
+		await pressButton('Archive');
+
+		await expectServerTemplates([{ archivedAt: expect.any(String) }]);
+	});
+
+	test('unarchives a template', async () => {
+		const { id } = await pushTemplate({ archivedAt: '2026-11-02T09:00:00.000Z' });
+		await renderLocation(`/template?familyId=${id}`);
+
+		await pressButton('Unarchive');
+
+		await expectServerTemplates([{ archivedAt: null }]);
+	});
+});
+
+describe('an evaluation of a template that has not synced', () => {
+	test('reaches the server after its template', async () => {
+		const { services } = await renderLocation('/template-form?sourceId=phq-2');
+		await screen.findByLabelText('Title');
+		services.network.setOnline(false);
+		await publishForm();
+		await act(async () => router.push(`/score-picker?patientId=${patient.id}`));
+		await pressButton(/^Copy of PHQ-2/);
+		await chooseOptions({ q1: 3, q2: 1 });
+		await pressButton('Save');
+		await screen.findByTestId('score-total');
+
+		services.network.setOnline(true);
+
+		await expectServerEvaluations(owner, [{ total: 4, bandLabel: 'Positive screen' }]);
+	});
+
+	test('stays readable under Not sent when the template is refused', async () => {
+		const member = await createMember(server, space, { evaluations: 'edit' });
+		const device = await createTestDevice({ server, user: member, space });
+		const template = await device.getActions().createRecord('template', buildTemplate());
+		const values = { patientId: patient.id, templateId: template.id, answers: { pain: 14 } };
+		await device.getActions().createRecord('evaluation', buildEvaluation(values));
+		await device.sync();
+
+		await renderApp({ server, services: device.services, location: '/sync' });
+
+		expect(await screen.findByText(/14 \/ 20 · Severe/)).toBeOnTheScreen();
+	});
+});
