@@ -17,7 +17,7 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 
 // A DOM component runs in a web view, so only the browser tests see its content.
-jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
+jest.mock('@/components/pdf/PdfPages', () => () => null);
 
 // Nothing is laid out under Jest, and FlashList renders no row until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
