@@ -1,4 +1,3 @@
-import { isExists } from 'date-fns';
 import { normalizeText } from '../text/normalizeText.js';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'];
@@ -54,7 +53,10 @@ function buildDate({ year, month, day }, currentDate) {
 	const monthAndDay = `${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
 	let fullYear = Number(year.length === 2 ? currentDate.slice(0, 2) + year : year);
 	if (year.length === 2 && `${fullYear}-${monthAndDay}` > currentDate) fullYear -= 100;
-	return isExists(fullYear, monthNumber - 1, Number(day)) ? `${fullYear}-${monthAndDay}` : null;
+	// Date moves a day that does not exist into another month.
+	const isValid =
+		new Date(Date.UTC(fullYear, monthNumber - 1, day)).getUTCMonth() === monthNumber - 1;
+	return isValid ? `${fullYear}-${monthAndDay}` : null;
 }
 
 /** Returns `{ dayFirst, monthFirst }`: the date that `text` means in each order, or null. */

@@ -9,8 +9,8 @@ export const COLUMN_FIELDS = [...Object.keys(HEADER_KEYS), 'contacts'];
 
 const MULTI_COLUMN_FIELDS = ['allergies', 'contacts'];
 const MAX_HEADER_LENGTH = 100;
-const REMARKS = /\([^()]*\)|\[[^[\]]*\]|\b(dd|mm|jj|yyyy|aaaa)\b|\d/gi;
-const PATIENT_AFFIX = /^patients?(?!ex|urname)|^patient|(du)?patient$/;
+const REMARKS = /\([^()]*\)|\[[^[\]]*\]|\b(dd|mm|jj|yyyy|aaaa)\b|['’]s\b|\d/gi;
+const PATIENT_AFFIX = /^patient|(du)?patient$/;
 const CONTACT_QUALIFIERS =
 	/\b(home|work|main|primary|line|number|no|num|numero|n|de|fixe|domicile|travail)\b/g;
 const ALLERGY_WORDS = /^allergies |^(known|drug|food|medication|other) allerg(y|ies)$| allergies$/;
@@ -88,8 +88,15 @@ export function listMissingFields(columnFields) {
 	return [...nameFields, 'birthDate'].filter((field) => !columnFields.includes(field));
 }
 
-export function listColumnIndexes(columnFields, field) {
+function listColumnIndexes(columnFields, field) {
 	return [...columnFields.keys()].filter((index) => columnFields[index] === field);
+}
+
+/** Returns the indexes of the allergy columns, "Allergy 1" before "Allergy 2". */
+export function listAllergyIndexes(headers, columnFields) {
+	return sortBy(listColumnIndexes(columnFields, 'allergies'), (index) =>
+		createWordKey(headers[index]),
+	);
 }
 
 /**

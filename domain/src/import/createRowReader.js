@@ -2,13 +2,15 @@ import { unescapeCsvCell } from '../csv/formatCsv.js';
 import { createPatientSchema } from '../schemas/patient.js';
 import { parseAllergyCell } from './allergyCells.js';
 import { readBirthDate } from './birthDates.js';
-import { listColumnIndexes, listContactColumns } from './columns.js';
+import { listAllergyIndexes, listContactColumns } from './columns.js';
 import { createWordKey } from './listWords.js';
 
 /** Longer than any valid field. It bounds the work that one cell can cause. */
 const MAX_CELL_LENGTH = 25_000;
 // How exports keep a spreadsheet from dropping leading zeros: ="00142".
 const TEXT_FORMULA = /^="([^"]*)"$/;
+// How a spreadsheet saves a long number, without its last digits: 1.59037E+14.
+const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+\d\d$/i;
 
 const SEX_NAMES = {
 	f: 'f, female, woman, girl, femme, féminin, fille',
@@ -59,7 +61,7 @@ function joinContacts(cells, contactColumns) {
 export function createRowReader({ headers, maxCellCount }, options) {
 	const { columnFields, currentDate } = options;
 	const schema = createPatientSchema(currentDate);
-	const allergyIndexes = listColumnIndexes(columnFields, 'allergies');
+	const allergyIndexes = listAllergyIndexes(headers, columnFields);
 	const contactColumns = listContactColumns(headers, columnFields);
 
 	function readCells(cells) {
@@ -72,6 +74,8 @@ export function createRowReader({ headers, maxCellCount }, options) {
 		if (birthDate.code) return buildError(birthDate.code, 'birthDate');
 		const sex = SEXES_BY_KEY.get(createWordKey(getCell('sex')));
 		if (!sex) return buildError('unknown_sex', 'sex');
+		if (ROUNDED_NUMBER.test(getCell('recordNumber')))
+			return buildError('rounded_number', 'recordNumber');
 
 		const allergyCells = allergyIndexes.map((index) => cells[index]);
 		const { data, error } = schema.safeParse({
@@ -86,6 +90,7 @@ export function createRowReader({ headers, maxCellCount }, options) {
 	}
 
 	return function readRow(rawCells) {
+		if (rawCells.length === 1) return { error: { code: 'single_cell', value: rawCells[0] } };
 		// An unquoted delimiter moves each later value into the wrong column.
 		if (rawCells.length > maxCellCount || rawCells.slice(headers.length).some(Boolean)) {
 			return { error: { code: 'extra_cells' } };

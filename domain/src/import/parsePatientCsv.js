@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import { dateSchema } from '../schemas/fields.js';
 import { DATE_ORDERS } from './birthDates.js';
 import { listMissingFields, recognizeColumns } from './columns.js';
@@ -43,9 +44,10 @@ export function parsePatientCsv(text, options = {}) {
 		};
 	}
 
-	const { results } = runGenerator(reviewRows(table, { ...options, columnFields }));
+	const { rowsByStatus } = runGenerator(reviewRows(table, { ...options, columnFields }));
+	const skippedRows = sortBy([...rowsByStatus.problem, ...rowsByStatus.duplicate], 'row');
 	return {
-		patients: results.filter(({ error }) => !error).map(({ patient }) => patient),
-		errors: results.filter(({ error }) => error).map(({ row, error }) => ({ row, ...error })),
+		patients: rowsByStatus.new.map(({ patient }) => patient),
+		errors: skippedRows.map(({ row, error }) => ({ row, ...error })),
 	};
 }

@@ -2,6 +2,13 @@ import { createDuplicateIndex } from './createDuplicateIndex.js';
 import { createRowReader } from './createRowReader.js';
 import { inspectDates } from './inspectDates.js';
 
+export const ROW_STATUSES = ['new', 'problem', 'duplicate'];
+
+function getRowStatus(error) {
+	if (!error) return 'new';
+	return error.code === 'duplicate' ? 'duplicate' : 'problem';
+}
+
 /** Returns the number of times that `reviewRows` yields. */
 export function countReviewSteps(table, existingPatients) {
 	return existingPatients.length + 2 * table.rows.length;
@@ -9,8 +16,7 @@ export function countReviewSteps(table, existingPatients) {
 
 /**
  * Reads each row of `table`, and yields after each unit of work so that a caller can pause.
- * Returns the result of `inspectDates`, the `dateOrder` in use, and `results`: for each row,
- * `{ row, patient?, error? }`. A row is imported if it has no error; a duplicate has both.
+ * Returns the result of `inspectDates` and `rowsByStatus`, whose rows are `{ row, patient, error }`.
  */
 export function* reviewRows(table, options) {
 	const { columnFields, currentDate, existingPatients = [] } = options;
@@ -26,13 +32,13 @@ export function* reviewRows(table, options) {
 	const dateOrder = options.dateOrder ?? dates.provenOrder;
 
 	const readRow = createRowReader(table, { columnFields, currentDate, dateOrder });
-	const results = [];
+	const rowsByStatus = Object.fromEntries(ROW_STATUSES.map((status) => [status, []]));
 	for (const { row, cells } of table.rows) {
 		const { patient, error: readError } = readRow(cells);
 		const error = readError ?? duplicateIndex.findError(patient);
 		if (!error) duplicateIndex.addPatient(patient, row);
-		results.push({ row, patient, error });
+		rowsByStatus[getRowStatus(error)].push({ row, patient, error });
 		yield;
 	}
-	return { ...dates, dateOrder, results };
+	return { ...dates, rowsByStatus };
 }

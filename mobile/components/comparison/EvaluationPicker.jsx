@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { BottomDialog } from '@/components/ui/BottomDialog';
 import { GroupedCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { PickerField } from '@/components/ui/PickerField';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { formatDistinctDate } from '@/lib/formatSeries';
 
 /** Selects one of `evaluations` other than `excludedEvaluation`. */
@@ -27,20 +26,11 @@ export function EvaluationPicker({ label, evaluations, excludedEvaluation, value
 			<BottomDialog title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
 				<GroupedCard role="radiogroup">
 					{options.map((evaluation) => (
-						<ListRow
+						<RadioRow
 							key={evaluation.id}
-							role="radio"
-							aria-checked={evaluation === value}
 							title={formatDistinctDate(evaluation, evaluations)}
 							value={evaluation.bandLabel}
-							leading={
-								evaluation === value ? (
-									<Icon name="checkmark-circle" size={22} color="tint" />
-								) : (
-									<Icon name="ellipse-outline" size={22} />
-								)
-							}
-							hasChevron={false}
+							isSelected={evaluation === value}
 							onPress={() => selectEvaluation(evaluation)}
 						/>
 					))}

@@ -15,7 +15,7 @@ import { useSession } from '@/hooks/useSession';
 export function MoreMenu() {
 	const { t } = useTranslation();
 	const { user } = useSession();
-	const { isOwner, canView } = usePermissions();
+	const { canEdit, isOwner, canView } = usePermissions();
 	return (
 		<Screen>
 			<TabHeader title={t('navigation.tabs.more')} />
@@ -42,6 +42,13 @@ export function MoreMenu() {
 							icon="construct-outline"
 							title={t('templates.title')}
 							onPress={() => router.navigate('/templates')}
+						/>
+					) : null}
+					{canEdit('identity') ? (
+						<ListRow
+							icon="download-outline"
+							title={t('patientImport.title')}
+							onPress={() => router.navigate('/import-patients')}
 						/>
 					) : null}
 					{isOwner ? (

@@ -6,6 +6,7 @@ import { TabHeader } from '@/components/navigation/TabHeader';
 import { ReadOnlySpaceNotice } from '@/components/subscriptions/ReadOnlySpaceNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AddButton } from '@/components/ui/AddButton';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -37,7 +38,15 @@ function NoPatients({ canAddPatient }) {
 					message={t(canAddPatient ? 'patients.empty.message' : 'patients.empty.readOnlyMessage')}
 					actionLabel={t('patients.add')}
 					onAction={canAddPatient ? openNewPatientForm : undefined}
-				/>
+				>
+					{canAddPatient ? (
+						<Button
+							variant="plain"
+							label={t('patientImport.fromFile')}
+							onPress={() => router.navigate('/import-patients')}
+						/>
+					) : null}
+				</EmptyState>
 			) : (
 				<SkeletonList rowCount={8} />
 			)}

@@ -15,6 +15,7 @@ import history from './history.json';
 import invitations from './invitations.json';
 import navigation from './navigation.json';
 import notes from './notes.json';
+import patientImport from './patientImport.json';
 import patients from './patients.json';
 import reports from './reports.json';
 import scores from './scores.json';
@@ -47,6 +48,7 @@ export const en = {
 	invitations,
 	navigation,
 	notes,
+	patientImport,
 	patients,
 	reports,
 	scores,

@@ -1,0 +1,5 @@
+import { ImportScreen } from '@/components/patientImport/ImportScreen';
+
+export default function ImportPatientsRoute() {
+	return <ImportScreen />;
+}
