@@ -2,8 +2,10 @@ import { buildAppointments } from './appointments.mjs';
 import { seedAttachments } from './attachments.mjs';
 import { buildConsultations } from './consultations.mjs';
 import { seedDevices } from './devices.mjs';
+import { seedEdits } from './edits.mjs';
 import { buildEvaluations } from './evaluations.mjs';
 import { buildNotes } from './notes.mjs';
+import { seedOpenings } from './openings.mjs';
 import { buildPatients } from './patients.mjs';
 import { seedPractice } from './practice.mjs';
 import { pushRecords } from './pushRecords.mjs';
@@ -37,6 +39,8 @@ export async function seedDemoPractice({ pool, catalogue, apiUrl, store }) {
 			console.warn(`Seed record ${entity} ${key} was rejected: ${error.code} (${error.message})`);
 		}
 	}
+	await seedEdits({ pool, apiUrl }, practice);
+	await seedOpenings(pool, practice);
 	await seedAttachments({ pool, apiUrl }, practice);
 	await seedDeletedPatient({ pool, apiUrl }, practice);
 	await seedInvitation(pool, practice);

@@ -53,6 +53,13 @@ export function MoreMenu() {
 					) : null}
 					{isOwner ? (
 						<ListRow
+							icon="shield-checkmark-outline"
+							title={t('audit.title')}
+							onPress={() => router.navigate('/audit-log')}
+						/>
+					) : null}
+					{isOwner ? (
+						<ListRow
 							icon="trash-outline"
 							title={t('deletion.title')}
 							onPress={() => router.navigate('/recently-deleted')}

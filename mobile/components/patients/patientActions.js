@@ -22,6 +22,12 @@ export const MENU_ACTIONS = [
 		pathname: '/history',
 		isPermitted: ({ canViewAllergies }) => canViewAllergies,
 	},
+	{
+		key: 'auditLog',
+		icon: 'shield-checkmark-outline',
+		pathname: '/audit-log',
+		isPermitted: ({ isOwner }) => isOwner,
+	},
 ];
 
 /** The bottom bar: the first permitted action is the wide button, and the others are under "+". */
