@@ -6,6 +6,7 @@ import { readCredentials } from '@/storage/credentials';
 import { biometrics } from './fakes/biometrics';
 import { createAppStore } from './fakes/createAppStore';
 import { createPrinter } from './fakes/createPrinter';
+import { downloader } from './fakes/downloader';
 import { fileStore } from './fakes/fileStore';
 import { getUptimeMs } from './fakes/getUptimeMs';
 import { haptics } from './fakes/haptics';
@@ -39,6 +40,7 @@ function createBrowserServices() {
 		...createDeviceServices({ apiUrl }),
 		biometrics,
 		deviceName: 'Web browser',
+		downloader,
 		fileStore,
 		getUptimeMs,
 		haptics,

@@ -1,10 +1,17 @@
 /** Browser stand-in for the share sheet. It downloads the file. */
 export const sharing = {
-	async shareFile({ fileName, mime, bytes }) {
+	async shareTemporaryFile({ uri, fileName = '' }) {
 		const link = document.createElement('a');
-		link.href = URL.createObjectURL(new Blob([bytes], { type: mime }));
+		link.href = uri;
 		link.download = fileName;
 		link.click();
-		URL.revokeObjectURL(link.href);
+	},
+
+	releaseFile: (uri) => URL.revokeObjectURL(uri),
+
+	async shareFile({ fileName, mime, bytes }) {
+		const uri = URL.createObjectURL(new Blob([bytes], { type: mime }));
+		await sharing.shareTemporaryFile({ uri, fileName });
+		sharing.releaseFile(uri);
 	},
 };

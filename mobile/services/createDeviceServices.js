@@ -9,6 +9,7 @@ import { clock } from '@/services/clock';
 import { createId } from '@/services/createId';
 import { deviceName } from '@/services/deviceName';
 import { documentPicker } from '@/services/documentPicker';
+import { downloader } from '@/services/downloader';
 import { fileStore } from '@/services/fileStore';
 import { haptics } from '@/services/haptics';
 import { imageEditor } from '@/services/imageEditor';
@@ -41,6 +42,7 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
 		createId,
 		deviceName,
 		documentPicker,
+		downloader,
 		fileStore,
 		haptics,
 		imageEditor,

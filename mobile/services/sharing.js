@@ -7,12 +7,19 @@ const DELETE_DELAY_MS = Platform.OS === 'android' ? 5 * 60 * 1000 : 0;
 
 export const sharing = {
 	/** Opens the share sheet and resolves when it closes. Neither platform reports a cancellation. */
+	shareTemporaryFile: ({ uri, mime }) => shareAsync(uri, { mimeType: mime }),
+
+	/** Deletes a temporary file once an app that it was shared with has had time to read it. */
+	releaseFile(uri) {
+		setTimeout(() => temporaryFiles.deleteFile(uri), DELETE_DELAY_MS);
+	},
+
 	async shareFile({ fileName, mime, bytes }) {
 		const uri = await temporaryFiles.writeFile(fileName, bytes);
 		try {
-			await shareAsync(uri, { mimeType: mime });
+			await sharing.shareTemporaryFile({ uri, mime });
 		} finally {
-			setTimeout(() => temporaryFiles.deleteFile(uri), DELETE_DELAY_MS);
+			sharing.releaseFile(uri);
 		}
 	},
 };

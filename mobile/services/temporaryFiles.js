@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { createId } from '@/services/createId';
 
 const OWN_DIRECTORY_NAME = 'Plaintext';
@@ -13,6 +13,18 @@ async function deleteIfPresent(entry) {
 export const temporaryFiles = {
 	readFile: (uri) => new File(uri).bytes(),
 	deleteFile: (uri) => deleteIfPresent(new File(uri)),
+
+	/** Returns the last `byteCount` bytes, without reading the others. */
+	async readFileEnd(uri, byteCount) {
+		const handle = new File(uri).open(FileMode.ReadOnly);
+		try {
+			const length = Math.min(byteCount, handle.size);
+			handle.offset = handle.size - length;
+			return handle.readBytes(length);
+		} finally {
+			handle.close();
+		}
+	},
 
 	/** Returns the URI of a new file called `fileName`. */
 	async writeFile(fileName, bytes) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import axios from 'axios';
 import { buildPdfBytes, hasJpegSignature } from './sampleFiles.js';
 
 /** `files` maps each path or URI to its bytes. */
@@ -44,6 +45,7 @@ function createTemporaryFiles() {
 			memoryFiles.files.set(uri, bytes);
 			return uri;
 		},
+		readFileEnd: async (uri, byteCount) => (await memoryFiles.readFile(uri)).slice(-byteCount),
 		deleteAllFiles: async () => memoryFiles.files.clear(),
 	};
 }
@@ -88,19 +90,39 @@ function createImageEditor(temporaryFiles) {
 	};
 }
 
+function createDownloader(temporaryFiles, adapter) {
+	return {
+		async downloadFile({ url, headers, fileName, signal, onProgress }) {
+			const options = { adapter, headers, signal, responseType: 'arraybuffer' };
+			const { data } = await axios.get(url, options).catch((error) => {
+				// A response that breaks off has the status 200.
+				throw Object.assign(error, { status: error.status >= 400 ? error.status : null });
+			});
+			onProgress?.(data.length);
+			return temporaryFiles.writeFile(fileName, data);
+		},
+	};
+}
+
 /** The services that handle files, in memory. A "PDF" of the printer holds the HTML as text. */
-export function createTestFileServices() {
+export function createTestFileServices(httpAdapter) {
 	const temporaryFiles = createTemporaryFiles();
 	const sharedFiles = [];
 	return {
 		temporaryFiles,
 		fileStore: createFileStore(),
 		documentPicker: createPicker(temporaryFiles),
+		downloader: createDownloader(temporaryFiles, httpAdapter),
 		imagePicker: createImagePicker(temporaryFiles),
 		imageEditor: createImageEditor(temporaryFiles),
 		printer: { printToPdf: async (html) => buildPdfBytes(html) },
 		sharing: {
 			sharedFiles,
+			async shareTemporaryFile({ uri, mime }) {
+				const bytes = await temporaryFiles.readFile(uri);
+				sharedFiles.push({ fileName: uri.split('/').at(-1), mime, bytes });
+			},
+			releaseFile: temporaryFiles.deleteFile,
 			async shareFile(file) {
 				sharedFiles.push(file);
 			},

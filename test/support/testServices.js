@@ -68,11 +68,12 @@ function createMemoryClipboard() {
 /** Returns the services of one device on Node. A new client on the same services is a relaunch. */
 export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...overrides }) {
 	const active = createObservableFlag();
+	const networkServices = createSwitchableNetwork();
 	return {
 		apiUrl,
 		catalogue,
-		...createSwitchableNetwork(),
-		...createTestFileServices(),
+		...networkServices,
+		...createTestFileServices(networkServices.httpAdapter),
 		appFocus: { subscribe: active.subscribe, isFocused: active.getValue },
 		appState: { subscribe: active.subscribe, setActive: active.setValue },
 		appStore: unavailableAppStore,
