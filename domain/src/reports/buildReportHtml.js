@@ -1,12 +1,11 @@
 import escape from 'lodash/escape.js';
-import { addContinuation, addSpaceBefore, keepWithNext, stackBlocks } from './layout/blocks.js';
+import { addContinuation, addSpaceBefore, keepLastWithNext, stackBlocks } from './layout/blocks.js';
 import { layOutSection } from './layout/layOutSection.js';
 import {
 	createFooter,
 	createLetterhead,
 	createPatientPanel,
 	createRunningHeader,
-	createSignature,
 } from './layout/layOutStationery.js';
 import { layOutCallout, layOutText } from './layout/layOutText.js';
 import { paginate } from './layout/paginate.js';
@@ -39,16 +38,15 @@ function buildColorStyle(colors) {
 }
 
 function layOutLetter(letter) {
-	const { patient, allergies, message, sections, formatContinuedTitle } = letter;
+	const { patient, banners, message, sections, formatContinuedTitle } = letter;
 	const body = [
-		...addSpaceBefore(7, allergies ? layOutCallout(allergies) : []),
+		...banners.flatMap((banner) => addSpaceBefore(7, layOutCallout(banner))),
 		...addSpaceBefore(18, layOutText(message, TEXT_STYLES.body)),
 		...sections.flatMap((section) => layOutSection(section, formatContinuedTitle)),
 	];
 	const signedBody = [
-		...body.slice(0, -1),
-		...keepWithNext(body.slice(-1)),
-		...addSpaceBefore(22, [createSignature(letter)]),
+		...keepLastWithNext(body),
+		...addSpaceBefore(16, layOutText(letter.signature, TEXT_STYLES.body)),
 	];
 	return [
 		createLetterhead(letter),

@@ -5,6 +5,7 @@ import { ALLERGY_TONES } from '@/constants/tones';
 import { formatDate, formatIsoDate, formatTime } from '@/lib/formatDate';
 import { formatProfession } from '@/lib/formatMember';
 import { formatPatientName } from '@/lib/formatPatient';
+import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { i18n } from '@/lib/i18n';
 import {
 	formatConsultationSection,
@@ -52,6 +53,20 @@ function formatAllergies({ status, names }) {
 	};
 }
 
+function formatLatestAlerts({ results: [{ evaluation, template }] }) {
+	const title = formatEvaluationTitle(evaluation, template);
+	const date = formatDate(evaluation.date);
+	return evaluation.alerts.map((label) => ({
+		text: i18n.t('reports.letter.scoreAlert', { title, date, label }),
+		tone: 'destructive',
+	}));
+}
+
+function formatAuthor(author) {
+	const profession = author.profession !== 'other' && formatProfession(author);
+	return [author.displayName, profession].filter(Boolean).join(', ');
+}
+
 /**
  * Returns the text of a `buildReport` result as the letter that `buildReportHtml` lays out.
  * `photoFiles` has the `{ mime, base64 }` of each of the report's photos.
@@ -59,7 +74,18 @@ function formatAllergies({ status, names }) {
 export function formatLetter(report, { practiceName, author, now, getMemberName, photoFiles }) {
 	const currentDate = formatIsoDate(now);
 	const date = formatDate(now);
-	const { scoreGroups, includesAnswers } = report;
+	const signer = formatAuthor(author);
+	const { allergies, message, scoreGroups, includesAnswers } = report;
+	const sections = [
+		...report.consultations.map((record) => formatConsultationSection(record, getMemberName)),
+		...formatTreatmentSections(report.treatments, currentDate),
+		...formatSummarySections(scoreGroups),
+		...scoreGroups.map((group) => formatScoreSection(group, { includesAnswers, getMemberName })),
+		...report.notes.map((note) => formatNoteSection(note, getMemberName)),
+		...formatPhotoSections(report.photos, photoFiles),
+	];
+	// Alerts are repeated on the first page, unless their score is all that the letter holds.
+	const alerts = sections.length > 1 || message ? scoreGroups.flatMap(formatLatestAlerts) : [];
 
 	return {
 		language: i18n.language,
@@ -67,22 +93,12 @@ export function formatLetter(report, { practiceName, author, now, getMemberName,
 		title: i18n.t('reports.letter.title'),
 		date,
 		practiceName,
-		author: {
-			name: author.displayName,
-			profession: author.profession === 'other' ? null : formatProfession(author),
-		},
+		author: signer,
 		patient: formatIdentity(report.patient, currentDate),
-		allergies: report.allergies && formatAllergies(report.allergies),
-		message: report.message,
-		sections: [
-			...report.consultations.map((record) => formatConsultationSection(record, getMemberName)),
-			...formatTreatmentSections(report.treatments, currentDate),
-			...formatSummarySections(scoreGroups),
-			...scoreGroups.map((group) => formatScoreSection(group, { includesAnswers, getMemberName })),
-			...report.notes.map((note) => formatNoteSection(note, getMemberName)),
-			...formatPhotoSections(report.photos, photoFiles),
-		],
-		signatureLabel: i18n.t('reports.letter.preparedBy', { date, time: formatTime(now) }),
+		banners: allergies ? [formatAllergies(allergies), ...alerts] : alerts,
+		message,
+		sections,
+		signature: i18n.t('reports.letter.preparedBy', { signer, date, time: formatTime(now) }),
 		footer: i18n.t('reports.letter.footer', { date, practiceName }),
 		formatContinuedTitle: (title) => i18n.t('reports.letter.continued', { title }),
 		formatPageLabel: (pageNumber, pageCount) =>

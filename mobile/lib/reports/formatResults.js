@@ -34,7 +34,8 @@ function formatComparison(measure, change, { value, date }) {
 	};
 }
 
-function formatScore({ key, template, scale, total, band, change, previous }, curves) {
+function formatScore(score, { curves, hasAlerts }) {
+	const { key, template, scale, total, band, change, previous } = score;
 	const series = curves.find(({ subscaleKey }) => subscaleKey === key);
 	const fields = {
 		subscaleKey: key,
@@ -44,11 +45,14 @@ function formatScore({ key, template, scale, total, band, change, previous }, cu
 	if (total === null) {
 		return { ...fields, value: '–', remark: i18n.t('reports.letter.notCalculated') };
 	}
+	// "Watch and repeat" must not stand beside an alert that calls for action.
+	const guidance = hasAlerts ? null : band?.description;
 	return {
 		...fields,
 		value: formatTotal(scale, total),
 		suffix: formatTotalSuffix(template, key),
 		band: addTone(band),
+		bandNote: guidance && i18n.t('reports.letter.bandNote', { guidance }),
 		...(change && formatComparison(scale, change, { value: previous.total, date: previous.date })),
 	};
 }
@@ -62,7 +66,13 @@ function formatStoredResults({ total, bandLabel, bandPriority }) {
 /** Returns the fields of a `result` element for the total and each subscale of an evaluation. */
 export function formatResults({ evaluation, template, scores }, curves = []) {
 	if (!template) return formatStoredResults(evaluation);
-	return scores.map((score) => formatScore(score, curves));
+	const hasAlerts = evaluation.alerts.length > 0;
+	return scores.map((score) => formatScore(score, { curves, hasAlerts }));
+}
+
+/** Returns "16 / 27" for an entry of `formatResults`. */
+export function formatValue({ value, suffix }) {
+	return [value, suffix].filter(Boolean).join(' ');
 }
 
 /** Returns the fields of a `result` element for the series of a form's number item. */

@@ -1,58 +1,48 @@
-import { hasSummedPoints } from '@curvalis/domain/evaluations/hasSummedPoints';
-import { formatAnswer, formatDecimal } from '@curvalis/domain/scoring/formatAnswer';
-import { readAnswer } from '@curvalis/domain/scoring/readAnswer';
 import { formatDate, formatTime } from '@/lib/formatDate';
 import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { i18n } from '@/lib/i18n';
-import { formatMeasurement, formatResults } from '@/lib/reports/formatResults';
+import { formatAnswerTable } from '@/lib/reports/formatAnswerTable';
+import { formatMeasurement, formatResults, formatValue } from '@/lib/reports/formatResults';
 
-function formatAnswerRow(item, { template, evaluation: { answers } }) {
-	const answer = formatAnswer(item, answers[item.key]);
-	const points = hasSummedPoints(template, item) ? readAnswer(item, answers).value : null;
-	return [
-		{ text: item.label },
-		answer === null
-			? { text: i18n.t('charts.compare.notAnswered'), color: 'muted-foreground' }
-			: { text: answer },
-		{ text: Number.isFinite(points) ? formatDecimal(points) : null, isBold: true },
-	];
-}
-
-/** The header is repeated on each page, so its date tells whose answers continue there. */
-function formatAnswerTable(result) {
-	const { evaluation, template } = result;
-	const hasPoints = template.items.some((item) => hasSummedPoints(template, item));
-	const date = formatDate(evaluation.date);
-	const columns = [
-		{ title: i18n.t('reports.letter.item'), weight: 6 },
-		{ title: i18n.t('reports.letter.answerOn', { date }), weight: 5 },
-		hasPoints && { title: i18n.t('reports.letter.points'), weight: 1, isRightAligned: true },
-	].filter(Boolean);
-	const rows = template.items.map((item) => formatAnswerRow(item, result).slice(0, columns.length));
-	return { type: 'table', columns, rows };
-}
-
-function formatEvaluation(result, { curves, includesAnswers }) {
-	const { evaluation, template, scores } = result;
-	// The answers of an unscored form are its result.
-	const isForm = Boolean(template) && scores.length === 0;
-	const alerts = evaluation.alerts.map((label) => ({
+function formatAlerts({ evaluation }) {
+	return evaluation.alerts.map((label) => ({
 		type: 'callout',
 		tone: 'destructive',
 		text: i18n.t('reports.letter.alert', { label }),
 		keepsWithNext: true,
 	}));
-	if (isForm) {
-		const measurements = curves.map((series) => ({ type: 'result', ...formatMeasurement(series) }));
-		return [...alerts, formatAnswerTable(result), ...measurements];
-	}
+}
+
+/** The answers of an unscored form are its result, so they are always printed. */
+function formatAnswers(result, includesAnswers) {
+	const hasAnswers = result.template && (includesAnswers || result.scores.length === 0);
+	return hasAnswers ? [formatAnswerTable(result)] : [];
+}
+
+function formatLatestResult(result, curves, includesAnswers) {
+	const measurements = curves.filter(({ itemKey }) => itemKey).map(formatMeasurement);
+	const createElement = (fields) => ({ type: 'result', ...fields });
 	return [
-		...alerts,
-		...formatResults(result, curves).flatMap((fields) => [
-			{ type: 'result', ...fields, keepsWithNext: Boolean(fields.band?.description) },
-			{ type: 'paragraph', text: fields.band?.description },
-		]),
-		...(template && includesAnswers ? [formatAnswerTable(result)] : []),
+		...formatAlerts(result),
+		...formatResults(result, curves).map(createElement),
+		...formatAnswers(result, includesAnswers),
+		...measurements.map(createElement),
+	];
+}
+
+/** Its values are plain lines, so that a reader cannot take them for the latest. */
+function formatEarlierResult(result, byline, includesAnswers) {
+	const lines = formatResults(result).map((fields) =>
+		[`${fields.label}: ${formatValue(fields)}`, fields.band?.label, fields.remark]
+			.filter(Boolean)
+			.join(' · '),
+	);
+	const answers = formatAnswers(result, includesAnswers);
+	return [
+		{ type: 'subheading', text: i18n.t('reports.letter.earlierResult', { byline }) },
+		...formatAlerts(result),
+		{ type: 'lines', text: lines.join('\n'), keepsWithNext: answers.length > 0 },
+		...answers,
 	];
 }
 
@@ -70,7 +60,7 @@ function formatFootnote({ results, curves }) {
 		curves.some(hasSeveralVersions) && i18n.t('charts.versionNote'),
 		citation && i18n.t('reports.letter.citation', { citation }),
 	];
-	return { type: 'footnote', text: sentences.filter(Boolean).join('\n') };
+	return sentences.filter(Boolean).join('\n');
 }
 
 /** Returns "6 Jan 2027, 09:42 · Sofia Marin", with the version of a score that has several. */
@@ -96,15 +86,11 @@ export function formatScoreSection(scoreGroup, { includesAnswers, getMemberName 
 		title: formatEvaluationTitle(evaluation, template),
 		subtitle: [fullTitle, getByline(latestResult)].filter(Boolean).join(' · '),
 		elements: [
-			...formatEvaluation(latestResult, { curves, includesAnswers }),
-			...earlierResults.flatMap((result) => [
-				{
-					type: 'subheading',
-					text: i18n.t('reports.letter.earlierResult', { byline: getByline(result) }),
-				},
-				...formatEvaluation(result, { curves: [], includesAnswers }),
-			]),
-			formatFootnote(scoreGroup),
+			...formatLatestResult(latestResult, curves, includesAnswers),
+			...earlierResults.flatMap((result) =>
+				formatEarlierResult(result, getByline(result), includesAnswers),
+			),
 		],
+		footnote: formatFootnote(scoreGroup),
 	};
 }

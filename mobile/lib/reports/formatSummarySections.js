@@ -1,7 +1,7 @@
 import { formatDate } from '@/lib/formatDate';
 import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { i18n } from '@/lib/i18n';
-import { formatResults } from '@/lib/reports/formatResults';
+import { formatResults, formatValue } from '@/lib/reports/formatResults';
 
 /** Beside a total, a subscale is listed only if its band has a priority. */
 function listKeyResults(result) {
@@ -18,19 +18,10 @@ function formatRows(result) {
 	return listKeyResults(result).map(({ subscaleKey, label, value, suffix, band, remark }) => [
 		{ text: subscaleKey ? `${title} · ${label}` : title },
 		{ text: formatDate(result.evaluation.date) },
-		{ text: [value, suffix].filter(Boolean).join(' '), isBold: true },
+		{ text: formatValue({ value, suffix }), isBold: true },
 		{ text: band?.label, color: band?.tone, isBold: band?.priority === 'high' },
 		{ text: remark },
 	]);
-}
-
-function formatAlerts({ evaluation, template }) {
-	const title = formatEvaluationTitle(evaluation, template);
-	return evaluation.alerts.map((label) => ({
-		type: 'callout',
-		tone: 'destructive',
-		text: i18n.t('reports.letter.summaryAlert', { title, label }),
-	}));
 }
 
 /** Returns a table of the latest result of each of `scoreGroups`, if there are several. */
@@ -38,13 +29,12 @@ export function formatSummarySections(scoreGroups) {
 	if (scoreGroups.length < 2) return [];
 	const latestResults = scoreGroups.map(({ results }) => results[0]);
 	const columns = [
-		{ title: i18n.t('reports.letter.score'), weight: 25 },
+		{ title: i18n.t('reports.letter.score'), weight: 23 },
 		{ title: i18n.t('fields.labels.date'), weight: 13 },
-		{ title: i18n.t('reports.letter.result'), weight: 14 },
-		{ title: i18n.t('reports.letter.band'), weight: 25 },
-		{ title: i18n.t('reports.letter.change'), weight: 23 },
+		{ title: i18n.t('reports.letter.result'), weight: 19 },
+		{ title: i18n.t('reports.letter.band'), weight: 23 },
+		{ title: i18n.t('reports.letter.change'), weight: 22 },
 	];
 	const table = { type: 'table', columns, rows: latestResults.flatMap(formatRows) };
-	const elements = [...latestResults.flatMap(formatAlerts), table];
-	return [{ title: i18n.t('reports.letter.summary'), elements }];
+	return [{ title: i18n.t('reports.letter.summary'), elements: [table] }];
 }

@@ -52,6 +52,23 @@ export function keepWithNext(blocks) {
 	return blocks.map((block) => ({ ...block, keepsWithNext: true }));
 }
 
+/** Allows no page break within the first `count` or the last `count` of `blocks`. */
+export function keepEndsTogether(blocks, count) {
+	const isNearEnd = (index) => index < count - 1 || index >= blocks.length - count;
+	return blocks.map((block, index) => ({
+		...block,
+		keepsWithNext: index < blocks.length - 1 && isNearEnd(index),
+	}));
+}
+
+export function keepTogether(blocks) {
+	return keepEndsTogether(blocks, blocks.length);
+}
+
+export function keepLastWithNext(blocks) {
+	return [...blocks.slice(0, -1), ...keepWithNext(blocks.slice(-1))];
+}
+
 /** Repeats `continuation` above any of `blocks` that starts a page. */
 export function addContinuation(continuation, blocks) {
 	return blocks.map((block) => ({

@@ -7,7 +7,7 @@ import { drawElement } from './svg.js';
 const GAP = 13;
 const COLUMN_COUNT = 2;
 const FRAME_WIDTH = (CONTENT_WIDTH - GAP) / COLUMN_COUNT;
-const FRAME = { width: FRAME_WIDTH, height: FRAME_WIDTH * 0.75 };
+const FRAME = { width: FRAME_WIDTH, height: FRAME_WIDTH };
 
 /** SVG scales an image to fit its frame and never crops it. */
 function layOutPhoto({ mime, base64, title, caption }) {

@@ -1,4 +1,11 @@
-import { addContinuation, addSpaceBefore, createRule, keepWithNext } from './blocks.js';
+import {
+	addContinuation,
+	addSpaceBefore,
+	createRule,
+	keepTogether,
+	keepLastWithNext,
+	keepWithNext,
+} from './blocks.js';
 import { layOutPhotos } from './layOutPhotos.js';
 import { layOutResult } from './layOutResult.js';
 import { layOutTable } from './layOutTable.js';
@@ -8,15 +15,11 @@ import { CONTENT_WIDTH, TEXT_STYLES } from './styles.js';
 const SECTION_GAP = 20;
 const CONTINUED_TITLE_WIDTH = CONTENT_WIDTH * 0.75;
 
-function defineTextElement(style, spaceBefore) {
-	return { spaceBefore, layOut: ({ text }) => layOutText(text, style) };
-}
-
 const ELEMENT_TYPES = {
-	paragraph: defineTextElement(TEXT_STYLES.body, 5),
-	footnote: defineTextElement(TEXT_STYLES.caption, 6),
+	paragraph: { spaceBefore: 5, layOut: ({ text }) => layOutText(text, TEXT_STYLES.body) },
+	lines: { spaceBefore: 4, layOut: ({ text }) => keepTogether(layOutText(text, TEXT_STYLES.body)) },
 	subheading: {
-		spaceBefore: 10,
+		spaceBefore: 12,
 		layOut: ({ text }) => keepWithNext(layOutText(text, TEXT_STYLES.subheading)),
 	},
 	callout: { spaceBefore: 7, layOut: layOutCallout },
@@ -25,17 +28,21 @@ const ELEMENT_TYPES = {
 	photos: { spaceBefore: 10, layOut: layOutPhotos },
 };
 
-function layOutElements(elements) {
-	return elements.flatMap((element, index) => {
-		const { spaceBefore, layOut } = ELEMENT_TYPES[element.type];
-		const blocks = addSpaceBefore(spaceBefore, layOut(element));
-		const keepsWithNext = element.keepsWithNext || elements[index + 1]?.type === 'footnote';
-		return keepsWithNext ? [...blocks.slice(0, -1), ...keepWithNext(blocks.slice(-1))] : blocks;
-	});
+function layOutElement(element) {
+	const { spaceBefore, layOut } = ELEMENT_TYPES[element.type];
+	const blocks = addSpaceBefore(spaceBefore, layOut(element));
+	return element.keepsWithNext ? keepLastWithNext(blocks) : blocks;
 }
 
-/** Lays out `{ title, subtitle?, elements }`. Each element has a `type` of ELEMENT_TYPES. */
-export function layOutSection({ title, subtitle, elements }, formatContinuedTitle) {
+function layOutBody(elements, footnote) {
+	const blocks = elements.flatMap(layOutElement);
+	if (!footnote) return blocks;
+	const footnoteLines = keepTogether(layOutText(footnote, TEXT_STYLES.caption));
+	return [...keepLastWithNext(blocks), ...addSpaceBefore(6, footnoteLines)];
+}
+
+/** Lays out `{ title, subtitle?, elements, footnote? }`. Each element has a `type` of ELEMENT_TYPES. */
+export function layOutSection({ title, subtitle, elements, footnote }, formatContinuedTitle) {
 	const heading = [
 		...layOutText(title, { ...TEXT_STYLES.heading, color: 'tint' }),
 		...layOutText(subtitle, TEXT_STYLES.secondary),
@@ -48,6 +55,6 @@ export function layOutSection({ title, subtitle, elements }, formatContinuedTitl
 	});
 	return [
 		...addSpaceBefore(SECTION_GAP, keepWithNext(heading)),
-		...addContinuation(addSpaceBefore(SECTION_GAP, continuedTitle), layOutElements(elements)),
+		...addContinuation(addSpaceBefore(SECTION_GAP, continuedTitle), layOutBody(elements, footnote)),
 	];
 }

@@ -3,7 +3,7 @@ import { layOutText, shortenToLine } from './layOutText.js';
 import { CONTENT_WIDTH, TEXT_STYLES } from './styles.js';
 
 const LEFT_COLUMN = { width: 280 };
-const RIGHT_COLUMN = { width: 195, isRightAligned: true };
+const RIGHT_COLUMN = { width: 195, anchor: 'end' };
 const PANEL_PADDING = { paddingX: 12, paddingY: 10 };
 const PANEL_CONTENT_WIDTH = CONTENT_WIDTH - 2 * PANEL_PADDING.paddingX;
 const FIELD_GAP = 8;
@@ -19,8 +19,7 @@ export function createLetterhead({ practiceName, author, title, date }) {
 	const sides = joinSides(
 		[
 			...layOutText(practiceName, { ...TEXT_STYLES.title, color: 'tint' }, LEFT_COLUMN),
-			...layOutText(author.name, TEXT_STYLES.body, LEFT_COLUMN),
-			...layOutText(author.profession, TEXT_STYLES.secondary, LEFT_COLUMN),
+			...layOutText(author, TEXT_STYLES.body, LEFT_COLUMN),
 		],
 		[
 			...layOutText(title, TEXT_STYLES.title, RIGHT_COLUMN),
@@ -58,14 +57,6 @@ export function createRunningHeader({ name, identifiers }) {
 		layOutText(identifiers, TEXT_STYLES.secondary, RIGHT_COLUMN),
 	);
 	return stackBlocks([sides, createRule({ width: CONTENT_WIDTH, color: 'tint', spaceBefore: 5 })]);
-}
-
-export function createSignature({ signatureLabel, author, practiceName }) {
-	return stackBlocks([
-		...layOutText(signatureLabel, TEXT_STYLES.secondary),
-		...layOutText(author.name, TEXT_STYLES.subheading),
-		...layOutText([author.profession, practiceName].filter(Boolean).join(', '), TEXT_STYLES.cell),
-	]);
 }
 
 export function createFooter(text, pageLabel) {

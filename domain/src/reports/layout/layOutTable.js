@@ -1,11 +1,19 @@
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
-import { addContinuation, addSpaceBefore, createRule, joinColumns, stackBlocks } from './blocks.js';
+import {
+	addContinuation,
+	addSpaceBefore,
+	createRule,
+	joinColumns,
+	keepEndsTogether,
+	stackBlocks,
+} from './blocks.js';
 import { layOutText, MAX_BLOCK_LINE_COUNT } from './layOutText.js';
 import { CONTENT_WIDTH, TEXT_STYLES } from './styles.js';
 
 const COLUMN_GAP = 10;
-const ROW_PADDING = 3.5;
+const ROW_PADDING = 3;
+const MIN_ROWS_PER_PAGE = 3;
 const HEADER_STYLE = { ...TEXT_STYLES.caption, isBold: true };
 
 function positionColumns(columns) {
@@ -36,7 +44,7 @@ function layOutRow(cells, columns, { style, ruleColor }) {
 }
 
 /**
- * A column is `{ title, weight, isRightAligned? }` and a cell `{ text, isBold?, color? }`.
+ * A column is `{ title, weight, anchor? }` and a cell `{ text, isBold?, color? }`.
  * The header row is repeated on each page.
  */
 export function layOutTable(table) {
@@ -50,5 +58,5 @@ export function layOutTable(table) {
 	const rows = table.rows.flatMap((cells) =>
 		addSpaceBefore(ROW_PADDING, layOutRow(cells, columns, { style: TEXT_STYLES.cell })),
 	);
-	return [header, ...addContinuation([header], rows)];
+	return [header, ...addContinuation([header], keepEndsTogether(rows, MIN_ROWS_PER_PAGE))];
 }

@@ -1,17 +1,18 @@
 import chunk from 'lodash/chunk.js';
 import { measureText } from '../../text/measureText.js';
 import { wrapText } from '../../text/wrapText.js';
-import { createPanel } from './blocks.js';
+import { createPanel, keepEndsTogether } from './blocks.js';
 import { CONTENT_WIDTH, TEXT_STYLES } from './styles.js';
 import { drawText } from './svg.js';
 
 /** The most lines in one block. Longer text is divided, so that every block fits on a page. */
 export const MAX_BLOCK_LINE_COUNT = 40;
 
+const MIN_LINES_PER_PAGE = 2;
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const RIGHT_TO_LEFT_START_PATTERN = /^\P{L}*[\u05d0-\u08ff]/u;
 const CALLOUT_PADDING = { paddingX: 12, paddingY: 6 };
-const BADGE_PADDING = { paddingX: 7, paddingY: 2.5 };
+const BADGE_PADDING = { paddingX: 5, paddingY: 2.5 };
 
 /** Control characters become spaces, and consecutive blank lines become one. */
 function splitParagraphs(text) {
@@ -22,9 +23,11 @@ function splitParagraphs(text) {
 		.filter((paragraph, index, paragraphs) => paragraph !== '' || paragraphs[index - 1]);
 }
 
-function getLinePosition(paragraph, width, isRightAligned) {
-	if (RIGHT_TO_LEFT_START_PATTERN.test(paragraph)) return { x: width, direction: 'rtl' };
-	return isRightAligned ? { x: width, anchor: 'end' } : { x: 0 };
+function getLinePosition(paragraph, width, anchor) {
+	const direction = RIGHT_TO_LEFT_START_PATTERN.test(paragraph) ? 'rtl' : undefined;
+	if (anchor === 'middle') return { x: width / 2, anchor, direction };
+	if (direction) return { x: width, direction };
+	return { x: anchor === 'end' ? width : 0, anchor };
 }
 
 function createLine(text, style, position) {
@@ -36,16 +39,14 @@ function createLine(text, style, position) {
 }
 
 /** Returns a block per line, and none without `text`. No line of a paragraph is alone on a page. */
-export function layOutText(text, style, { width = CONTENT_WIDTH, isRightAligned } = {}) {
+export function layOutText(text, style, { width = CONTENT_WIDTH, anchor } = {}) {
 	return splitParagraphs(text ?? '').flatMap((paragraph) => {
 		const lines = wrapText(paragraph, style, width);
 		// A short right-to-left text, such as a name, stays beside the left-aligned text around it.
-		const usedWidth = lines.length > 1 || isRightAligned ? width : measureText(paragraph, style);
-		const position = getLinePosition(paragraph, usedWidth, isRightAligned);
-		return lines.map((line, index) => ({
-			...createLine(line, style, position),
-			keepsWithNext: lines.length > 1 && (index === 0 || index === lines.length - 2),
-		}));
+		const usedWidth = lines.length > 1 || anchor ? width : measureText(paragraph, style);
+		const position = getLinePosition(paragraph, usedWidth, anchor);
+		const blocks = lines.map((line) => createLine(line, style, position));
+		return keepEndsTogether(blocks, MIN_LINES_PER_PAGE);
 	});
 }
 
@@ -67,8 +68,9 @@ export function layOutCallout({ text, tone }) {
 export function createBadge({ label, tone }, maxWidth) {
 	const style = { ...TEXT_STYLES.cell, isBold: true, color: tone };
 	const paddingWidth = 2 * BADGE_PADDING.paddingX;
-	return createPanel(layOutText(label, style, { width: maxWidth - paddingWidth }), {
-		width: Math.min(measureText(label, style) + paddingWidth, maxWidth),
+	const width = Math.min(Math.ceil(measureText(label, style)) + 1, maxWidth - paddingWidth);
+	return createPanel(layOutText(label, style, { width, anchor: 'middle' }), {
+		width: width + paddingWidth,
 		color: `${tone}-surface`,
 		...BADGE_PADDING,
 	});
