@@ -8,6 +8,7 @@ import { createAuthenticate } from './auth/authenticate.js';
 import { createSessionRouter } from './auth/sessionRoutes.js';
 import { createSignInRouter } from './auth/signInRoutes.js';
 import { createDrugRouter } from './drugs/drugRoutes.js';
+import { createExportRouter } from './export/exportRoutes.js';
 import { createHealthRouter } from './health/healthRoutes.js';
 import { createHistoryRouter } from './history/historyRoutes.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
@@ -59,6 +60,7 @@ export function createApp(dependencies) {
 	app.use(createSyncRouter(dependencies));
 	app.use(createHistoryRouter(dependencies));
 	app.use(createAuditRouter(dependencies));
+	app.use(createExportRouter(dependencies));
 	app.use(createDrugRouter(dependencies));
 	app.use(createSubscriptionRouter(dependencies));
 

@@ -4,10 +4,13 @@ const FALLBACK_BASE_NAME = 'Curvalis';
 const SEPARATOR_PATTERN = /[\s\p{C}/\\:*?"<>|#%]+/gu;
 
 /** Returns a name that is valid on every file system and cannot be read as a path. */
-export function buildFileName(title, extension) {
+export function buildBaseName(title) {
 	const characters = [...title.replace(SEPARATOR_PATTERN, ' ').replace(/^[ .]+/, '')];
-	const baseName = characters.slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
-	return `${baseName || FALLBACK_BASE_NAME}.${extension}`;
+	return characters.slice(0, MAX_BASE_NAME_LENGTH).join('').trim() || FALLBACK_BASE_NAME;
+}
+
+export function buildFileName(title, extension) {
+	return `${buildBaseName(title)}.${extension}`;
 }
 
 /** Returns "Discharge letter" for "Discharge_letter.pdf". */

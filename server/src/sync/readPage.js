@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { ENTITY_NAMES } from '@curvalis/domain/entities';
 import { canViewEntity, filterRecord } from '@curvalis/domain/permissions/filterRecord';
-import { withTransaction } from '../database/withTransaction.js';
+import { withSnapshot } from '../database/withSnapshot.js';
 import { listSpaces } from '../spaces/spaceQueries.js';
 import { findSubscription } from '../subscriptions/subscriptionQueries.js';
 import {
@@ -58,8 +58,7 @@ async function appendSpace(client, page, { space, counter, position }) {
 
 /** Reads `{ spaces, subscription, records, cursor, hasMore }` after `cursor`, from one snapshot. */
 export function readPage(pool, userId, cursor) {
-	return withTransaction(pool, async (client) => {
-		await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+	return withSnapshot(pool, async (client) => {
 		const syncStates = await getSyncStates(client, userId);
 		const spaces = (await listSpaces(client, userId)).map((space) => ({
 			...space,

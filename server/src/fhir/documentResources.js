@@ -1,0 +1,61 @@
+import { buildReference, deriveId } from './elements.js';
+
+const buildLoincType = (code, text) => ({ coding: [{ system: 'http://loinc.org', code }], text });
+
+function buildTextAttachment(text) {
+	return { contentType: 'text/plain; charset=utf-8', data: Buffer.from(text).toString('base64') };
+}
+
+function buildDocumentReference(record, { attachment, encounterId, ...elements }) {
+	return {
+		resourceType: 'DocumentReference',
+		id: record.id,
+		status: 'current',
+		subject: buildReference(record.patientId),
+		date: record.createdAt,
+		author: [buildReference(record.authorId)],
+		...elements,
+		context: { encounter: [buildReference(encounterId)] },
+		content: [{ attachment }],
+	};
+}
+
+export function buildNoteDocument(note) {
+	return buildDocumentReference(note, {
+		type: buildLoincType('34109-9', 'Note'),
+		attachment: buildTextAttachment(note.text),
+	});
+}
+
+/** An Encounter has no element for a note. */
+export function buildConsultationDocument(consultation) {
+	return buildDocumentReference(consultation, {
+		id: deriveId('DocumentReference', consultation.id),
+		type: buildLoincType('11488-4', 'Consultation note'),
+		encounterId: consultation.id,
+		attachment: buildTextAttachment(consultation.note),
+	});
+}
+
+/** An open conflict holds the only current copy of the text that a concurrent edit replaced. */
+export function buildConflictDocument(conflict) {
+	const resource = buildDocumentReference(conflict, {
+		status: 'superseded',
+		type: { text: `Unmerged version of ${conflict.entity}.${conflict.field}` },
+		date: conflict.replacedWrittenAt,
+		author: [buildReference(conflict.replacedAuthorId)],
+		attachment: buildTextAttachment(conflict.replacedValue),
+	});
+	return { ...resource, context: { related: [buildReference(conflict.entityId)] } };
+}
+
+/** `content` is `{ data }` or `{ url }`. */
+export function buildFileDocument(attachment, { content, encounterId }) {
+	const { kind, title, mime, sizeBytes } = attachment;
+	return buildDocumentReference(attachment, {
+		type: { text: kind },
+		description: title,
+		encounterId,
+		attachment: { contentType: mime, size: sizeBytes, title, ...content },
+	});
+}
