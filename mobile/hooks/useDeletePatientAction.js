@@ -1,4 +1,5 @@
 import { RESTORE_PERIOD_DAYS } from '@curvalis/domain/sync/patientRestore';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -25,6 +26,9 @@ export function useDeletePatientAction(patient) {
 			}),
 			confirmLabel: t('common.delete'),
 			isDestructive: true,
+			alternativeLabel: t('dataExport.exportFirst'),
+			onAlternative: () =>
+				router.navigate({ pathname: '/export-patient', params: { patientId: patient.id } }),
 		});
 		if (!isConfirmed) return;
 		await deleteRecord('patient', patient);

@@ -28,6 +28,12 @@ export const MENU_ACTIONS = [
 		pathname: '/audit-log',
 		isPermitted: ({ isOwner }) => isOwner,
 	},
+	{
+		key: 'exportRecord',
+		icon: 'share-outline',
+		pathname: '/export-patient',
+		isPermitted: () => true,
+	},
 ];
 
 /** The bottom bar: the first permitted action is the wide button, and the others are under "+". */

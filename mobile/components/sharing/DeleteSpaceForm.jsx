@@ -51,6 +51,12 @@ export function DeleteSpaceForm({ space }) {
 							value={arePatientsLoaded ? String(patientCount) : t('common.loading')}
 						/>
 						<ListRow title={t('sharing.members.title')} value={String(space.memberCount)} />
+						<ListRow
+							tone="tint"
+							hasChevron
+							title={t('dataExport.exportFirst')}
+							onPress={() => router.navigate('/export-space')}
+						/>
 					</GroupedCard>
 				</Section>
 				<FormField

@@ -47,6 +47,15 @@ export function OwnerSettings({ space }) {
 				</GroupedCard>
 			</Section>
 			<SentInvitations spaceId={space.id} />
+			<Section>
+				<GroupedCard>
+					<ListRow
+						icon="share-outline"
+						title={t('dataExport.space.title')}
+						onPress={() => router.navigate('/export-space')}
+					/>
+				</GroupedCard>
+			</Section>
 			<OwnershipSection spaceId={space.id} members={members} />
 			<Section>
 				<Card>

@@ -6,6 +6,7 @@ import checkIn from './checkIn.json';
 import common from './common.json';
 import conflicts from './conflicts.json';
 import consultations from './consultations.json';
+import dataExport from './dataExport.json';
 import deletion from './deletion.json';
 import documents from './documents.json';
 import errors from './errors.json';
@@ -39,6 +40,7 @@ export const en = {
 	common,
 	conflicts,
 	consultations,
+	dataExport,
 	deletion,
 	documents,
 	errors,
