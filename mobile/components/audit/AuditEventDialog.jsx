@@ -1,38 +1,19 @@
 import { isReceivedLate } from '@curvalis/domain/audit/eventTimes';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PatientAvatar } from '@/components/patients/PatientAvatar';
+import { EventPatientRow, EventRecordRow } from '@/components/audit/EventTargetRows';
 import { AccessOverview } from '@/components/sharing/AccessOverview';
 import { Avatar } from '@/components/ui/Avatar';
 import { BottomDialog } from '@/components/ui/BottomDialog';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useAuditPatient } from '@/hooks/useAuditPatient';
-import { useRecord } from '@/hooks/useRecord';
 import { useServices } from '@/hooks/useServices';
 import { formatActorName, formatAuditAction, formatChangedFields } from '@/lib/formatAudit';
-import { formatDate, formatDateTime } from '@/lib/formatDate';
-import { formatPatientName } from '@/lib/formatPatient';
-
-function EventPatientRow({ patient, onOpen }) {
-	const { t } = useTranslation();
-	const isActive = Boolean(useRecord('patient', patient.id));
-	return (
-		<ListRow
-			leading={<PatientAvatar patient={patient} />}
-			title={formatPatientName(patient)}
-			subtitle={patient.birthDate && formatDate(patient.birthDate)}
-			value={isActive ? undefined : t('audit.details.deleted')}
-			onPress={isActive ? onOpen : undefined}
-		/>
-	);
-}
+import { formatDateTime } from '@/lib/formatDate';
 
 export function AuditEventDialog({ event, onClose }) {
 	const { t } = useTranslation();
 	const now = useServices().clock.now();
-	const patient = useAuditPatient(event);
 	const { occurredAt, receivedAt, access } = event;
 	const actorName = formatActorName(event);
 	const details = {
@@ -42,11 +23,6 @@ export function AuditEventDialog({ event, onClose }) {
 		role: access && t(`spaces.roles.${access.role}`),
 	};
 
-	function openPatient() {
-		onClose();
-		router.navigate(`/patient/${patient.id}`);
-	}
-
 	return (
 		<BottomDialog isOpen title={formatAuditAction(event)} onClose={onClose}>
 			<GroupedCard>
@@ -55,7 +31,8 @@ export function AuditEventDialog({ event, onClose }) {
 					title={actorName}
 					subtitle={event.actorEmail ?? t('audit.details.accountDeleted')}
 				/>
-				{patient ? <EventPatientRow patient={patient} onOpen={openPatient} /> : null}
+				{event.patientId ? <EventPatientRow event={event} onNavigate={onClose} /> : null}
+				{event.entity ? <EventRecordRow event={event} onNavigate={onClose} /> : null}
 			</GroupedCard>
 			<GroupedCard>
 				{Object.entries(details).map(([key, value]) =>

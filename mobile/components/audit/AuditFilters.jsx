@@ -7,7 +7,6 @@ import { fetchAuditActors } from '@/api/auditApi';
 import { FilterButton } from '@/components/audit/FilterButton';
 import { DateField } from '@/components/ui/DateField';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { AUDIT_KIND_STYLES } from '@/constants/auditKinds';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useCurrentSpaceId } from '@/hooks/useCurrentSpaceId';
 import { useSharingQuery } from '@/hooks/useSharingQuery';
@@ -20,7 +19,6 @@ function KindFilter({ filter, onChange }) {
 	const { t } = useTranslation();
 	const options = [null, ...AUDIT_KINDS].map((kind) => ({
 		key: kind ?? 'all',
-		icon: kind ? AUDIT_KIND_STYLES[kind].icon : 'list-outline',
 		title: t(kind ? `audit.kinds.${kind}` : 'audit.filters.allKinds'),
 		isSelected: kind === filter.kind,
 		onSelect: () => onChange({ ...filter, kind }),
@@ -37,7 +35,6 @@ function MemberFilter({ filter, onChange }) {
 	});
 	const options = [null, ...actors].map((actor) => ({
 		key: actor?.userId ?? 'everyone',
-		icon: actor ? 'person-outline' : 'people-outline',
 		title: actor ? formatMemberName(actor) : t('audit.filters.everyone'),
 		value: actor && !actor.isMember ? t('common.formerMember') : undefined,
 		isSelected: actor?.userId === filter.actor?.userId,

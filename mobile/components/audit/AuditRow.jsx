@@ -1,16 +1,23 @@
 import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
-import { AUDIT_KIND_STYLES } from '@/constants/auditKinds';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useAuditPatient } from '@/hooks/useAuditPatient';
 import { formatActorName, formatAuditAction } from '@/lib/formatAudit';
 import { formatTime } from '@/lib/formatDate';
 import { formatPatientLabel } from '@/lib/formatPatient';
 
+const KIND_STYLES = {
+	opening: { icon: 'eye-outline', tone: 'tint' },
+	change: { icon: 'create-outline', tone: 'success' },
+	download: { icon: 'download-outline', tone: 'tint' },
+	export: { icon: 'share-outline', tone: 'warning' },
+	membership: { icon: 'people-outline', tone: 'neutral' },
+};
+
 function getEventStyle({ kind, action, entity }) {
 	if (action === 'record_deleted') return { icon: 'trash-outline', tone: 'destructive' };
-	const style = AUDIT_KIND_STYLES[kind];
+	const style = KIND_STYLES[kind];
 	return kind === 'change' ? { ...style, icon: ENTITY_ICONS[entity] } : style;
 }
 

@@ -4,35 +4,25 @@ import { twMerge } from 'tailwind-merge';
 import { BottomDialog } from '@/components/ui/BottomDialog';
 import { GroupedCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 
 /**
  * A chip that shows `valueLabel`, or `label` while the filter is off, and opens `options` above
- * `children`. An option is `{ key, isSelected, onSelect }` and the props of its ListRow.
+ * `children`. An option is `{ key, onSelect }` and the props of its RadioRow.
  */
 export function FilterButton({ label, valueLabel, options, children }) {
 	const { haptics } = useServices();
 	const [isOpen, setIsOpen] = useState(false);
 
-	function renderOption({ key, isSelected, onSelect, ...rowProps }) {
+	function renderOption({ key, onSelect, ...rowProps }) {
 		function selectOption() {
 			haptics.notifySelection();
 			setIsOpen(false);
 			onSelect();
 		}
-		return (
-			<ListRow
-				key={key}
-				role="radio"
-				aria-checked={isSelected}
-				trailing={isSelected ? <Icon name="checkmark" color="tint" /> : null}
-				hasChevron={false}
-				onPress={selectOption}
-				{...rowProps}
-			/>
-		);
+		return <RadioRow key={key} onPress={selectOption} {...rowProps} />;
 	}
 
 	return (

@@ -25,8 +25,9 @@ function RecordOpening({ spaceId, entity, recordId }) {
 }
 
 /**
- * Records an opening of each patient that a screen's route `params` lead to, through `patientId`,
- * `noteId` or any other `<entity>Id`, whenever the screen becomes visible.
+ * Records an opening of each patient that `params` lead to, through `patientId`, `noteId` or any
+ * other `<entity>Id`, whenever the screen becomes visible. AppStack renders one for each route, so
+ * a screen adds its own only for a patient who is not in its route's parameters.
  */
 export function OpeningRecorder({ params = {} }) {
 	const currentSpaceId = useCurrentSpaceId();

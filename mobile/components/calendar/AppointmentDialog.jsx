@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { OpeningRecorder } from '@/components/audit/OpeningRecorder';
 import { BottomDialog } from '@/components/ui/BottomDialog';
 import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
@@ -53,6 +54,7 @@ export function AppointmentDialog({ appointmentId, canOpenRecord = false, onClos
 
 	return (
 		<BottomDialog title={patientLabel} isOpen onClose={onClose}>
+			<OpeningRecorder params={{ patientId }} />
 			<GroupedCard>
 				<ListRow
 					icon="time-outline"

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { OpeningRecorder } from '@/components/audit/OpeningRecorder';
 import { EvaluationFormBody } from '@/components/evaluationForm/EvaluationFormBody';
 import { IdentityMismatchDialog } from '@/components/evaluationForm/IdentityMismatchDialog';
 import { PatientStep } from '@/components/evaluationForm/PatientStep';
@@ -90,6 +91,7 @@ export function EvaluationForm({
 			isSaving={save.isRunning}
 			error={save.error ?? checkInStart.error}
 		>
+			<OpeningRecorder params={{ patientId: chosenPatientId }} />
 			<EvaluationFormBody
 				ref={bodyRef}
 				target={target}

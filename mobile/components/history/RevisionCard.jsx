@@ -79,9 +79,19 @@ function RevisionByline({ revision, isLatest }) {
 
 /** One version of a record: the first in full, and a later one as what it changed. */
 export function RevisionCard({ entity, revision, isLatest }) {
+	const { t } = useTranslation();
 	const getFieldRows = useFieldRows();
-	const rows = getFieldRows(entity, revision.values);
-	const previousRows = getFieldRows(entity, { ...revision.values, ...revision.previousValues });
+
+	/** The three states of the allergies share one row, so that a change between two reads as one. */
+	function listRows({ hasNoKnownAllergies, ...values }) {
+		const allergies = hasNoKnownAllergies
+			? [t('fields.labels.hasNoKnownAllergies')]
+			: values.allergies;
+		return getFieldRows(entity, { ...values, allergies });
+	}
+
+	const rows = listRows(revision.values);
+	const previousRows = listRows({ ...revision.values, ...revision.previousValues });
 	const hasDifferences = !isEqual(rows, previousRows);
 
 	return (

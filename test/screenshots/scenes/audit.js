@@ -22,6 +22,9 @@ export const scenes = [
 			await pressButton(page, 'Close');
 			await pressButton(page, /^Dates/);
 			await capture('dates');
+			await pressButton(page, /^From/);
+			await capture('calendar');
+			await pressButton(page, 'Close');
 			await page.getByRole('radio', { name: 'Last 7 days' }).click();
 			await chooseFilter(page, 'Member', 'Amira Benali');
 			await capture('filtered');
@@ -38,6 +41,15 @@ export const scenes = [
 			await page.getByText('Opened the record').first().waitFor();
 			await capture('list');
 			await page.getByRole('button', { name: 'Added a note' }).first().click();
+		},
+	},
+	{
+		name: 'last-page',
+		location: '/audit-log',
+		async run({ page }) {
+			await page.getByText('Invited noah').hover();
+			while (!(await page.getByText('Nobody can edit').isVisible()))
+				await page.mouse.wheel(0, 2000);
 		},
 	},
 	{
