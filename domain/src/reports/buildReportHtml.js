@@ -7,7 +7,7 @@ import {
 	createPatientPanel,
 	createRunningHeader,
 } from './layout/layOutStationery.js';
-import { layOutCallout, layOutText } from './layout/layOutText.js';
+import { layOutCallout, layOutParagraphs, layOutText } from './layout/layOutText.js';
 import { paginate } from './layout/paginate.js';
 import {
 	CONTENT_HEIGHT,
@@ -41,7 +41,7 @@ function layOutLetter(letter) {
 	const { patient, banners, message, sections, formatContinuedTitle } = letter;
 	const body = [
 		...banners.flatMap((banner) => addSpaceBefore(7, layOutCallout(banner))),
-		...addSpaceBefore(18, layOutText(message, TEXT_STYLES.body)),
+		...addSpaceBefore(18, layOutParagraphs(message, TEXT_STYLES.body)),
 		...sections.flatMap((section) => layOutSection(section, formatContinuedTitle)),
 	];
 	const signedBody = [

@@ -31,7 +31,7 @@ function formatRow(item, { template, evaluation: { answers } }) {
 /** Gives more width to the column with the longer texts, within limits that suit the headers. */
 function getColumnWeight(rows, columnIndex) {
 	const meanLength = meanBy(rows, (row) => row[columnIndex].text.length);
-	return clamp(meanLength, 28, 60);
+	return clamp(meanLength, 25, 60);
 }
 
 /** The header is repeated on each page, where its date tells which evaluation continues. */
@@ -42,7 +42,7 @@ export function formatAnswerTable(result) {
 	const columns = [
 		{ title: i18n.t('reports.letter.item'), weight: getColumnWeight(rows, 0) },
 		{ title: i18n.t('reports.letter.answerOn', { date }), weight: getColumnWeight(rows, 1) },
-		hasPoints && { title: i18n.t('reports.letter.points'), weight: 10, anchor: 'end' },
+		hasPoints && { title: i18n.t('reports.letter.points'), weight: 8, anchor: 'end' },
 	].filter(Boolean);
 	return { type: 'table', columns, rows: rows.map((row) => row.slice(0, columns.length)) };
 }

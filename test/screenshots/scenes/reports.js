@@ -64,5 +64,6 @@ export const scenes = [
 	{
 		name: 'missing-evaluation',
 		location: `${getReportLocation('moreau')}&evaluationId=${getSeedId('evaluation', 'missing')}`,
+		run: ({ page }) => page.getByText('This evaluation is not available').waitFor(),
 	},
 ];

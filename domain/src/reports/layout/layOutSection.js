@@ -9,15 +9,18 @@ import {
 import { layOutPhotos } from './layOutPhotos.js';
 import { layOutResult } from './layOutResult.js';
 import { layOutTable } from './layOutTable.js';
-import { layOutCallout, layOutText, shortenToLine } from './layOutText.js';
+import { layOutCallout, layOutParagraphs, layOutText, shortenToLine } from './layOutText.js';
 import { CONTENT_WIDTH, TEXT_STYLES } from './styles.js';
 
 const SECTION_GAP = 20;
 const CONTINUED_TITLE_WIDTH = CONTENT_WIDTH * 0.75;
 
 const ELEMENT_TYPES = {
-	paragraph: { spaceBefore: 5, layOut: ({ text }) => layOutText(text, TEXT_STYLES.body) },
-	lines: { spaceBefore: 4, layOut: ({ text }) => keepTogether(layOutText(text, TEXT_STYLES.body)) },
+	paragraph: { spaceBefore: 5, layOut: ({ text }) => layOutParagraphs(text, TEXT_STYLES.body) },
+	lines: {
+		spaceBefore: 4,
+		layOut: ({ text }) => keepTogether(layOutParagraphs(text, TEXT_STYLES.body)),
+	},
 	subheading: {
 		spaceBefore: 12,
 		layOut: ({ text }) => keepWithNext(layOutText(text, TEXT_STYLES.subheading)),
@@ -37,7 +40,7 @@ function layOutElement(element) {
 function layOutBody(elements, footnote) {
 	const blocks = elements.flatMap(layOutElement);
 	if (!footnote) return blocks;
-	const footnoteLines = keepTogether(layOutText(footnote, TEXT_STYLES.caption));
+	const footnoteLines = keepTogether(layOutParagraphs(footnote, TEXT_STYLES.caption));
 	return [...keepLastWithNext(blocks), ...addSpaceBefore(6, footnoteLines)];
 }
 
@@ -51,10 +54,11 @@ export function layOutSection({ title, subtitle, elements, footnote }, formatCon
 	const shortTitle = shortenToLine(title, TEXT_STYLES.subheading, CONTINUED_TITLE_WIDTH);
 	const continuedTitle = layOutText(formatContinuedTitle(shortTitle), {
 		...TEXT_STYLES.subheading,
+		lineHeight: 20,
 		color: 'tint',
 	});
 	return [
 		...addSpaceBefore(SECTION_GAP, keepWithNext(heading)),
-		...addContinuation(addSpaceBefore(SECTION_GAP, continuedTitle), layOutBody(elements, footnote)),
+		...addContinuation(addSpaceBefore(14, continuedTitle), layOutBody(elements, footnote)),
 	];
 }

@@ -8,7 +8,7 @@ import {
 	keepEndsTogether,
 	stackBlocks,
 } from './blocks.js';
-import { layOutText, MAX_BLOCK_LINE_COUNT } from './layOutText.js';
+import { layOutParagraphs, MAX_BLOCK_LINE_COUNT } from './layOutText.js';
 import { CONTENT_WIDTH, TEXT_STYLES } from './styles.js';
 
 const COLUMN_GAP = 10;
@@ -30,7 +30,7 @@ function positionColumns(columns) {
 function layOutRow(cells, columns, { style, ruleColor }) {
 	const cellColumns = cells.map(({ text, ...cellStyle }, index) => ({
 		x: columns[index].x,
-		blocks: layOutText(text, { ...style, ...cellStyle }, columns[index]),
+		blocks: layOutParagraphs(text, { ...style, ...cellStyle }, columns[index]),
 	}));
 	const rule = createRule({ width: CONTENT_WIDTH, color: ruleColor, spaceBefore: ROW_PADDING });
 	const lineCount = Math.max(...cellColumns.map(({ blocks }) => blocks.length));

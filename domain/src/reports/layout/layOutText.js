@@ -38,16 +38,25 @@ function createLine(text, style, position) {
 	};
 }
 
-/** Returns a block per line, and none without `text`. No line of a paragraph is alone on a page. */
-export function layOutText(text, style, { width = CONTENT_WIDTH, anchor } = {}) {
-	return splitParagraphs(text ?? '').flatMap((paragraph) => {
-		const lines = wrapText(paragraph, style, width);
-		// A short right-to-left text, such as a name, stays beside the left-aligned text around it.
-		const usedWidth = lines.length > 1 || anchor ? width : measureText(paragraph, style);
-		const position = getLinePosition(paragraph, usedWidth, anchor);
-		const blocks = lines.map((line) => createLine(line, style, position));
-		return keepEndsTogether(blocks, MIN_LINES_PER_PAGE);
-	});
+function layOutParagraph(paragraph, style, { width = CONTENT_WIDTH, anchor } = {}) {
+	const lines = wrapText(paragraph, style, width);
+	// A short right-to-left text, such as a name, stays beside the left-aligned text around it.
+	const usedWidth = lines.length > 1 || anchor ? width : measureText(paragraph, style);
+	const position = getLinePosition(paragraph, usedWidth, anchor);
+	const blocks = lines.map((line) => createLine(line, style, position));
+	return keepEndsTogether(blocks, MIN_LINES_PER_PAGE);
+}
+
+/** Returns a block per line, and none without `text`. `column` is `{ width, anchor }`. */
+export function layOutParagraphs(text, style, column) {
+	return splitParagraphs(text ?? '').flatMap((paragraph) =>
+		layOutParagraph(paragraph, style, column),
+	);
+}
+
+/** Like `layOutParagraphs`, without line breaks: the length of a name or label bounds its height. */
+export function layOutText(text, style, column) {
+	return layOutParagraphs(splitParagraphs(text ?? '').join(' '), style, column);
 }
 
 /** Returns the first line of `text`, with an ellipsis if there is more. */
