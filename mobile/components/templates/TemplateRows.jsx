@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/useServices';
@@ -30,19 +29,16 @@ export function TemplateRow({ template }) {
 		t('templates.version', { version }),
 		t('scores.itemCount', { count: items.length }),
 		isCheckIn && t('templates.checkIn'),
+		!versionNumber && t('sync.pendingMark'),
 	];
+	const icon = versionNumber ? 'clipboard-outline' : 'cloud-upload-outline';
 	return (
 		<ListRow
 			leading={
-				archivedAt ? (
-					<Avatar icon="archive-outline" tone="neutral" />
-				) : (
-					<Avatar icon="clipboard-outline" />
-				)
+				archivedAt ? <Avatar icon="archive-outline" tone="neutral" /> : <Avatar icon={icon} />
 			}
 			title={title}
 			subtitle={details.filter(Boolean).join(' · ')}
-			trailing={versionNumber ? null : <PendingBadge />}
 			onPress={() => openTemplate(template)}
 		/>
 	);
