@@ -1,6 +1,6 @@
-import { use } from 'react';
+import { createContext, use } from 'react';
 
-import { ClientContext } from '@/components/providers/ClientProvider';
+export const ClientContext = createContext(null);
 
 export function useClient() {
 	return use(ClientContext);

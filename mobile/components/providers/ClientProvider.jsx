@@ -1,10 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { ClientContext } from '@/hooks/useClient';
 import { useServices } from '@/hooks/useServices';
 import { createClient } from '@/sync/createClient';
-
-export const ClientContext = createContext(null);
 
 function createQueryClient() {
 	// A failed request shows its error and a retry button at once, instead of a long wait.
