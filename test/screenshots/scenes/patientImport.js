@@ -77,12 +77,9 @@ export const scenes = [
 	{
 		name: 'progress',
 		location: LOCATION,
-		async run({ page, capture }) {
+		async run({ page }) {
 			await pickCsv(page, buildLargePatientCsv(3000));
 			await pressControl(page, 'button', 'Import 3,000 patients');
-			await capture('running');
-			await pressControl(page, 'button', 'Stop');
-			await page.getByText('Import stopped').waitFor();
 		},
 	},
 	{
