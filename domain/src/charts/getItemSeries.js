@@ -1,23 +1,10 @@
+import { SHARED_ITEM_UNITS } from '../catalogue/sharedItems.js';
 import { getGroupKey } from '../evaluations/groupEvaluations.js';
 import { getSiteLabel } from '../evaluations/site.js';
 import { compareByClinicalDate } from '../patients/clinicalOrder.js';
 import { hasTotal, listSummedItems } from '../scoring/scales.js';
 
-/** Item keys that mean the same measurement in every template. */
-export const SHARED_ITEM_KEYS = new Set([
-	'weight',
-	'height',
-	'systolic',
-	'diastolic',
-	'heartRate',
-	'creatinine',
-	'sodium',
-	'chloride',
-	'bicarbonate',
-	'ast',
-	'alt',
-	'platelets',
-]);
+const SHARED_ITEM_KEYS = new Set(Object.keys(SHARED_ITEM_UNITS));
 
 function isItemEqualToTotal(item, template) {
 	if (template.formula) return template.formula === item.key;

@@ -36,6 +36,16 @@ test('no two specialties hold the same template id', () => {
 	expect(fileNames.filter((name, index) => fileNames.indexOf(name) !== index)).toEqual([]);
 });
 
+test('no two templates have the same abbreviation', () => {
+	const templates = templatePaths.map((templatePath) => readJson(TEMPLATE_DIRECTORY, templatePath));
+	const namesById = new Map(
+		templates.map(({ id, abbreviation, title }) => [id, abbreviation ?? title]),
+	);
+	const names = [...namesById.values()];
+
+	expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
+});
+
 // Each test reads its own file, so that one malformed file does not hide the other results.
 describe.each(templatePaths)('%s', (templatePath) => {
 	const readTemplate = () => readJson(TEMPLATE_DIRECTORY, templatePath);

@@ -5,24 +5,9 @@ import { getScoreLimits } from '../../scoring/getScoreRange.js';
 import { parseExpression } from '../../scoring/parseExpression.js';
 import { hasTotal, listScales, listSummedItems } from '../../scoring/scales.js';
 import { scoreEvaluation } from '../../scoring/scoreEvaluation.js';
+import { SHARED_ITEM_UNITS } from '../sharedItems.js';
 
 const SAMPLE_COUNT = 60;
-
-const SHARED_KEY_UNITS = {
-	age: 'years',
-	weight: 'kg',
-	height: 'cm',
-	systolic: 'mmHg',
-	diastolic: 'mmHg',
-	heartRate: 'bpm',
-	creatinine: 'µmol/L',
-	sodium: 'mmol/L',
-	chloride: 'mmol/L',
-	bicarbonate: 'mmol/L',
-	ast: 'U/L',
-	alt: 'U/L',
-	platelets: '10⁹/L',
-};
 
 function listExpressionKeys(expressions) {
 	return expressions.filter(Boolean).flatMap((expression) => parseExpression(expression).keys);
@@ -68,7 +53,7 @@ function findItemViolations(template) {
 	const scoredKeys = listScoredKeys(template);
 	return template.items.flatMap((item) => {
 		const violations = [];
-		const sharedUnit = SHARED_KEY_UNITS[item.key];
+		const sharedUnit = SHARED_ITEM_UNITS[item.key];
 		if (sharedUnit && (item.type !== 'number' || item.unit !== sharedUnit)) {
 			violations.push(`a shared key must be a number in ${sharedUnit}`);
 		}
