@@ -18,3 +18,5 @@ export const SHARED_ITEM_UNITS = {
 	alt: 'U/L',
 	platelets: '10⁹/L',
 };
+
+export const SHARED_ITEM_KEYS = new Set(Object.keys(SHARED_ITEM_UNITS));

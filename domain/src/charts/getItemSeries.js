@@ -1,10 +1,8 @@
-import { SHARED_ITEM_UNITS } from '../catalogue/sharedItems.js';
+import { SHARED_ITEM_KEYS } from '../catalogue/sharedItems.js';
 import { getGroupKey } from '../evaluations/groupEvaluations.js';
 import { getSiteLabel } from '../evaluations/site.js';
 import { compareByClinicalDate } from '../patients/clinicalOrder.js';
 import { hasTotal, listSummedItems } from '../scoring/scales.js';
-
-const SHARED_ITEM_KEYS = new Set(Object.keys(SHARED_ITEM_UNITS));
 
 function isItemEqualToTotal(item, template) {
 	if (template.formula) return template.formula === item.key;

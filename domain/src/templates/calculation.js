@@ -1,5 +1,5 @@
 import omit from 'lodash/omit.js';
-import { SHARED_ITEM_KEYS } from '../charts/getItemSeries.js';
+import { SHARED_ITEM_KEYS } from '../catalogue/sharedItems.js';
 import { PREFILLED_ITEM_KEYS } from '../evaluations/getPrefills.js';
 import { TOTAL_KEY } from '../scoring/buildScope.js';
 import { parseExpression } from '../scoring/parseExpression.js';
