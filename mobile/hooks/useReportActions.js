@@ -12,7 +12,7 @@ import { showErrorToast } from '@/lib/toast';
  * Returns `{ canSave, isSaved, saving, sharing }` for the `pdf` of `report`. The last two are
  * results of `useAsyncAction`. Sharing saves first, if the user may add documents.
  */
-export function useReportActions({ report, pdf, consultationId, onComplete }) {
+export function useReportActions({ report, pdf, consultationId, onSaved }) {
 	const { haptics } = useServices();
 	const { canEdit } = usePermissions();
 	const { createAttachment } = useRecordActions();
@@ -32,7 +32,7 @@ export function useReportActions({ report, pdf, consultationId, onComplete }) {
 		if (savedAttachment) return savedAttachment;
 		const attachment = await createAttachment(values, pdf.bytes);
 		setSavedAttachment(attachment);
-		onComplete();
+		onSaved();
 		if (canEdit('consultations')) await linkRecord('attachment', attachment.id);
 		haptics.notifySuccess();
 		return attachment;
@@ -41,7 +41,6 @@ export function useReportActions({ report, pdf, consultationId, onComplete }) {
 	async function shareReport() {
 		const attachment = canSave ? await saveReport() : { ...values, id: report.id };
 		await shareAttachment(attachment, pdf.bytes);
-		onComplete();
 	}
 
 	return {

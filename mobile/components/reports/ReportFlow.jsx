@@ -39,7 +39,7 @@ export function ReportFlow({ patient, items, consultationId, evaluationId }) {
 				report={report}
 				consultationId={consultationId}
 				onEdit={() => setReport(null)}
-				onComplete={() => setBaseSelection(selection)}
+				onSaved={() => setBaseSelection(selection)}
 			/>
 		);
 	}

@@ -17,6 +17,12 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { listItemRows } from '@/lib/reports/itemRows';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
+const KEYBOARD_OFFSET = 24;
+
+/** Keeps a text field in the header above the keyboard. */
+function renderScrollView(props) {
+	return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
 
 function HiddenSectionsNotice() {
 	const { t } = useTranslation();
@@ -92,7 +98,7 @@ export function ReportItemList({ items, recordIds, onChange, header }) {
 				renderItem={renderRow}
 				ListHeaderComponent={header}
 				ListFooterComponent={HiddenSectionsNotice}
-				renderScrollComponent={KeyboardAwareScrollView}
+				renderScrollComponent={renderScrollView}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="on-drag"
 				contentContainerStyle={CONTENT_STYLE}

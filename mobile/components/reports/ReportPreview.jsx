@@ -49,8 +49,8 @@ function PreviewBody({ report, onEdit, ...actionProps }) {
 	);
 }
 
-/** Prints `report` and shows its pages. `onComplete` is called once it is saved or shared. */
-export function ReportPreview({ report, consultationId, onEdit, onComplete }) {
+/** Prints `report` and shows its pages. */
+export function ReportPreview({ report, consultationId, onEdit, onSaved }) {
 	const { t } = useTranslation();
 	const patientLabel = usePatientLabel(report.patient.id);
 	return (
@@ -67,7 +67,7 @@ export function ReportPreview({ report, consultationId, onEdit, onComplete }) {
 					report={report}
 					consultationId={consultationId}
 					onEdit={onEdit}
-					onComplete={onComplete}
+					onSaved={onSaved}
 				/>
 			</View>
 		</Screen>

@@ -46,8 +46,15 @@ export const scenes = [
 		location: getReportLocation('weiss'),
 		async run({ page, capture }) {
 			await page.getByRole('switch', { name: 'Name and birth date' }).click();
-			await capture('pseudonym');
+			await pressButton(page, 'Preview report');
+			await capture('nothing-selected');
+			await page.getByLabel('Covering message').pressSequentially('The ulcer is healing well.');
+			await pressButton(page, 'Select all: Photos');
+			await capture('message');
 			await scrollToEnd(page);
+			await capture('photos');
+			await pressButton(page, 'Preview report');
+			await waitForPdf(page);
 		},
 	},
 	{
