@@ -13,13 +13,16 @@ const REMARKS = /\([^()]*\)|\[[^[\]]*\]|\b(dd|mm|jj|yyyy|aaaa)\b|['’]s\b|\d/gi
 const PATIENT_AFFIX = /^patient|(du)?patient$/;
 const CONTACT_QUALIFIERS =
 	/\b(home|work|main|primary|line|number|no|num|numero|n|de|fixe|domicile|travail)\b/g;
-const ALLERGY_WORDS = /^allergies |^(known|drug|food|medication|other) allerg(y|ies)$| allergies$/;
+const ALLERGY_WORDS =
+	/^allergies (and|et|alerts|intolerances|reactions|connues|medicamenteuses|alimentaires)\b|^(known|drug|food|medication|other) allergy$| allergies$/;
+const FOOD_WORDS = /^food|alimentaire/i;
 const OTHER_CONTACT_WORDS = /\b(phone|telephone|tel|emergency contact|kin|urgence|prevenir)\b/;
 
 /** Returns the keys of `header` as written, then without remarks such as "(DD/MM/YYYY)" or "2". */
 function listHeaderKeys(header) {
-	const plainKey = createWordKey(header.replace(REMARKS, ''));
-	return [createWordKey(header), plainKey, plainKey.replace(PATIENT_AFFIX, '')];
+	const name = header.replace('#', ' number');
+	const plainKey = createWordKey(name.replace(REMARKS, ''));
+	return [createWordKey(name), plainKey, plainKey.replace(PATIENT_AFFIX, '')];
 }
 
 function findRank(knownKeys, headerKeys) {
@@ -92,11 +95,12 @@ function listColumnIndexes(columnFields, field) {
 	return [...columnFields.keys()].filter((index) => columnFields[index] === field);
 }
 
-/** Returns the indexes of the allergy columns, "Allergy 1" before "Allergy 2". */
-export function listAllergyIndexes(headers, columnFields) {
-	return sortBy(listColumnIndexes(columnFields, 'allergies'), (index) =>
+/** Returns the allergy columns as `{ index, isFoodOnly }`, "Allergy 1" before "Allergy 2". */
+export function listAllergyColumns(headers, columnFields) {
+	const indexes = sortBy(listColumnIndexes(columnFields, 'allergies'), (index) =>
 		createWordKey(headers[index]),
 	);
+	return indexes.map((index) => ({ index, isFoodOnly: FOOD_WORDS.test(headers[index]) }));
 }
 
 /**

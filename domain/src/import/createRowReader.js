@@ -2,7 +2,7 @@ import { unescapeCsvCell } from '../csv/formatCsv.js';
 import { createPatientSchema } from '../schemas/patient.js';
 import { parseAllergyCell } from './allergyCells.js';
 import { readBirthDate } from './birthDates.js';
-import { listAllergyIndexes, listContactColumns } from './columns.js';
+import { listAllergyColumns, listContactColumns } from './columns.js';
 import { createWordKey } from './listWords.js';
 
 /** Longer than any valid field. It bounds the work that one cell can cause. */
@@ -44,10 +44,16 @@ function readName(getCell) {
 	return parts.length === 2 ? { lastName: parts[0], firstName: parts[1] } : null;
 }
 
-function readAllergies(allergyCells, noKnownAllergiesCell) {
-	const values = parseAllergyCell(allergyCells.filter(Boolean).join('\n'));
-	const isDenied = values.allergies.length === 0 && AFFIRMATIONS.test(noKnownAllergiesCell);
-	return isDenied ? { ...values, hasNoKnownAllergies: true } : values;
+function readAllergies(cells, allergyColumns, noKnownAllergiesCell) {
+	const columns = allergyColumns.map(({ index, isFoodOnly }) => ({
+		...parseAllergyCell(cells[index]),
+		isFoodOnly,
+	}));
+	const allergies = columns.flatMap((column) => column.allergies);
+	const isDenied =
+		AFFIRMATIONS.test(noKnownAllergiesCell) ||
+		columns.some(({ hasNoKnownAllergies, isFoodOnly }) => hasNoKnownAllergies && !isFoodOnly);
+	return { allergies, hasNoKnownAllergies: isDenied && allergies.length === 0 };
 }
 
 function joinContacts(cells, contactColumns) {
@@ -61,7 +67,7 @@ function joinContacts(cells, contactColumns) {
 export function createRowReader({ headers, maxCellCount }, options) {
 	const { columnFields, currentDate } = options;
 	const schema = createPatientSchema(currentDate);
-	const allergyIndexes = listAllergyIndexes(headers, columnFields);
+	const allergyColumns = listAllergyColumns(headers, columnFields);
 	const contactColumns = listContactColumns(headers, columnFields);
 
 	function readCells(cells) {
@@ -77,13 +83,12 @@ export function createRowReader({ headers, maxCellCount }, options) {
 		if (ROUNDED_NUMBER.test(getCell('recordNumber')))
 			return buildError('rounded_number', 'recordNumber');
 
-		const allergyCells = allergyIndexes.map((index) => cells[index]);
 		const { data, error } = schema.safeParse({
 			...name,
 			birthDate: birthDate.value,
 			sex,
 			recordNumber: getCell('recordNumber'),
-			...readAllergies(allergyCells, getCell('hasNoKnownAllergies')),
+			...readAllergies(cells, allergyColumns, getCell('hasNoKnownAllergies')),
 			contacts: joinContacts(cells, contactColumns),
 		});
 		return error ? buildError(error.issues[0].message, error.issues[0].path[0]) : { patient: data };

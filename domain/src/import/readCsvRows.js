@@ -4,8 +4,18 @@ import Papa from 'papaparse';
 /** Papa Parse reads a quotation mark after a space as text, which splits `a, "b, c"` in three. */
 function removeSpacesBeforeQuotes(text, delimiter) {
 	if (!text.includes(' "')) return text;
-	const quotedCell = new RegExp(`(^|${escapeRegExp(delimiter)}) *((?:"[^"]*")+)`, 'gm');
+	// An unbounded repetition would overflow the stack on a file of quotation marks.
+	const quotedCell = new RegExp(`(^|${escapeRegExp(delimiter)}) *((?:"[^"]*"){1,9999})`, 'gm');
 	return text.replace(quotedCell, '$1$2');
+}
+
+/** A spreadsheet can save a million empty rows below the data. */
+function removeTrailingEmptyRows(text, { delimiter, newline }) {
+	const blankCharacters = `${delimiter} \r\n`;
+	let index = text.length;
+	while (index > 0 && blankCharacters.includes(text[index - 1])) index -= 1;
+	const lineEnd = text.indexOf(newline, index);
+	return lineEnd === -1 ? text : text.slice(0, lineEnd + 1);
 }
 
 /**
@@ -17,7 +27,8 @@ export function readCsvRows(text, { delimiter, newline, maxRowCount }) {
 	const rows = [];
 	let row = 0;
 	let malformedRow = null;
-	Papa.parse(removeSpacesBeforeQuotes(text, delimiter), {
+	const content = removeTrailingEmptyRows(text, { delimiter, newline });
+	Papa.parse(removeSpacesBeforeQuotes(content, delimiter), {
 		delimiter,
 		newline,
 		// Fast mode splits the whole text before the first step.

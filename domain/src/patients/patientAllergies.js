@@ -18,9 +18,11 @@ const ALLERGY_ENTRY = /(?:\([^()]*\)|\d,\d|[^,;\n])+/g;
 /** Returns `allergies` followed by each comma-separated entry of `text` that is not yet listed. */
 export function appendAllergies(allergies, text) {
 	const result = [...allergies];
+	const keys = new Set(allergies.map(normalizeText));
 	for (const entry of text.match(ALLERGY_ENTRY) ?? []) {
 		const key = normalizeText(entry);
-		if (key !== '' && !result.some((allergy) => normalizeText(allergy) === key)) {
+		if (key !== '' && !keys.has(key)) {
+			keys.add(key);
 			result.push(entry.trim());
 		}
 	}
