@@ -34,8 +34,8 @@ export function PdfViewer({ base64 }) {
 				onError={async (code) => setErrorCode(code)}
 			/>
 			{position ? (
-				<View className="absolute bottom-3 self-center rounded-full bg-foreground px-3 py-1">
-					<Text className="text-sm font-medium text-background">
+				<View className="absolute bottom-3 self-center rounded-full border border-border bg-card px-3 py-1">
+					<Text className="text-sm font-medium">
 						{t('documents.viewer.pagePosition', position)}
 					</Text>
 				</View>
