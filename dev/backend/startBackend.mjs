@@ -22,6 +22,7 @@ export async function startBackend({
 	allowedOrigins,
 	rxnavUrl,
 	onMessage,
+	seedDatabase = seedDemoPractice,
 }) {
 	const inbox = await startInbox({ onMessage });
 	const rxnav = await startRxNav();
@@ -60,7 +61,7 @@ export async function startBackend({
 
 	try {
 		const { pool, catalogue } = dependencies;
-		const practice = await seedDemoPractice({ pool, catalogue, apiUrl: url, store });
+		const practice = await seedDatabase({ pool, catalogue, apiUrl: url, store });
 		return {
 			url,
 			printerUrl: printer.url,

@@ -28,10 +28,16 @@ export const RECORD_BUILDERS = [
 	buildTreatments,
 ];
 
-/** Adds whatever the demo practice lacks, and leaves edited and deleted records as they are. */
-export async function seedDemoPractice({ pool, catalogue, apiUrl, store }) {
+/** Seeds the test logins, their space and their subscriptions, and returns `{ space, users }`. */
+export async function seedDemoAccounts({ pool, store }) {
 	const practice = await seedPractice(pool);
 	await seedSubscriptions({ pool, store }, practice);
+	return practice;
+}
+
+/** Adds whatever the demo practice lacks, and leaves edited and deleted records as they are. */
+export async function seedDemoPractice({ pool, catalogue, apiUrl, store }) {
+	const practice = await seedDemoAccounts({ pool, store });
 	for (const buildRecords of RECORD_BUILDERS) {
 		const records = buildRecords({ catalogue, users: practice.users });
 		// Not fatal: a developer may have deleted the record's patient or removed its author.

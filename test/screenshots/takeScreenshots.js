@@ -1,74 +1,62 @@
 // `npm run screenshots`: see docs/development.md for the options and the scene format.
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { z } from 'zod';
 import { launchChromium } from '../../dev/launchChromium.mjs';
-import { openDevice } from '../support/browser/openDevice.js';
-import { startDemoServer } from '../support/browser/startDemoServer.js';
+import { SCREEN_SIZES } from '../support/browser/openDevice.js';
+import { createDemoTemplate } from '../support/browser/startDemoServer.js';
 import { startPreview } from '../support/browser/startPreview.js';
+import { loadScenes } from './loadScenes.js';
+import { runScene } from './runScene.js';
 
-const SCENES_DIRECTORY = new URL('scenes/', import.meta.url);
-const OUTPUT_DIRECTORY = 'screenshots';
-const ANIMATION_DURATION_MS = 450;
-
-/** Returns the scenes that `selectors` name as `feature` or `feature/scene`; all without any. */
-async function loadScenes(selectors) {
-	const features = (await readdir(SCENES_DIRECTORY)).map((name) => path.parse(name).name);
-	const scenes = [];
-	for (const selector of selectors.length > 0 ? selectors : features) {
-		const [feature, sceneName] = selector.split('/');
-		const sceneModule = await import(new URL(`${feature}.js`, SCENES_DIRECTORY));
-		const matches = sceneModule.scenes.filter(({ name }) => !sceneName || name === sceneName);
-		if (matches.length === 0) throw new Error(`No scene matches ${selector}`);
-		scenes.push(...matches.map((scene) => ({ ...scene, feature })));
-	}
-	return scenes;
-}
-
-/** Runs `scene` on its own demo server, so that what it changes affects no other scene. */
-async function runScene({ feature, name, run, ...sceneOptions }, deviceOptions) {
-	const { previewUrl, size, colorScheme } = deviceOptions;
-	const server = await startDemoServer({ allowedOrigins: [previewUrl] });
-	const page = await openDevice({ server, login: 'owner', ...deviceOptions, ...sceneOptions });
-
-	async function capture(stepName) {
-		const nameParts = [feature, name, stepName, size !== 'phone' && size, colorScheme];
-		const filePath = path.join(OUTPUT_DIRECTORY, `${nameParts.filter(Boolean).join('-')}.png`);
-		await page.waitForTimeout(ANIMATION_DURATION_MS);
-		await page.screenshot({ path: filePath });
-		console.log(filePath);
-	}
-
-	try {
-		await run({ page, server, capture });
-		await capture();
-	} catch (error) {
-		console.error(`Scene ${feature}/${name} failed: ${error.message}`);
-		process.exitCode = 1;
-		await capture('failed');
-	} finally {
-		await page.context().close();
-		await server.stop();
-	}
-}
-
-const { values, positionals } = parseArgs({
-	allowPositionals: true,
-	options: {
-		size: { type: 'string', multiple: true, default: ['phone'] },
-		scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
-	},
+const optionsSchema = z.object({
+	size: z.array(z.enum(Object.keys(SCREEN_SIZES))),
+	scheme: z.array(z.enum(['light', 'dark'])),
+	'font-scale': z.coerce.number().positive(),
+	jobs: z.coerce.number().int().positive(),
+	axe: z.boolean(),
 });
-const scenes = await loadScenes(positionals);
-const browser = await launchChromium();
-const preview = await startPreview();
 
-for (const scene of scenes) {
-	for (const size of values.size) {
-		for (const colorScheme of values.scheme) {
-			await runScene(scene, { browser, previewUrl: preview.url, size, colorScheme });
-		}
+function readArguments() {
+	const { values, positionals } = parseArgs({
+		allowPositionals: true,
+		options: {
+			size: { type: 'string', multiple: true, default: ['phone'] },
+			scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
+			'font-scale': { type: 'string', default: '1' },
+			jobs: { type: 'string', default: '2' },
+			axe: { type: 'boolean', default: false },
+		},
+	});
+	const { data: options, error } = optionsSchema.safeParse(values);
+	if (error) throw new Error(`Invalid options:\n${z.prettifyError(error)}`);
+	return { options, selectors: positionals };
+}
+
+const { options, selectors } = readArguments();
+const variants = options.size.flatMap((size) =>
+	options.scheme.map((colorScheme) => ({ size, colorScheme, fontScale: options['font-scale'] })),
+);
+const scenes = await loadScenes(selectors);
+const queue = scenes.flatMap((scene) => variants.map((variant) => ({ scene, variant })));
+const preview = await startPreview();
+const browser = await launchChromium();
+const template = await createDemoTemplate();
+
+async function runQueuedScenes() {
+	while (queue.length > 0) {
+		await runScene(queue.shift(), {
+			browser,
+			previewUrl: preview.url,
+			templateName: template.name,
+			checksAccessibility: options.axe,
+		});
 	}
 }
-await browser.close();
-await preview.stop();
+
+try {
+	await Promise.all(Array.from({ length: options.jobs }, runQueuedScenes));
+} finally {
+	await browser.close();
+	await template.drop();
+	await preview.stop();
+}

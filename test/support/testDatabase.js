@@ -29,15 +29,20 @@ async function ensureTemplateDatabase(client) {
 	return templateName;
 }
 
-/** Creates an empty, migrated database and returns `{ url, drop() }`. */
-export async function createTestDatabase() {
+/** Copies the database `templateName` and returns `{ name, url, drop() }`. */
+export async function copyDatabase(templateName) {
 	const name = `curvalis_test_${randomUUID().replaceAll('-', '')}`;
-	const templateName = await withAdminClient(ensureTemplateDatabase);
 	await withAdminClient((client) =>
 		client.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`),
 	);
 	return {
+		name,
 		url: getDatabaseUrl(name),
 		drop: () => dropDatabase(name),
 	};
+}
+
+/** Creates an empty, migrated database and returns `{ name, url, drop() }`. */
+export async function createTestDatabase() {
+	return copyDatabase(await withAdminClient(ensureTemplateDatabase));
 }

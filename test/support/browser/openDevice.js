@@ -3,10 +3,11 @@ import { TEST_LOGINS } from '../../../dev/seed/testLogins.mjs';
 import { signInUser } from '../apiUsers.js';
 import { createTestDevice } from '../testDevice.js';
 
-const SCREEN_SIZES = {
+export const SCREEN_SIZES = {
 	small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 	phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 	tablet: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 } },
+	'tablet-portrait': { viewport: { width: 768, height: 1024 }, insets: { top: 24, bottom: 20 } },
 };
 const ACTION_TIMEOUT_MS = 20_000;
 // Metro builds the bundle during the first navigation.
@@ -38,6 +39,7 @@ export async function openDevice({
 	location = '/',
 	size = 'phone',
 	colorScheme = 'light',
+	fontScale = 1,
 	onError = console.error,
 }) {
 	if (!SCREEN_SIZES[size]) {
@@ -63,6 +65,9 @@ export async function openDevice({
 		},
 		{ apiUrl: server.url, printerUrl: server.printerUrl, storeUrl: server.store.url },
 	);
+	await context.addInitScript((scale) => {
+		globalThis.previewFontScale = scale;
+	}, fontScale);
 	// Without Metro's sockets, saving a source file does not reload the page.
 	await context.routeWebSocket(/\/(hot|message)\b/, () => {});
 
