@@ -1,3 +1,31 @@
+// Expo's template and libraries declare these. Two others look unused but must stay: the camera
+// needs WRITE_EXTERNAL_STORAGE up to Android 9, and expo-screen-capture needs DETECT_SCREEN_CAPTURE.
+const UNUSED_ANDROID_PERMISSIONS = [
+	'android.permission.READ_EXTERNAL_STORAGE',
+	'android.permission.READ_MEDIA_IMAGES',
+	'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+/** What the server stores, in Apple's categories. Libraries declare the system APIs that they use. */
+const PRIVACY_MANIFEST = {
+	NSPrivacyTracking: false,
+	NSPrivacyCollectedDataTypes: [
+		'EmailAddress',
+		'Health',
+		'Name',
+		'OtherUserContent',
+		'PhotosorVideos',
+		'ProductInteraction',
+		'PurchaseHistory',
+		'UserID',
+	].map((dataType) => ({
+		NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+		NSPrivacyCollectedDataTypeLinked: true,
+		NSPrivacyCollectedDataTypeTracking: false,
+		NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+	})),
+};
+
 /** iOS offers passkeys only for the domains listed here, which must match the server's. */
 function getAssociatedDomains({ PASSKEY_RP_ID, EXPO_PUBLIC_API_URL }) {
 	const rpId = PASSKEY_RP_ID || (EXPO_PUBLIC_API_URL && new URL(EXPO_PUBLIC_API_URL).hostname);
@@ -18,20 +46,25 @@ export function createAppConfig(mobileDirectory) {
 			bundleIdentifier: 'com.curvalis.app',
 			supportsTablet: true,
 			associatedDomains: getAssociatedDomains(process.env),
+			// TLS and AES both come from the operating system.
+			config: { usesNonExemptEncryption: false },
+			privacyManifests: PRIVACY_MANIFEST,
 		},
 		android: {
 			package: 'com.curvalis.app',
 			// The cache holds patient data, and its key never leaves the device.
 			allowBackup: false,
-			// expo-screen-capture asks for it to detect screenshots, which the app does not do.
-			blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
+			blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
 			adaptiveIcon: {
 				foregroundImage: `${mobileDirectory}/assets/adaptive-icon.png`,
 				backgroundColor: '#0A6CDF',
 			},
 		},
 		plugins: [
-			'expo-router',
+			// The sitemap is a route outside the root layout, and so outside the app lock.
+			['expo-router', { sitemap: false }],
+			// Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+			['expo-build-properties', { ios: { enableSceneSupport: true } }],
 			'expo-secure-store',
 			[
 				'expo-image-picker',
