@@ -1,7 +1,8 @@
 /** File systems allow 255 bytes in a name, and a character takes up to four. */
 const MAX_BASE_NAME_LENGTH = 60;
 const FALLBACK_BASE_NAME = 'Curvalis';
-const SEPARATOR_PATTERN = /[\s\p{C}/\\:*?"<>|#%]+/gu;
+// A file URL leaves square brackets unescaped, and Android's URI parser rejects them.
+const SEPARATOR_PATTERN = /[\s\p{C}/\\:*?"<>|#%[\]]+/gu;
 
 /** Returns a name that is valid on every file system and cannot be read as a path. */
 export function buildBaseName(title) {

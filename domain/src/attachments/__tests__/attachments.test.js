@@ -28,6 +28,7 @@ test.each([
 	['Échographie 12/03', 'Échographie 12 03.pdf'],
 	['../../Documents/key', 'Documents key.pdf'],
 	['50% #2\n"left"', '50 2 left.pdf'],
+	['Knee [left]', 'Knee left.pdf'],
 	['...', 'Curvalis.pdf'],
 	['🦶'.repeat(100), `${'🦶'.repeat(60)}.pdf`],
 ])('the title %j is shared as %j', (title, expected) => {
