@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import PdfPages from '@/components/pdf/PdfPages';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -9,7 +9,12 @@ import { Text } from '@/components/ui/Text';
 
 /** A prop crosses to the web view on every render, so the web view asks for the file in parts. */
 const PART_LENGTH = 1024 * 1024;
-const WEB_VIEW_PROPS = { style: { flex: 1 }, contentInsetAdjustmentBehavior: 'never' };
+const WEB_VIEW_PROPS = {
+	style: { flex: 1 },
+	contentInsetAdjustmentBehavior: 'never',
+	// On iOS, only react-native-webview lets the page fetch its bundled image decoders by file URL.
+	useExpoDOMWebView: Platform.OS !== 'ios',
+};
 
 /** Fills its parent with the pages of the PDF `base64`. Give it a new `key` for another PDF. */
 export function PdfViewer({ base64 }) {
