@@ -1,8 +1,6 @@
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '@/lib/errorMessages';
 
-// Toasts render below native sheets. A sheet that stays open shows a Notice instead.
-
 export function showSuccessToast(message) {
 	Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
 }

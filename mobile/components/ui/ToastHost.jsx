@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCheckIn } from '@/hooks/useCheckIn';
+import { useLockState } from '@/hooks/useLockState';
 
 // Clears a tab bar or a BottomBar.
 const BOTTOM_OFFSET = 88;
@@ -29,13 +31,22 @@ const TOAST_RENDERERS = {
 export function ToastHost() {
 	const insets = useSafeAreaInsets();
 	const checkIn = useCheckIn();
-	// A toast may name another patient.
-	if (checkIn) return null;
-	return (
+	const { isLocked } = useLockState();
+	// A toast may name a patient.
+	if (checkIn || isLocked) return null;
+
+	const toast = (
 		<Toast
 			config={TOAST_RENDERERS}
 			position="bottom"
 			bottomOffset={insets.bottom + BOTTOM_OFFSET}
 		/>
+	);
+	if (Platform.OS !== 'ios') return toast;
+	// A page sheet covers the root view.
+	return (
+		<FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+			{toast}
+		</FullWindowOverlay>
 	);
 }

@@ -15,6 +15,7 @@ export function TypedDateField({ value, onChange, ...props }) {
 		<TextField
 			placeholder={t('common.datePlaceholder')}
 			keyboardType="number-pad"
+			returnKeyType="done"
 			hint={isComplete ? formatDate(value) : undefined}
 			value={formatTypedDate(value ?? '')}
 			onChange={(text) => onChange(parseTypedDate(text))}
