@@ -20,14 +20,19 @@ function getDefaultKind(file) {
 }
 
 /** The state of the form that adds an attachment: `useSchemaForm`, and its file `selection`. */
-export function useAttachmentForm({ patientId, consultationId }) {
+export function useAttachmentForm({ patientId, consultationId, interruptedSource }) {
 	const { t } = useTranslation();
 	const { printer, haptics } = useServices();
 	const { createAttachment } = useRecordActions();
 	const linkRecord = useConsultationLink(consultationId);
 	// Saving again after only the link failed must not add the file twice.
 	const savedAttachmentRef = useRef(null);
-	const selection = useFileSelection({ onFirstFile: (file) => suggestValues(file) });
+	const selection = useFileSelection({
+		patientId,
+		consultationId,
+		interruptedSource,
+		onFirstFile: (file) => suggestValues(file),
+	});
 	const leaveForm = useDiscardGuard(selection.files.length > 0);
 
 	async function getContent() {

@@ -1,20 +1,26 @@
 import { ATTACHMENT_MIMES, isImage } from '@curvalis/domain/attachments/fileTypes';
 import { fromByteArray } from 'base64-js';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useClient } from '@/hooks/useClient';
 import { useConfirm } from '@/hooks/useConfirm';
+import { usePhotoRequest } from '@/hooks/usePhotoRequest';
 import { useServices } from '@/hooks/useServices';
+import { showErrorToast } from '@/lib/toast';
 import { readPickedFile } from '@/storage/readPickedFile';
 
 /**
  * Holds, in memory only, the `files` picked for a new attachment: one file, or the pages of a scan.
- * `addFile(source)` takes `camera`, `scan`, `gallery` or `file`.
+ * `addFile(source)` takes `camera`, `scan`, `gallery` or `file`. With `interruptedSource`, it starts
+ * with the photo that this source returned after the app was killed.
  */
-export function useFileSelection({ onFirstFile }) {
+export function useFileSelection({ patientId, consultationId, interruptedSource, onFirstFile }) {
 	const { t } = useTranslation();
 	const services = useServices();
 	const confirm = useConfirm();
+	const { consumeInterruptedPhoto } = useClient();
+	const withStoredRequest = usePhotoRequest({ patientId, consultationId });
 	const [files, setFiles] = useState([]);
 	const { documentPicker, imagePicker, haptics } = services;
 
@@ -31,20 +37,32 @@ export function useFileSelection({ onFirstFile }) {
 
 	function pickFile(source) {
 		if (source === 'file') return documentPicker.pickFile(ATTACHMENT_MIMES);
-		return source === 'gallery' ? imagePicker.pickPhoto() : takePhoto();
+		return withStoredRequest(source, source === 'gallery' ? imagePicker.pickPhoto : takePhoto);
 	}
 
-	async function addFile(source) {
-		const pickedFile = await pickFile(source);
-		if (!pickedFile) return;
-		const content = await readPickedFile(services, pickedFile);
+	function appendFile(content, source, name) {
 		const base64 = isImage(content) ? fromByteArray(content.bytes) : null;
-		const file = { ...content, base64, source, id: services.createId(), name: pickedFile.name };
+		const file = { ...content, base64, source, id: services.createId(), name };
 		if (files.length === 0) onFirstFile(file);
 		setFiles((currentFiles) => [...currentFiles, file]);
 	}
 
+	async function addFile(source) {
+		const pickedFile = await pickFile(source);
+		if (pickedFile) appendFile(await readPickedFile(services, pickedFile), source, pickedFile.name);
+	}
+
+	async function addInterruptedPhoto() {
+		const content = await consumeInterruptedPhoto();
+		if (content) appendFile(content, interruptedSource);
+	}
+
 	const picking = useAsyncAction(addFile, { onError: () => haptics.notifyError() });
+	const resumePicking = useEffectEvent(() => {
+		if (interruptedSource) addInterruptedPhoto().catch(showErrorToast);
+	});
+	useEffect(() => resumePicking(), []);
+
 	return {
 		files,
 		isScan: files[0]?.source === 'scan',

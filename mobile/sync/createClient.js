@@ -10,6 +10,7 @@ import {
 } from '../storage/accountStorage.js';
 import { createMutex } from '../storage/createMutex.js';
 import { deleteCredentials, readCredentials, writeCredentials } from '../storage/credentials.js';
+import { readInterruptedPhoto } from '../storage/readInterruptedPhoto.js';
 import { createAccountStores } from '../stores/createAccountStores.js';
 import { resetAppLock } from './loadAppLock.js';
 import { resetCheckIn } from './loadCheckIn.js';
@@ -36,6 +37,7 @@ export function createClient(services) {
 	const sessionStore = createStore(() => ({ ...signedOutSession, status: 'loading' }));
 	const getAccount = () => sessionStore.getState().account;
 	let isStarted = false;
+	let interruptedPhoto = null;
 
 	async function openSession({ storage, token, user }) {
 		const api = createApi({
@@ -164,10 +166,20 @@ export function createClient(services) {
 			await getAccount()?.scheduler.syncNow();
 		},
 
+		/** Resolves, once, what `readInterruptedPhoto` found at the start. */
+		async consumeInterruptedPhoto() {
+			const photo = interruptedPhoto;
+			interruptedPhoto = null;
+			return photo;
+		},
+
 		/** Opens the cached session, with no network, and syncs automatically from then on. */
 		start: () =>
-			runExclusive(() => {
+			runExclusive(async () => {
 				isStarted = true;
+				// `restoreSession` deletes the photo's file. A failure goes to whoever takes the photo.
+				interruptedPhoto = readInterruptedPhoto(services);
+				await Promise.allSettled([interruptedPhoto]);
 				return restoreSession();
 			}),
 

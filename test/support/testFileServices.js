@@ -67,10 +67,13 @@ function createPicker(temporaryFiles) {
 function createImagePicker(temporaryFiles) {
 	const { queueFile, pickFile } = createPicker(temporaryFiles);
 	let isCameraAllowed = true;
+	const interruptedPicker = createPicker(temporaryFiles);
 	return {
 		queueFile,
 		takePhoto: pickFile,
 		pickPhoto: pickFile,
+		queueInterruptedFile: interruptedPicker.queueFile,
+		getInterruptedPhoto: interruptedPicker.pickFile,
 		requestCameraPermission: async () => isCameraAllowed,
 		denyCameraPermission() {
 			isCameraAllowed = false;

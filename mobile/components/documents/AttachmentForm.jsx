@@ -6,17 +6,19 @@ import { SourceList } from '@/components/documents/SourceList';
 import { TitleField } from '@/components/documents/TitleField';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAttachmentForm } from '@/hooks/useAttachmentForm';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 
-export function AttachmentForm({ patientId, consultationId }) {
+export function AttachmentForm({ patientId, consultationId, interruptedSource }) {
 	const { t } = useTranslation();
 	const patientLabel = usePatientLabel(patientId);
 	const { selection, control, submit, isSubmitting, submitError } = useAttachmentForm({
 		patientId,
 		consultationId,
+		interruptedSource,
 	});
 	const hasFile = selection.files.length > 0;
 	const Preview = selection.isScan ? ScanPages : FilePreview;
@@ -31,6 +33,14 @@ export function AttachmentForm({ patientId, consultationId }) {
 			error={selection.error ?? submitError}
 		>
 			<ScrollBody className="pt-1">
+				{interruptedSource === 'scan' ? (
+					<Notice
+						role="alert"
+						tone="warning"
+						title={t('documents.form.interruptedScan.title')}
+						message={t('documents.form.interruptedScan.message')}
+					/>
+				) : null}
 				{hasFile ? (
 					<>
 						<Preview selection={selection} />

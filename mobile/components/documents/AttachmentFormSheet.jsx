@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 
-export function AttachmentFormSheet({ patientId, consultationId }) {
+export function AttachmentFormSheet({ patientId, consultationId, interruptedSource }) {
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();
 	const patient = useRecord('patient', patientId);
@@ -26,6 +26,7 @@ export function AttachmentFormSheet({ patientId, consultationId }) {
 			key={patientId}
 			patientId={patientId}
 			consultationId={canLink ? consultationId : undefined}
+			interruptedSource={interruptedSource}
 		/>
 	);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useResumePhotoRequest } from '@/hooks/usePhotoRequest';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -14,6 +15,7 @@ export default function TabsLayout() {
 	const { haptics } = useServices();
 	const { canView } = usePermissions();
 	const insets = useSafeAreaInsets();
+	useResumePhotoRequest();
 
 	function getTabOptions(name, icon) {
 		return {
