@@ -216,7 +216,9 @@ describe('a saved consultation', () => {
 		await renderConsultation(await createMember(server, space, permissions));
 
 		expect(await screen.findByText('PHQ-9')).toBeOnTheScreen();
-		expect(screen.queryByRole('button', { name: /Edit|More actions|Run a score/ })).toBeNull();
+		expect(screen.queryByRole('button', { name: /Edit|Run a score/ })).toBeNull();
+		await pressButton('More actions');
+		expect(screen.queryByRole('button', { name: /Delete/ })).toBeNull();
 	});
 
 	test('hides its scores from a member without view on evaluations', async () => {

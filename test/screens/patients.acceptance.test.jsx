@@ -195,7 +195,12 @@ describe('permissions', () => {
 
 		await pressControl('button', /Moreau, Hélène/);
 		await screen.findByRole('tab', { name: 'Summary' });
-		expect(screen.getByRole('button')).toHaveAccessibleName('Back');
+		const editControl = { name: /^(Add|Choose|Delete|Edit|Run|Start) / };
+		expect(screen.queryByRole('button', editControl)).toBeNull();
+
+		await pressControl('button', 'More actions');
+		await screen.findByRole('button', { name: 'Generate report' });
+		expect(screen.queryByRole('button', editControl)).toBeNull();
 	});
 
 	test('a member with only notes sees a pseudonym, and the other sections as not shared', async () => {
