@@ -4,6 +4,7 @@ import { SECTIONS } from '@curvalis/domain/permissions/permissions';
 import { buildUpload } from '../support/attachments.js';
 import { buildOpening, requestHistory, sendDeviceEvents } from '../support/audit.js';
 import { buildCreate, buildDelete, buildRestore, buildUpdate } from '../support/changes.js';
+import { requestPatientExport, requestSpaceExport } from '../support/exports.js';
 import { buildPatient } from '../support/factories.js';
 import {
 	buildEditedValues,
@@ -181,6 +182,21 @@ export const REQUESTS = [
 		isAllowed: isOwner,
 		sendRequest: (apiUser, { space }) => apiUser.get(`/spaces/${space.id}/${path}`),
 	})),
+	{
+		name: 'export patient',
+		isAllowed: ({ isMember }) => isMember,
+		sendRequest: (apiUser, { records }) => requestPatientExport(apiUser, records.patient),
+	},
+	{
+		name: 'export deletedPatient',
+		isAllowed: isNobody,
+		sendRequest: (apiUser, { records }) => requestPatientExport(apiUser, records.deletedPatient),
+	},
+	{
+		name: 'export space',
+		isAllowed: isOwner,
+		sendRequest: (apiUser, { space }) => requestSpaceExport(apiUser, space),
+	},
 	{
 		name: 'list members',
 		isAllowed: isOwner,

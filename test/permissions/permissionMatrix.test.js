@@ -1,5 +1,6 @@
 import { setSubscription } from '../support/apiUsers.js';
 import { pullAll, pushChanges } from '../support/changes.js';
+import { listDocumentTexts } from '../support/exports.js';
 import { createMarkedSpace, findMarkers } from '../support/markedSpace.js';
 import { startTestServer } from '../support/testServer.js';
 import { CHANGES, REQUESTS, listVisibleMarkers } from './operations.js';
@@ -64,6 +65,13 @@ describe.each([...MEMBER_SUBJECTS, ...OUTSIDER_SUBJECTS])('$name', ({ rights, cr
 		const outcomes = mapRows(REQUESTS, (_row, index) => getRequestOutcome(responses[index]));
 
 		expect(outcomes).toEqual(expected);
+	});
+
+	test('exports exactly the content that they may view', () => {
+		const { body: bundle } = responses[REQUESTS.findIndex(({ name }) => name === 'export patient')];
+		const expected = listVisibleMarkers(rights).filter((name) => name !== 'deletedPatient');
+
+		expect(findMarkers([bundle, listDocumentTexts(bundle)])).toEqual(expected);
 	});
 
 	test('gets no hidden content in a push result, a response or an error', () => {
