@@ -1,6 +1,6 @@
+import { getLastConsultationDate } from '@curvalis/domain/patients/getLastConsultationDate';
 import {
-	getFlagsByPatientId,
-	getLastConsultationDatesByPatientId,
+	createFlagSelector,
 	groupPatientsByFilter,
 } from '@curvalis/domain/patients/patientIndicators';
 import { searchPatients } from '@curvalis/domain/patients/searchPatients';
@@ -9,6 +9,7 @@ import { useMemo } from 'react';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useRecordTable } from '@/hooks/useRecordTable';
 import { useSpaceRecords } from '@/hooks/useSpaceRecords';
 
 /**
@@ -18,25 +19,24 @@ import { useSpaceRecords } from '@/hooks/useSpaceRecords';
  */
 export function usePatientList(query) {
 	const patients = useSpaceRecords('patient');
-	const evaluations = useSpaceRecords('evaluation');
-	const consultations = useSpaceRecords('consultation');
+	const evaluations = useRecordTable('evaluation', (table) => table.groupRecordsByPatient());
+	const consultations = useRecordTable('consultation', (table) => table.groupRecordsByPatient());
 	const getTemplate = useGetTemplate();
 	const { canView } = usePermissions();
 	const areConsultationsKnown = useIsLoaded('consultation') && canView('consultations');
 
 	const sortedPatients = useMemo(() => sortPatients(patients), [patients]);
-	const flags = useMemo(
-		() => getFlagsByPatientId(evaluations, getTemplate),
-		[evaluations, getTemplate],
-	);
-	const dates = useMemo(() => getLastConsultationDatesByPatientId(consultations), [consultations]);
+	const getFlagsByPatientId = useMemo(() => createFlagSelector(getTemplate), [getTemplate]);
+	const flags = useMemo(() => getFlagsByPatientId(evaluations), [getFlagsByPatientId, evaluations]);
 	const patientsByFilter = useMemo(
 		() => groupPatientsByFilter(searchPatients(sortedPatients, query), flags),
 		[sortedPatients, query, flags],
 	);
 
 	function getIndicators(patientId) {
-		const lastConsultationDate = areConsultationsKnown ? (dates.get(patientId) ?? null) : undefined;
+		const lastConsultationDate = areConsultationsKnown
+			? getLastConsultationDate(consultations.get(patientId) ?? [])
+			: undefined;
 		return { ...flags.get(patientId), lastConsultationDate };
 	}
 

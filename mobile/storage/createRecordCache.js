@@ -16,11 +16,7 @@ function createCollection({ storage, allNames, table, spaceId, entity }) {
 	});
 
 	function setRecords(records) {
-		for (const record of records) {
-			const previous = table.getConfirmedRecord(record.id);
-			if (previous) log.markSuperseded(previous);
-			table.setConfirmedRecord(record.id, record);
-		}
+		for (const record of records) table.setConfirmedRecord(record.id, record);
 	}
 
 	return {

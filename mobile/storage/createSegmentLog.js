@@ -13,23 +13,18 @@ function splitRecords(records) {
 	for (const record of records) {
 		const json = JSON.stringify(record);
 		if (!part || part.length + json.length > MAX_SEGMENT_LENGTH) {
-			part = { records: new Map(), jsonRecords: [], length: 0 };
+			part = { records: [], jsonRecords: [], length: 0 };
 			parts.push(part);
 		}
-		part.records.set(record.id, record);
+		part.records.push(record);
 		part.jsonRecords.push(json);
 		part.length += json.length + 1;
 	}
 	return parts.map((part) => ({ records: part.records, json: `[${part.jsonRecords.join(',')}]` }));
 }
 
-function needsCompaction({ records, supersededCount, jsonLength }) {
-	return jsonLength < SMALL_SEGMENT_LENGTH || supersededCount > records.size / 2;
-}
-
-function hasCommonKey(first, second) {
-	if (first.size > second.size) return hasCommonKey(second, first);
-	return [...first.keys()].some((key) => second.has(key));
+function needsCompaction({ records, supersededIds, jsonLength }) {
+	return jsonLength < SMALL_SEGMENT_LENGTH || supersededIds.length > records.length / 2;
 }
 
 /**
@@ -43,12 +38,19 @@ function hasCommonKey(first, second) {
 export function createSegmentLog({ storage, directory, names, isCurrent }) {
 	const createName = createNameSequence(directory, names);
 	const segments = new Set();
+	/** Record id to the segment of its latest copy. Any other copy is in its segment's `supersededIds`. */
+	const latestSegments = new Map();
 	const unwrittenRecords = new Map();
 	let obsoleteNames = [];
 	let compactedSegmentCount = 0;
 
-	function listCurrentRecords(segment) {
-		return [...segment.records.values()].filter(isCurrent);
+	function addSegment(name, records, jsonLength) {
+		const segment = { name, records, supersededIds: [], jsonLength };
+		segments.add(segment);
+		for (const { id } of records) {
+			latestSegments.get(id)?.supersededIds.push(id);
+			latestSegments.set(id, segment);
+		}
 	}
 
 	function appendRecords(records) {
@@ -59,16 +61,9 @@ export function createSegmentLog({ storage, directory, names, isCurrent }) {
 	function rewriteSegments(predicate) {
 		for (const segment of segments) {
 			if (!predicate(segment)) continue;
-			appendRecords(listCurrentRecords(segment));
+			appendRecords(segment.records.filter(isCurrent));
 			obsoleteNames.push(segment.name);
 			segments.delete(segment);
-		}
-	}
-
-	/** Counts superseded copies, so that compaction does not have to scan the records. */
-	function markSuperseded(record) {
-		for (const segment of segments) {
-			if (segment.records.get(record.id) === record) segment.supersededCount += 1;
 		}
 	}
 
@@ -87,24 +82,18 @@ export function createSegmentLog({ storage, directory, names, isCurrent }) {
 			throw error;
 		}
 		unwrittenRecords.clear();
-		for (const { name, records, json } of entries) {
-			segments.add({ name, records, supersededCount: 0, jsonLength: json.length });
-		}
+		for (const { name, records, json } of entries) addSegment(name, records, json.length);
 	}
 
 	return {
 		appendRecords,
-		markSuperseded,
 
 		/** Returns every stored copy, oldest first, and the names of the unreadable segments. */
 		async loadRecords() {
 			const entries = await storage.readEntries(names);
 			const readableEntries = entries.filter(({ isReadable }) => isReadable);
-			for (const { name, value, jsonLength } of readableEntries) {
-				const records = new Map();
-				for (const record of value) records.set(record.id, record);
-				segments.add({ name, records, supersededCount: 0, jsonLength });
-			}
+			for (const { name, value, jsonLength } of readableEntries)
+				addSegment(name, value, jsonLength);
 			return {
 				records: readableEntries.flatMap(({ value }) => value),
 				unreadableNames: entries.filter(({ isReadable }) => !isReadable).map(({ name }) => name),
@@ -113,15 +102,23 @@ export function createSegmentLog({ storage, directory, names, isCurrent }) {
 
 		/** Returns every copy that is or will be stored, superseded ones included. */
 		listCopies() {
-			const storedCopies = [...segments].flatMap(({ records }) => [...records.values()]);
+			const storedCopies = [...segments].flatMap(({ records }) => records);
 			return [...storedCopies, ...unwrittenRecords.values()];
 		},
 
 		/** Schedules the removal of every stored copy of `ids`, none of which is current any more. */
 		eraseRecords(ids) {
-			for (const id of ids) unwrittenRecords.delete(id);
+			if (ids.length === 0) return;
 			const idSet = new Set(ids);
-			if (idSet.size > 0) rewriteSegments(({ records }) => hasCommonKey(idSet, records));
+			const affectedSegments = new Set(ids.map((id) => latestSegments.get(id)));
+			for (const id of ids) {
+				unwrittenRecords.delete(id);
+				latestSegments.delete(id);
+			}
+			rewriteSegments(
+				(segment) =>
+					affectedSegments.has(segment) || segment.supersededIds.some((id) => idSet.has(id)),
+			);
 		},
 
 		async flush() {

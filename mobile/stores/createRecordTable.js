@@ -15,12 +15,15 @@ export function createRecordTable(overlayContext) {
 	const cachedPatientLists = new Map();
 	let cachedList = null;
 	let cachedDeletedList = null;
+	let cachedListsByPatient = null;
 
 	function findRecord(id) {
-		return overlays.has(id) ? overlays.get(id).record : confirmedRecords.get(id);
+		const overlay = overlays.get(id);
+		return overlay ? overlay.record : confirmedRecords.get(id);
 	}
 
 	function listAllRecords() {
+		if (overlays.size === 0) return [...confirmedRecords.values()];
 		const createdIds = [...overlays.keys()].filter((id) => !confirmedRecords.has(id));
 		return [...confirmedRecords.keys(), ...createdIds].map(findRecord);
 	}
@@ -30,6 +33,7 @@ export function createRecordTable(overlayContext) {
 		const patientId = findRecord(id)?.patientId;
 		cachedList = null;
 		cachedDeletedList = null;
+		cachedListsByPatient = null;
 		cachedPatientLists.delete(patientId);
 		if (previous?.patientId === patientId) return;
 
@@ -58,7 +62,16 @@ export function createRecordTable(overlayContext) {
 
 	const getPendingItems = (id) => overlays.get(id)?.items ?? [];
 
+	function listPatientRecords(patientId) {
+		if (!cachedPatientLists.has(patientId)) {
+			const ids = [...(idsByPatient.get(patientId) ?? [])];
+			cachedPatientLists.set(patientId, ids.map(findRecord).filter(isLive));
+		}
+		return cachedPatientLists.get(patientId);
+	}
+
 	return {
+		listPatientRecords,
 		getConfirmedRecord: (id) => confirmedRecords.get(id),
 		listConfirmedRecords: () => [...confirmedRecords.values()],
 		listPatientRecordIds: (patientId) => [...(idsByPatient.get(patientId) ?? [])],
@@ -106,12 +119,12 @@ export function createRecordTable(overlayContext) {
 			return cachedDeletedList;
 		},
 
-		listPatientRecords(patientId) {
-			if (!cachedPatientLists.has(patientId)) {
-				const ids = [...(idsByPatient.get(patientId) ?? [])];
-				cachedPatientLists.set(patientId, ids.map(findRecord).filter(isLive));
-			}
-			return cachedPatientLists.get(patientId);
+		/** Maps each patient id to its `listPatientRecords`. */
+		groupRecordsByPatient() {
+			cachedListsByPatient ??= new Map(
+				[...idsByPatient.keys()].map((patientId) => [patientId, listPatientRecords(patientId)]),
+			);
+			return cachedListsByPatient;
 		},
 	};
 }

@@ -2,12 +2,13 @@ import { compareKeys } from '../text/compareKeys.js';
 
 /**
  * Orders evaluations or consultations oldest first. Records with the same `date` order by
- * `createdAt`, then by id, so that every device agrees on which one is the latest.
+ * `createdAt`, then by id, so that every device agrees on which one is the latest. The schemas
+ * normalize instants to UTC, so they compare as strings.
  */
 export function compareByClinicalDate(first, second) {
 	return (
-		Date.parse(first.date) - Date.parse(second.date) ||
-		Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+		compareKeys(first.date, second.date) ||
+		compareKeys(first.createdAt, second.createdAt) ||
 		compareKeys(first.id, second.id)
 	);
 }

@@ -1,5 +1,4 @@
 import { getEvaluationsNeedingReview } from './getEvaluationsNeedingReview.js';
-import { getLastConsultationDate } from './getLastConsultationDate.js';
 import { getPatientPriority } from './getPatientPriority.js';
 
 /** Returns `{ priority, needsReview }` for one patient's `evaluations`. */
@@ -10,14 +9,23 @@ export function getPatientFlags(evaluations, getTemplate) {
 	};
 }
 
-/** Maps the id of each evaluated patient to `{ priority, needsReview }`. */
-export function getFlagsByPatientId(evaluations, getTemplate) {
-	return summarizeByPatientId(evaluations, (group) => getPatientFlags(group, getTemplate));
-}
+/**
+ * Returns `getFlagsByPatientId(evaluationsByPatientId)`, which takes and returns a Map. It computes
+ * a patient's flags again only when their array of evaluations is a new one.
+ */
+export function createFlagSelector(getTemplate) {
+	const flagsByEvaluations = new WeakMap();
 
-/** Maps the id of each patient with a consultation to the instant of the latest one. */
-export function getLastConsultationDatesByPatientId(consultations) {
-	return summarizeByPatientId(consultations, getLastConsultationDate);
+	return function getFlagsByPatientId(evaluationsByPatientId) {
+		const flagsByPatientId = new Map();
+		evaluationsByPatientId.forEach((evaluations, patientId) => {
+			if (!flagsByEvaluations.has(evaluations)) {
+				flagsByEvaluations.set(evaluations, getPatientFlags(evaluations, getTemplate));
+			}
+			flagsByPatientId.set(patientId, flagsByEvaluations.get(evaluations));
+		});
+		return flagsByPatientId;
+	};
 }
 
 /** Returns the patients under each list filter. `review` overlaps the two priorities. */
@@ -33,17 +41,4 @@ export function groupPatientsByFilter(patients, flagsByPatientId) {
 		}
 	}
 	return groups;
-}
-
-function summarizeByPatientId(records, summarizeRecords) {
-	const recordsByPatientId = new Map();
-	for (const record of records) {
-		if (!recordsByPatientId.has(record.patientId)) {
-			recordsByPatientId.set(record.patientId, []);
-		}
-		recordsByPatientId.get(record.patientId).push(record);
-	}
-	return new Map(
-		[...recordsByPatientId].map(([patientId, group]) => [patientId, summarizeRecords(group)]),
-	);
 }

@@ -11,11 +11,12 @@ export function createMatchKey(text) {
 	return normalizeText(text).replace(SEPARATORS, '');
 }
 
-/** Returns the normalized `{ lastName, firstName, recordNumber, searchKey }` of `patient`. */
+/** Returns the normalized `{ lastName, firstName, recordNumber, searchKey, sortKey }` of `patient`. */
 export function getPatientKeys(patient) {
 	let keys = keysByPatient.get(patient);
 	if (!keys) {
 		keys = createPatientKeys(patient);
+		keys.sortKey = `${keys.searchKey} ${patient.id}`;
 		keysByPatient.set(patient, keys);
 	}
 	return keys;

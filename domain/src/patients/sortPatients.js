@@ -1,10 +1,9 @@
-import { compareKeys } from '../text/compareKeys.js';
 import { getPatientKeys } from './patientKeys.js';
 
 /** Returns a copy of `patients` sorted by last name, then first name; stubs sort by pseudonym. */
 export function sortPatients(patients) {
-	return patients
-		.map((patient) => ({ patient, sortKey: `${getPatientKeys(patient).searchKey} ${patient.id}` }))
-		.sort((first, second) => compareKeys(first.sortKey, second.sortKey))
-		.map(({ patient }) => patient);
+	const patientsByKey = new Map();
+	for (const patient of patients) patientsByKey.set(getPatientKeys(patient).sortKey, patient);
+	// Without a comparator, the sort calls no JavaScript.
+	return [...patientsByKey.keys()].sort().map((sortKey) => patientsByKey.get(sortKey));
 }

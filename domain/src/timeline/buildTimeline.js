@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { startOfDay } from 'date-fns';
 import { compareKeys } from '../text/compareKeys.js';
 
 export const TIMELINE_ENTITIES = ['consultation', 'note', 'evaluation', 'attachment'];
@@ -22,11 +22,11 @@ export function buildTimeline(recordsByEntity) {
 			records.map((record) => ({ entity, record, date: record.date ?? record.createdAt })),
 		)
 		.sort(compareNewestFirst);
-	const sharesDay = (entry, other) => other !== undefined && isSameDay(entry.date, other.date);
+	const days = entries.map(({ date }) => startOfDay(date).getTime());
 
 	return entries.map((entry, index) => ({
 		...entry,
-		isFirstOfDay: !sharesDay(entry, entries[index - 1]),
-		isLastOfDay: !sharesDay(entry, entries[index + 1]),
+		isFirstOfDay: days[index] !== days[index - 1],
+		isLastOfDay: days[index] !== days[index + 1],
 	}));
 }

@@ -29,6 +29,18 @@ test('a pending create joins the cached list of its patient', () => {
 	expect(table.listPatientRecords('a')).toMatchObject([{ text: 'Of A' }, { text: 'New' }]);
 });
 
+test('the records grouped by patient follow a pending edit', () => {
+	const table = createTable();
+	table.groupRecordsByPatient();
+
+	table.addPendingItem(buildItem('update', 'note-a', { text: 'Edited' }));
+
+	expect(Object.fromEntries(table.groupRecordsByPatient())).toMatchObject({
+		a: [{ text: 'Edited' }],
+		b: [{ text: 'Of B' }],
+	});
+});
+
 test('a pending delete hides the record', () => {
 	const table = createTable();
 

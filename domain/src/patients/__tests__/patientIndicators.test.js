@@ -1,10 +1,7 @@
 import { getEvaluationsNeedingReview } from '../getEvaluationsNeedingReview.js';
+import { getLastConsultationDate } from '../getLastConsultationDate.js';
 import { getPatientPriority } from '../getPatientPriority.js';
-import {
-	getFlagsByPatientId,
-	getLastConsultationDatesByPatientId,
-	groupPatientsByFilter,
-} from '../patientIndicators.js';
+import { createFlagSelector, groupPatientsByFilter } from '../patientIndicators.js';
 
 const CUSTOM_TEMPLATES = {
 	'custom-v1': { familyId: 'custom' },
@@ -105,11 +102,14 @@ describe('getEvaluationsNeedingReview', () => {
 
 test('each patient is grouped under the filters that their own evaluations match', () => {
 	const [high, low, unevaluated] = [{ id: 'a' }, { id: 'b' }, { id: 'c' }];
-	const evaluations = [severe, buildEvaluation({ day: 3, patientId: 'b', bandPriority: 'low' })];
+	const evaluations = new Map([
+		['a', [severe]],
+		['b', [buildEvaluation({ day: 3, bandPriority: 'low' })]],
+	]);
 
 	const groups = groupPatientsByFilter(
 		[high, low, unevaluated],
-		getFlagsByPatientId(evaluations, getTemplate),
+		createFlagSelector(getTemplate)(evaluations),
 	);
 
 	expect(groups).toEqual({
@@ -120,15 +120,32 @@ test('each patient is grouped under the filters that their own evaluations match
 	});
 });
 
-test('the last consultation date is the latest of each patient', () => {
-	const dates = getLastConsultationDatesByPatientId([
-		{ patientId: 'a', date: '2027-01-06T09:00:00.000Z' },
-		{ patientId: 'b', date: '2027-01-07T09:00:00.000Z' },
-		{ patientId: 'a', date: '2026-11-19T09:00:00.000Z' },
+describe('after the evaluations of one patient change', () => {
+	const getFlagsByPatientId = createFlagSelector(getTemplate);
+	const evaluations = new Map([
+		['a', [severe]],
+		['b', [severe]],
+	]);
+	const changedEvaluations = new Map(evaluations).set('a', [buildEvaluation({ day: 3 })]);
+
+	test('the flags of that patient follow', () => {
+		getFlagsByPatientId(evaluations);
+
+		expect(getFlagsByPatientId(changedEvaluations).get('a').priority).toBe('none');
+	});
+
+	test('the flags of another patient are not computed again', () => {
+		const previousFlags = getFlagsByPatientId(evaluations).get('b');
+
+		expect(getFlagsByPatientId(changedEvaluations).get('b')).toBe(previousFlags);
+	});
+});
+
+test('the last consultation date is the latest, in any order', () => {
+	const date = getLastConsultationDate([
+		{ date: '2027-01-06T09:00:00.000Z' },
+		{ date: '2026-11-19T09:00:00.000Z' },
 	]);
 
-	expect(Object.fromEntries(dates)).toEqual({
-		a: '2027-01-06T09:00:00.000Z',
-		b: '2027-01-07T09:00:00.000Z',
-	});
+	expect(date).toBe('2027-01-06T09:00:00.000Z');
 });
