@@ -6,7 +6,12 @@ import { useCheckIn } from '@/hooks/useCheckIn';
 import { useEndCheckIn } from '@/hooks/useEndCheckIn';
 import { useSession } from '@/hooks/useSession';
 
-export default function CheckInRoute() {
+/** A relaunch returns to the check-in, so staff must be able to end one that cannot be rendered. */
+export function ErrorBoundary() {
+	return <CheckInRoute hasCrashed />;
+}
+
+export default function CheckInRoute({ hasCrashed = false }) {
 	const { status } = useSession();
 	const checkIn = useCheckIn();
 	const exit = useEndCheckIn();
@@ -14,7 +19,7 @@ export default function CheckInRoute() {
 		return status === 'loading' || exit.isRunning ? <LaunchScreen /> : <Redirect href="/" />;
 	return (
 		<SpaceScope value={checkIn.spaceId}>
-			<CheckInScreen checkIn={checkIn} exit={exit} />
+			<CheckInScreen checkIn={checkIn} exit={exit} hasCrashed={hasCrashed} />
 		</SpaceScope>
 	);
 }

@@ -14,6 +14,18 @@ import { useRecord } from '@/hooks/useRecord';
 import { useTemplate } from '@/hooks/useTemplate';
 import { formatPatientLabel } from '@/lib/formatPatient';
 
+function UnavailableMessage() {
+	const { t } = useTranslation();
+	return (
+		<CheckInMessage
+			icon="clipboard-outline"
+			tone="neutral"
+			title={t('checkIn.unavailable.title')}
+			message={t('checkIn.unavailable.message')}
+		/>
+	);
+}
+
 function CheckInStep({ checkIn, patient }) {
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();
@@ -37,21 +49,12 @@ function CheckInStep({ checkIn, patient }) {
 			</ScrollBody>
 		);
 	}
-	if (!patient || !template || !canEdit('evaluations')) {
-		return (
-			<CheckInMessage
-				icon="clipboard-outline"
-				tone="neutral"
-				title={t('checkIn.unavailable.title')}
-				message={t('checkIn.unavailable.message')}
-			/>
-		);
-	}
+	if (!patient || !template || !canEdit('evaluations')) return <UnavailableMessage />;
 	return <Questionnaire target={{ ...checkIn, template }} patient={patient} />;
 }
 
 /** All that the holder of the device can see during `checkIn`. `exit` is from `useEndCheckIn`. */
-export function CheckInScreen({ checkIn, exit }) {
+export function CheckInScreen({ checkIn, exit, hasCrashed }) {
 	const { t } = useTranslation();
 	const patient = useRecord('patient', checkIn.patientId);
 
@@ -71,7 +74,7 @@ export function CheckInScreen({ checkIn, exit }) {
 				/>
 			</View>
 			<ErrorNotice error={exit.error} className="mx-5 mb-2" />
-			<CheckInStep checkIn={checkIn} patient={patient} />
+			{hasCrashed ? <UnavailableMessage /> : <CheckInStep checkIn={checkIn} patient={patient} />}
 		</Screen>
 	);
 }

@@ -2,6 +2,8 @@ import { Redirect } from 'expo-router';
 import { AppStack } from '@/components/navigation/AppStack';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
 
+export { SpaceCrashScreen as ErrorBoundary } from '@/components/navigation/SpaceCrashScreen';
+
 // A link to a record or a sheet opens with the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
