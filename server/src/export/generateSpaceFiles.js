@@ -27,6 +27,7 @@ function* generatePatientFiles(dependencies, patientRecord, userId) {
 		]),
 	);
 	const bundle = buildBundle(patientRecord, {
+		publicUrl: dependencies.config.publicUrl,
 		now: dependencies.clock.now(),
 		getFileContent: (attachment) => ({ url: encodeURI(pathsByAttachment.get(attachment)) }),
 	});

@@ -19,6 +19,7 @@ async function* encodeBase64(chunks) {
 async function* generateBundle(dependencies, patientRecord, userId) {
 	const placeholder = randomUUID();
 	const bundle = buildBundle(patientRecord, {
+		publicUrl: dependencies.config.publicUrl,
 		now: dependencies.clock.now(),
 		getFileContent: () => ({ data: placeholder }),
 	});

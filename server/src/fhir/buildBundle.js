@@ -7,7 +7,7 @@ import {
 	buildFileDocument,
 	buildNoteDocument,
 } from './documentResources.js';
-import { buildHl7Coding, buildUrn, removeEmptyElements } from './elements.js';
+import { buildHl7Coding, removeEmptyElements } from './elements.js';
 import {
 	buildObservation,
 	buildQuestionnaire,
@@ -83,7 +83,7 @@ function listResources({ space, patient, records, getTemplate }, { currentDate, 
  * Returns the FHIR R4 Bundle of a `patientRecord` from `readPatientRecords`.
  * `getFileContent(attachment)` returns the `{ data }` or the `{ url }` of a file.
  */
-export function buildBundle(patientRecord, { now, getFileContent }) {
+export function buildBundle(patientRecord, { publicUrl, now, getFileContent }) {
 	const timestamp = now.toISOString();
 	const resources = listResources(patientRecord, {
 		currentDate: timestamp.slice(0, 10),
@@ -95,6 +95,9 @@ export function buildBundle(patientRecord, { now, getFileContent }) {
 		meta: isComplete ? null : INCOMPLETE_META,
 		type: 'collection',
 		timestamp,
-		entry: resources.map((resource) => ({ fullUrl: buildUrn(resource.id), resource })),
+		entry: resources.map((resource) => ({
+			fullUrl: `${publicUrl}/fhir/${resource.resourceType}/${resource.id}`,
+			resource,
+		})),
 	});
 }

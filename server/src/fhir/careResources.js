@@ -16,11 +16,11 @@ export function buildEncounter(consultation) {
 		id: consultation.id,
 		status: 'finished',
 		class: buildHl7Coding('v3-ActCode', 'AMB'),
-		subject: buildReference(consultation.patientId),
-		participant: [{ individual: buildReference(consultation.authorId) }],
+		subject: buildReference('Patient', consultation.patientId),
+		participant: [{ individual: buildReference('Practitioner', consultation.authorId) }],
 		period: { start: consultation.date },
 		reasonCode: [{ text: consultation.reason }],
-		serviceProvider: buildReference(consultation.spaceId),
+		serviceProvider: buildReference('Organization', consultation.spaceId),
 	};
 }
 
@@ -28,7 +28,7 @@ function listTreatmentNotes({ ingredients, allergyAcknowledgement, acknowledgedB
 	return [
 		ingredients.length > 0 ? { text: `Ingredients: ${ingredients.join(', ')}` } : null,
 		allergyAcknowledgement && {
-			authorReference: buildReference(acknowledgedBy),
+			authorReference: buildReference('Practitioner', acknowledgedBy),
 			time: allergyAcknowledgement.acknowledgedAt,
 			text: `Allergy warning acknowledged: ${allergyAcknowledgement.allergies.join(', ')}`,
 		},
@@ -45,10 +45,10 @@ export function buildMedicationStatement(treatment, currentDate) {
 			coding: rxcui && [{ system: RXNORM_SYSTEM, code: rxcui }],
 			text: treatment.drugName,
 		},
-		subject: buildReference(treatment.patientId),
+		subject: buildReference('Patient', treatment.patientId),
 		effectivePeriod: { start: treatment.startDate, end: treatment.endDate },
 		dateAsserted: treatment.createdAt,
-		informationSource: buildReference(treatment.authorId),
+		informationSource: buildReference('Practitioner', treatment.authorId),
 		note: listTreatmentNotes(treatment),
 		dosage: [
 			{
@@ -71,8 +71,11 @@ export function buildAppointment(appointment) {
 		minutesDuration: durationMin,
 		created: appointment.createdAt,
 		comment: appointment.note,
-		participant: [patientId, practitionerId]
+		participant: [
+			buildReference('Patient', patientId),
+			buildReference('Practitioner', practitionerId),
+		]
 			.filter(Boolean)
-			.map((id) => ({ actor: buildReference(id), status: 'accepted' })),
+			.map((actor) => ({ actor, status: 'accepted' })),
 	};
 }

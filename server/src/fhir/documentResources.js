@@ -1,5 +1,13 @@
 import { buildReference, deriveId } from './elements.js';
 
+/** The entities that have a free-text field. */
+const RESOURCE_TYPES_BY_ENTITY = {
+	patient: 'Patient',
+	appointment: 'Appointment',
+	consultation: 'Encounter',
+	note: 'DocumentReference',
+};
+
 const buildLoincType = (code, text) => ({ coding: [{ system: 'http://loinc.org', code }], text });
 
 function buildTextAttachment(text) {
@@ -11,11 +19,11 @@ function buildDocumentReference(record, { attachment, encounterId, ...elements }
 		resourceType: 'DocumentReference',
 		id: record.id,
 		status: 'current',
-		subject: buildReference(record.patientId),
+		subject: buildReference('Patient', record.patientId),
 		date: record.createdAt,
-		author: [buildReference(record.authorId)],
+		author: [buildReference('Practitioner', record.authorId)],
 		...elements,
-		context: { encounter: [buildReference(encounterId)] },
+		context: { encounter: [buildReference('Encounter', encounterId)] },
 		content: [{ attachment }],
 	};
 }
@@ -43,10 +51,15 @@ export function buildConflictDocument(conflict) {
 		status: 'superseded',
 		type: { text: `Unmerged version of ${conflict.entity}.${conflict.field}` },
 		date: conflict.replacedWrittenAt,
-		author: [buildReference(conflict.replacedAuthorId)],
+		author: [buildReference('Practitioner', conflict.replacedAuthorId)],
 		attachment: buildTextAttachment(conflict.replacedValue),
 	});
-	return { ...resource, context: { related: [buildReference(conflict.entityId)] } };
+	return {
+		...resource,
+		context: {
+			related: [buildReference(RESOURCE_TYPES_BY_ENTITY[conflict.entity], conflict.entityId)],
+		},
+	};
 }
 
 /** `content` is `{ data }` or `{ url }`. */

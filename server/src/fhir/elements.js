@@ -13,8 +13,8 @@ export function buildUrn(id) {
 	return `urn:uuid:${id}`;
 }
 
-export function buildReference(id) {
-	return id ? { reference: buildUrn(id) } : null;
+export function buildReference(resourceType, id) {
+	return id ? { reference: `${resourceType}/${id}` } : null;
 }
 
 /** Returns a Coding from one of HL7's own code systems. */

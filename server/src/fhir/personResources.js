@@ -27,7 +27,7 @@ export function buildPatient(patient) {
 		telecom: contacts && [{ system: 'other', value: contacts }],
 		gender: GENDERS_BY_SEX[patient.sex],
 		birthDate: patient.birthDate,
-		managingOrganization: buildReference(spaceId),
+		managingOrganization: buildReference('Organization', spaceId),
 	};
 }
 
@@ -42,7 +42,7 @@ export function buildAllergyIntolerances(patient) {
 		id: deriveId('AllergyIntolerance', patient.id, code.text),
 		clinicalStatus: { coding: [buildHl7Coding('allergyintolerance-clinical', 'active')] },
 		code,
-		patient: buildReference(patient.id),
+		patient: buildReference('Patient', patient.id),
 	}));
 }
 
