@@ -80,6 +80,7 @@ function DateFilter({ filter, onChange }) {
 			<View className="flex-row gap-2.5">
 				<DateField
 					isClearable
+					placeholder={t('audit.filters.anyDate')}
 					label={t('audit.filters.firstDate')}
 					value={filter.firstDate}
 					maxDate={filter.lastDate ?? currentDate}
@@ -88,6 +89,7 @@ function DateFilter({ filter, onChange }) {
 				/>
 				<DateField
 					isClearable
+					placeholder={t('audit.filters.anyDate')}
 					label={t('audit.filters.lastDate')}
 					value={filter.lastDate}
 					minDate={filter.firstDate ?? undefined}
