@@ -38,6 +38,55 @@ const MOBILE_PATTERNS = [
 	NATIVE_DIALOG_PATTERN,
 ];
 
+// Node and browsers have these. Hermes in React Native 0.86, with Expo's polyfills, does not.
+const HERMES_MESSAGE = 'Hermes does not implement it.';
+const HERMES_MISSING_GLOBALS = [
+	'Buffer',
+	'crypto',
+	'document',
+	'FinalizationRegistry',
+	'Iterator',
+	'localStorage',
+	'WebAssembly',
+];
+const HERMES_MISSING_PROPERTIES = [
+	{ object: 'AbortSignal', property: 'abort' },
+	{ object: 'Array', property: 'fromAsync' },
+	{ object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+	{ object: 'Map', property: 'groupBy' },
+	{ object: 'Object', property: 'groupBy' },
+	{ object: 'RegExp', property: 'escape' },
+	{ object: 'Uint8Array', allowProperties: ['from', 'of'] },
+	{ property: 'throwIfAborted' },
+	{ property: 'toBase64' },
+	{ property: 'toSorted' },
+];
+const ITERATOR_HELPER_SELECTOR = [
+	'MemberExpression[property.name!="next"]',
+	'CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+].join(' > ');
+const HERMES_MISSING_SYNTAX = [
+	{ selector: ITERATOR_HELPER_SELECTOR, message: 'Hermes has no iterator helpers.' },
+	{ selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no "v" flag.' },
+];
+
+const HERMES_CONFIG = {
+	files: ['domain/src/**/*.js', 'mobile/**/*.{js,jsx}'],
+	// The PDF viewer's pages run in a web view.
+	ignores: [...TEST_FILES, 'mobile/components/pdf/!(PdfViewer.jsx)'],
+	rules: {
+		'no-restricted-globals': [
+			'error',
+			...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+		],
+		'no-restricted-properties': [
+			'error',
+			...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+		],
+		'no-restricted-syntax': ['error', ...HERMES_MISSING_SYNTAX],
+	},
+};
+
 export default defineConfig([
 	globalIgnores(['**/.expo/', '**/dist/', 'coverage/', '{mobile,dev}/{ios,android}/']),
 	{
@@ -64,6 +113,7 @@ export default defineConfig([
 		languageOptions: { globals: globals.node },
 	},
 	{ files: TEST_FILES, languageOptions: { globals: globals.jest } },
+	HERMES_CONFIG,
 	restrictImports(
 		['domain/**/*.js'],
 		[forbidWorkspaces('mobile', 'server', 'dev', 'test'), NODE_MODULES_PATTERN, REACT_PATTERN],

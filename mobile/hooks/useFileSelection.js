@@ -52,17 +52,16 @@ export function useFileSelection({ patientId, consultationId, interruptedSource,
 		if (pickedFile) appendFile(await readPickedFile(services, pickedFile), source, pickedFile.name);
 	}
 
-	async function addInterruptedPhoto() {
-		const content = await consumeInterruptedPhoto();
+	const addInterruptedPhoto = useEffectEvent((content) => {
 		if (content) appendFile(content, interruptedSource);
-	}
+	});
+
+	useEffect(() => {
+		if (!interruptedSource) return;
+		consumeInterruptedPhoto().then((content) => addInterruptedPhoto(content), showErrorToast);
+	}, [consumeInterruptedPhoto, interruptedSource]);
 
 	const picking = useAsyncAction(addFile, { onError: () => haptics.notifyError() });
-	const resumePicking = useEffectEvent(() => {
-		if (interruptedSource) addInterruptedPhoto().catch(showErrorToast);
-	});
-	useEffect(() => resumePicking(), []);
-
 	return {
 		files,
 		isScan: files[0]?.source === 'scan',
