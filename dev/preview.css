@@ -17,3 +17,9 @@ img {
 div:has(+ input[role='switch']) {
 	background-color: white !important;
 }
+
+/* iPadOS and Android mark the control that has keyboard focus, and no card clips their mark. */
+[role]:not(input):focus-visible {
+	outline: 3px solid var(--tint);
+	outline-offset: -3px;
+}

@@ -40,6 +40,7 @@ export function createAppConfig(mobileDirectory) {
 		scheme: 'curvalis',
 		version: '1.0.0',
 		platforms: ['ios', 'android'],
+		orientation: 'default',
 		userInterfaceStyle: 'automatic',
 		icon: `${mobileDirectory}/assets/icon.png`,
 		ios: {

@@ -11,6 +11,12 @@ export const TONES = {
 	},
 };
 
+export const FILLED_TONE = {
+	color: 'primary-foreground',
+	text: 'text-primary-foreground',
+	surface: 'bg-primary',
+};
+
 /** Tone of a band's or a patient's `priority`. */
 export const PRIORITY_TONES = { none: 'success', low: 'warning', high: 'destructive' };
 

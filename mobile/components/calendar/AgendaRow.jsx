@@ -35,7 +35,7 @@ export const AgendaRow = memo(function AgendaRow({ appointment, date, isOverlapp
 			details={details}
 			onPress={() => onSelect(appointment.id)}
 		>
-			<View className="max-w-[45%] items-end gap-1">
+			<View className="items-end gap-1">
 				<PatientBadges {...getPatientFlags(evaluations, getTemplate)} />
 				{isOverlapping ? (
 					<Badge label={t('calendar.overlap.badge')} icon="copy-outline" tone="warning" />

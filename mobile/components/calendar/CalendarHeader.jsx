@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppointmentMonth } from '@/components/calendar/AppointmentMonth';
+import { PaneHeader } from '@/components/navigation/PaneHeader';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { ReadOnlySpaceNotice } from '@/components/subscriptions/ReadOnlySpaceNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -12,11 +13,13 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CALENDAR_FILTERS, CALENDAR_VIEWS } from '@/hooks/useCalendarSelection';
-import { formatMonth } from '@/lib/formatAppointment';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { formatMonth, formatWeekdayDate } from '@/lib/formatAppointment';
 
-/** The month, which opens a date picker, and the controls of `useCalendarSelection`. */
+/** The controls of `useCalendarSelection`. Without the sidebar, the title opens a date picker. */
 export function CalendarHeader({ selection, currentDate }) {
 	const { t } = useTranslation();
+	const { isWide } = useWindowLayout();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const { date, selectDate } = selection;
 
@@ -25,24 +28,37 @@ export function CalendarHeader({ selection, currentDate }) {
 		selectDate(pickedDate);
 	}
 
+	const viewControl = (
+		<SegmentedControl
+			label={t('calendar.views.label')}
+			options={CALENDAR_VIEWS.map((value) => ({
+				value,
+				label: t(`calendar.views.${value}`),
+			}))}
+			value={selection.view}
+			onChange={selection.selectView}
+		/>
+	);
+
 	return (
 		<>
-			<TabHeader
-				title={formatMonth(date, currentDate)}
-				titleActionLabel={t('calendar.goToDate')}
-				onTitlePress={() => setIsPickerOpen(true)}
-				action={
-					<SegmentedControl
-						label={t('calendar.views.label')}
-						options={CALENDAR_VIEWS.map((value) => ({
-							value,
-							label: t(`calendar.views.${value}`),
-						}))}
-						value={selection.view}
-						onChange={selection.selectView}
-					/>
-				}
-			/>
+			{isWide ? (
+				<PaneHeader
+					title={
+						selection.view === 'day'
+							? formatWeekdayDate(date, currentDate)
+							: formatMonth(date, currentDate)
+					}
+					action={viewControl}
+				/>
+			) : (
+				<TabHeader
+					title={formatMonth(date, currentDate)}
+					titleActionLabel={t('calendar.goToDate')}
+					onTitlePress={() => setIsPickerOpen(true)}
+					action={viewControl}
+				/>
+			)}
 			<SyncBanner className="mx-4 my-1" />
 			<ReadOnlySpaceNotice className="mx-4 my-1" />
 			<View className="flex-row flex-wrap items-center justify-between pl-4 pr-1">

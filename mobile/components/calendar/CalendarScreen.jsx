@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AgendaList } from '@/components/calendar/AgendaList';
 import { CalendarHeader } from '@/components/calendar/CalendarHeader';
+import { CalendarSidebar } from '@/components/calendar/CalendarSidebar';
 import { EmptyAgenda } from '@/components/calendar/EmptyAgenda';
 import { HOUR_AXIS_WIDTH, WeekGrid } from '@/components/calendar/WeekGrid';
 import { WeekStrip } from '@/components/calendar/WeekStrip';
@@ -11,6 +12,7 @@ import { TabHeader } from '@/components/navigation/TabHeader';
 import { AddButton } from '@/components/ui/AddButton';
 import { NotSharedState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { SplitView } from '@/components/ui/SplitView';
 import { useCalendarDays } from '@/hooks/useCalendarDays';
 import { useCalendarSelection } from '@/hooks/useCalendarSelection';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -97,23 +99,25 @@ function SpaceCalendar() {
 	}
 
 	return (
-		<Screen>
-			<CalendarHeader selection={selection} currentDate={currentDate} />
-			<View style={{ paddingLeft: view === 'week' ? HOUR_AXIS_WIDTH : 0 }}>
-				<WeekStrip
-					date={date}
-					markedDates={buildMarkedDates(appointmentsByDate, { selectedDate, currentDate })}
-					onDayPress={openDay}
-					onSwipe={selection.selectDate}
+		<SplitView sidebar={<CalendarSidebar selection={selection} currentDate={currentDate} />}>
+			<Screen isFullWidth>
+				<CalendarHeader selection={selection} currentDate={currentDate} />
+				<View style={{ paddingLeft: view === 'week' ? HOUR_AXIS_WIDTH : 0 }}>
+					<WeekStrip
+						date={date}
+						markedDates={buildMarkedDates(appointmentsByDate, { selectedDate, currentDate })}
+						onDayPress={openDay}
+						onSwipe={selection.selectDate}
+					/>
+				</View>
+				<Agenda
+					selection={selection}
+					appointmentsByDate={appointmentsByDate}
+					overlappingIds={overlappingIds}
+					currentTime={currentTime}
 				/>
-			</View>
-			<Agenda
-				selection={selection}
-				appointmentsByDate={appointmentsByDate}
-				overlappingIds={overlappingIds}
-				currentTime={currentTime}
-			/>
-		</Screen>
+			</Screen>
+		</SplitView>
 	);
 }
 

@@ -2,10 +2,8 @@ import { format, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { MAX_DAY_FONT_SCALE } from '@/components/ui/MonthCalendarDay';
 import { Text } from '@/components/ui/Text';
-
-// The strip has a fixed height and seven columns, which larger text would overflow.
-const MAX_FONT_SCALE = 1.25;
 
 /** The `dayComponent` of the week strip. `marking` is `{ selected, today, appointmentCount }`. */
 export function WeekStripDay({ date, marking = {}, onPress }) {
@@ -22,11 +20,11 @@ export function WeekStripDay({ date, marking = {}, onPress }) {
 		<Pressable
 			role="button"
 			aria-label={labelParts.filter(Boolean).join(', ')}
-			aria-selected={selected}
+			accessibilityState={{ selected }}
 			onPress={() => onPress(date)}
 			className="h-[76px] w-full items-center justify-center gap-1 active:opacity-60"
 		>
-			<Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+			<Text variant="secondary" maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
 				{format(day, 'EEEEE')}
 			</Text>
 			<View
@@ -38,7 +36,7 @@ export function WeekStripDay({ date, marking = {}, onPress }) {
 			>
 				<Text
 					variant="rowTitle"
-					maxFontSizeMultiplier={MAX_FONT_SCALE}
+					maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
 					className={twMerge(today && 'text-tint', selected && 'text-primary-foreground')}
 				>
 					{format(day, 'd')}

@@ -1,7 +1,7 @@
 import { isPatientStub } from '@curvalis/domain/patients/patientStub';
 import { Avatar } from '@/components/ui/Avatar';
 
-export function PatientAvatar({ patient, size }) {
-	if (isPatientStub(patient)) return <Avatar tone="neutral" size={size} />;
-	return <Avatar name={`${patient.firstName} ${patient.lastName}`} size={size} />;
+export function PatientAvatar({ patient, ...avatarProps }) {
+	if (isPatientStub(patient)) return <Avatar tone="neutral" {...avatarProps} />;
+	return <Avatar name={`${patient.firstName} ${patient.lastName}`} {...avatarProps} />;
 }

@@ -38,7 +38,7 @@ export function PatientForm({ patient }) {
 	const leaveForm = useDiscardGuard(isDirty);
 
 	function openRecord(patientId) {
-		leaveForm(() => router.replace(`/patient/${patientId}`));
+		leaveForm(() => router.dismissTo(`/patient/${patientId}`));
 	}
 
 	async function savePatient(values) {

@@ -4,6 +4,7 @@ import { AllergyBanner } from '@/components/patients/AllergyBanner';
 import { PatientAvatar } from '@/components/patients/PatientAvatar';
 import { PatientBadges } from '@/components/patients/PatientBadges';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { usePatientRecords } from '@/hooks/usePatientRecords';
@@ -23,13 +24,15 @@ export function PatientHeader({ patient }) {
 		>
 			<View className="flex-row items-center gap-3">
 				<PatientAvatar patient={patient} size="large" />
-				<View className="flex-1">
+				<WrappingRow
+					className="flex-1"
+					trailing={<PatientBadges {...getPatientFlags(evaluations, getTemplate)} />}
+				>
 					<Text variant="heading" role="heading">
 						{formatPatientName(patient)}
 					</Text>
 					<Text variant="secondary">{formatPatientDetails(patient, currentDate)}</Text>
-				</View>
-				<PatientBadges {...getPatientFlags(evaluations, getTemplate)} />
+				</WrappingRow>
 			</View>
 			<AllergyBanner patient={patient} />
 		</ScrollView>

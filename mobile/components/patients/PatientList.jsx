@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoMatchingPatients } from '@/components/patients/NoMatchingPatients';
@@ -12,28 +11,25 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePatientList } from '@/hooks/usePatientList';
+import { usePatientListScroll } from '@/hooks/usePatientListScroll';
+import { usePatientListState } from '@/hooks/usePatientListState';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRefresh } from '@/hooks/useRefresh';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: ADD_BUTTON_CLEARANCE };
 
 /** Search, filters and rows. `onSelect(patientId)` must be stable, because the rows are memoised. */
-export function PatientList({ onSelect }) {
+export function PatientList({ selectedId, onSelect }) {
 	const { t } = useTranslation();
 	const { canView } = usePermissions();
 	const { refreshing, onRefresh } = useRefresh();
 	const currentDate = useCurrentDate();
 	const areEvaluationsLoaded = useIsLoaded('evaluation');
-	const listRef = useRef(null);
-	const [query, setQuery] = useState('');
-	const [selectedFilter, setSelectedFilter] = useState('all');
+	const { query, setQuery, filter: selectedFilter, setFilter } = usePatientListState();
 	const { patientsByFilter, getIndicators } = usePatientList(query);
 	const filter = canView('evaluations') ? selectedFilter : 'all';
 	const patients = patientsByFilter[filter];
-
-	useEffect(() => {
-		listRef.current.scrollToOffset({ offset: 0, animated: false });
-	}, [query, filter]);
+	const scrollProps = usePatientListScroll({ patients, selectedId });
 
 	function renderRow({ item: patient, index }) {
 		return (
@@ -41,6 +37,7 @@ export function PatientList({ onSelect }) {
 				<PatientRow
 					patient={patient}
 					currentDate={currentDate}
+					isSelected={patient.id === selectedId}
 					onSelect={onSelect}
 					{...getIndicators(patient.id)}
 				/>
@@ -55,7 +52,7 @@ export function PatientList({ onSelect }) {
 				query={query.trim()}
 				filter={filter}
 				onClearQuery={() => setQuery('')}
-				onClearFilter={() => setSelectedFilter('all')}
+				onClearFilter={() => setFilter('all')}
 			/>
 		);
 	}
@@ -69,15 +66,11 @@ export function PatientList({ onSelect }) {
 					onChange={setQuery}
 				/>
 				{canView('evaluations') ? (
-					<PatientFilters
-						patientsByFilter={patientsByFilter}
-						value={filter}
-						onChange={setSelectedFilter}
-					/>
+					<PatientFilters patientsByFilter={patientsByFilter} value={filter} onChange={setFilter} />
 				) : null}
 			</View>
 			<FlashList
-				ref={listRef}
+				{...scrollProps}
 				data={patients}
 				keyExtractor={(patient) => patient.id}
 				renderItem={renderRow}

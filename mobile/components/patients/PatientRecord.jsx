@@ -17,6 +17,7 @@ import { useDeletePatientAction } from '@/hooks/useDeletePatientAction';
 import { usePatientActions } from '@/hooks/usePatientActions';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { formatPatientLabel } from '@/lib/formatPatient';
 
 /** A patient's record. The `tab` parameter of the enclosing route selects the tab. */
@@ -27,12 +28,13 @@ export function PatientRecord({ patientId }) {
 	const patient = useRecord('patient', patientId);
 	const deleteAction = useDeletePatientAction(patient);
 	const menuActions = [...usePatientActions(MENU_ACTIONS, patientId), deleteAction].filter(Boolean);
+	const backLabel = useWindowLayout().isWide ? undefined : t('patients.title');
 	useAttachmentPrefetch(patientId);
 
 	if (!patient) {
 		return (
 			<Screen>
-				<ScreenHeader backLabel={t('patients.title')} />
+				<ScreenHeader backLabel={backLabel} />
 				<MissingPatient />
 			</Screen>
 		);
@@ -40,11 +42,10 @@ export function PatientRecord({ patientId }) {
 
 	const tabs = RECORD_TABS.filter((tab) => tab.isPermitted(permissions));
 	const selectedTab = tabs.find((tab) => tab.key === tabKey) ?? tabs[0];
-	// The key discards all component state, so nothing of one patient shows under another.
 	return (
-		<Screen key={patientId}>
+		<Screen>
 			<ScreenHeader
-				backLabel={t('patients.title')}
+				backLabel={backLabel}
 				action={<MenuButton title={formatPatientLabel(patient)} actions={menuActions} />}
 			/>
 			<PatientHeader patient={patient} />

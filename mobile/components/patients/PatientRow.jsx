@@ -13,6 +13,7 @@ export const PatientRow = memo(function PatientRow({
 	needsReview,
 	lastConsultationDate,
 	currentDate,
+	isSelected,
 	onSelect,
 }) {
 	const { t } = useTranslation();
@@ -25,8 +26,9 @@ export const PatientRow = memo(function PatientRow({
 		<ListRow
 			title={formatPatientName(patient)}
 			subtitle={details.join(' · ') || t('patients.identityHidden')}
-			leading={<PatientAvatar patient={patient} />}
+			leading={<PatientAvatar patient={patient} isFilled={isSelected} />}
 			trailing={<PatientBadges priority={priority} needsReview={needsReview} />}
+			isSelected={isSelected}
 			hasChevron={false}
 			onPress={() => onSelect(patient.id)}
 		/>

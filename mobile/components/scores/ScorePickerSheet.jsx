@@ -5,10 +5,12 @@ import { MissingPatient } from '@/components/patients/MissingPatient';
 import { ScoreCatalogue } from '@/components/scores/ScoreCatalogue';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { useScoreSearch } from '@/hooks/useScoreSearch';
 
 export function ScorePickerSheet({ patientId, consultationId }) {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
+	const search = useScoreSearch();
 	const patientLabel = usePatientLabel(patientId);
 
 	function openEvaluationForm(template) {
@@ -22,6 +24,7 @@ export function ScorePickerSheet({ patientId, consultationId }) {
 		<Sheet title={t('scores.pickerTitle')} subtitle={patientLabel}>
 			{patientLabel ? (
 				<ScoreCatalogue
+					search={search}
 					patientId={patientId}
 					bottomInset={insets.bottom}
 					onSelect={openEvaluationForm}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScoreCatalogue } from '@/components/scores/ScoreCatalogue';
 import { Sheet } from '@/components/ui/Sheet';
+import { useScoreSearch } from '@/hooks/useScoreSearch';
 import { useServices } from '@/hooks/useServices';
 import { getTemplateFormRoute } from '@/lib/templateNavigation';
 
@@ -10,6 +11,7 @@ import { getTemplateFormRoute } from '@/lib/templateNavigation';
 export function TemplateSourceSheet() {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
+	const search = useScoreSearch();
 	const { createId } = useServices();
 
 	function openCopy({ id }) {
@@ -18,7 +20,7 @@ export function TemplateSourceSheet() {
 
 	return (
 		<Sheet title={t('templates.new.copy')}>
-			<ScoreCatalogue bottomInset={insets.bottom} onSelect={openCopy} />
+			<ScoreCatalogue search={search} bottomInset={insets.bottom} onSelect={openCopy} />
 		</Sheet>
 	);
 }

@@ -32,7 +32,7 @@ export function AlertDialog({
 					contentContainerClassName="grow items-center justify-center px-6 py-16"
 				>
 					<View className="w-full max-w-sm rounded-2xl border border-border bg-background p-5">
-						<AlertDialogPrimitive.Content>
+						<AlertDialogPrimitive.Content aria-modal>
 							<View className="gap-2">
 								<AlertDialogPrimitive.Title asChild>
 									<Text variant="heading">{title}</Text>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { TONES } from '@/constants/tones';
+import { FILLED_TONE, TONES } from '@/constants/tones';
 
 const SIZES = {
 	medium: { circle: 'h-10 w-10', text: 'text-sm', iconSize: 20 },
@@ -22,19 +22,26 @@ function getInitials(name) {
 }
 
 /** A circle with the initials of `name` ("Hélène Moreau"), or with `icon` when there is no name. */
-export function Avatar({ name, icon = 'person', size = 'medium', tone = 'tint' }) {
+export function Avatar({
+	name,
+	icon = 'person',
+	size = 'medium',
+	tone = 'tint',
+	isFilled = false,
+}) {
+	const colors = isFilled ? FILLED_TONE : TONES[tone];
 	const { circle, text, iconSize } = SIZES[size];
 	return (
 		<View
 			aria-hidden
-			className={twMerge('items-center justify-center rounded-full', circle, TONES[tone].surface)}
+			className={twMerge('items-center justify-center rounded-full', circle, colors.surface)}
 		>
 			{name ? (
-				<Text allowFontScaling={false} className={twMerge('font-semibold', text, TONES[tone].text)}>
+				<Text allowFontScaling={false} className={twMerge('font-semibold', text, colors.text)}>
 					{getInitials(name)}
 				</Text>
 			) : (
-				<Icon name={icon} size={iconSize} color={TONES[tone].color} />
+				<Icon name={icon} size={iconSize} color={colors.color} />
 			)}
 		</View>
 	);

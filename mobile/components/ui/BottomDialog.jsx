@@ -2,17 +2,20 @@ import * as DialogPrimitive from '@rn-primitives/dialog';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { twMerge } from 'tailwind-merge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const MAX_HEIGHT_RATIO = 0.65;
 
-/** A panel at the bottom of the screen for a menu or a picker. Typing belongs in a Sheet. */
+/** A menu or a picker: at the bottom of a phone, centred on a tablet. Typing belongs in a Sheet. */
 export function BottomDialog({ title, isOpen, onClose, children }) {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const { height } = useWindowDimensions();
+	const { isTablet } = useWindowLayout();
 	if (!isOpen) return null;
 
 	return (
@@ -23,16 +26,19 @@ export function BottomDialog({ title, isOpen, onClose, children }) {
 				accessibilityViewIsModal
 				style={StyleSheet.absoluteFill}
 			>
-				<View className="flex-1 bg-scrim">
+				<View className={twMerge('flex-1 bg-scrim', isTablet ? 'justify-center' : 'justify-end')}>
 					<Pressable
 						accessible={false}
 						focusable={false}
 						onPress={() => onClose()}
-						className="flex-1"
+						style={StyleSheet.absoluteFill}
 					/>
 					<View
-						className="w-full max-w-lg self-center rounded-t-3xl bg-background"
-						style={{ paddingBottom: insets.bottom }}
+						className={twMerge(
+							'w-full max-w-lg self-center rounded-t-3xl bg-background',
+							isTablet && 'rounded-b-3xl border border-border',
+						)}
+						style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
 					>
 						<DialogPrimitive.Content>
 							<View className="flex-row items-center py-2 pl-5 pr-2">

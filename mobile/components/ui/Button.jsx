@@ -3,10 +3,10 @@ import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { TONES } from '@/constants/tones';
+import { FILLED_TONE, TONES } from '@/constants/tones';
 
 const VARIANTS = {
-	primary: { color: 'primary-foreground', text: 'text-primary-foreground', surface: 'bg-primary' },
+	primary: FILLED_TONE,
 	secondary: { ...TONES.tint, surface: 'bg-card' },
 	tinted: TONES.tint,
 	destructive: TONES.destructive,

@@ -1,9 +1,11 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { TimeField } from '@/components/ui/TimeField';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getValidationMessage } from '@/lib/errorMessages';
 
 /** The fields of `dateTimeSchema` side by side. The time's error takes the width of both. */
@@ -12,17 +14,18 @@ export function DateTimeFields({ control, dateLabel, timeLabel, maxDate }) {
 		field: { ref, value, onChange },
 		fieldState: { error },
 	} = useController({ control, name: 'time' });
+	const { isTextLarge } = useWindowLayout();
 
 	return (
 		<View className="gap-1.5">
-			<View className="flex-row gap-2.5">
+			<View className={twMerge('gap-2.5', !isTextLarge && 'flex-row')}>
 				<FormField
 					control={control}
 					name="date"
 					as={DateField}
 					label={dateLabel}
 					maxDate={maxDate}
-					className="flex-[3]"
+					className={!isTextLarge && 'flex-[3]'}
 				/>
 				<TimeField
 					ref={ref}
@@ -30,10 +33,12 @@ export function DateTimeFields({ control, dateLabel, timeLabel, maxDate }) {
 					value={value}
 					onChange={onChange}
 					hasError={Boolean(error)}
-					className="flex-[2]"
+					className={!isTextLarge && 'flex-[2]'}
 				/>
 			</View>
-			{error ? <FieldError message={getValidationMessage(error.message)} /> : null}
+			{error ? (
+				<FieldError label={timeLabel} message={getValidationMessage(error.message)} />
+			) : null}
 		</View>
 	);
 }

@@ -4,8 +4,10 @@ import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { useScrollIntoView } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-export function FieldError({ message }) {
+export function FieldError({ label, message }) {
+	useAnnouncement(label ? `${label}: ${message}` : message);
 	return (
 		<View role="alert" aria-live="polite" className="flex-row items-center gap-1 px-0.5">
 			<Icon name="alert-circle" size={15} color="destructive" />
@@ -30,7 +32,7 @@ export function Field({ ref, label, hint, error, className, children }) {
 				</Text>
 			) : null}
 			{children}
-			{error ? <FieldError message={error} /> : null}
+			{error ? <FieldError label={label} message={error} /> : null}
 			{hint && !error ? (
 				<Text variant="secondary" className="px-0.5">
 					{hint}

@@ -2,7 +2,9 @@ import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { TONES } from '@/constants/tones';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 px-3.5 py-2.5';
 
@@ -18,21 +20,33 @@ export function ListRow({
 	leading,
 	trailing,
 	tone,
+	isSelected,
 	onPress,
 	hasChevron = Boolean(onPress) && !tone,
 	...props
 }) {
+	const { isTextLarge } = useWindowLayout();
+	const valueClasses = twMerge(
+		'text-muted-foreground',
+		isTextLarge ? 'shrink' : 'max-w-[55%] text-right',
+	);
 	const content = (
 		<>
 			{icon ? <Icon name={icon} size={22} color={tone ?? 'tint'} /> : leading}
-			<View className="flex-1">
+			<WrappingRow
+				className="flex-1"
+				trailing={
+					<>
+						{value ? <Text className={valueClasses}>{value}</Text> : null}
+						{trailing}
+					</>
+				}
+			>
 				<Text className={twMerge('text-lg', subtitle && 'font-semibold', tone && TONES[tone].text)}>
 					{title}
 				</Text>
 				{subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-			</View>
-			{value ? <Text className="max-w-[55%] text-right text-muted-foreground">{value}</Text> : null}
-			{trailing}
+			</WrappingRow>
 			{hasChevron ? <Icon name="chevron-forward" size={16} color={tone} /> : null}
 		</>
 	);
@@ -46,8 +60,9 @@ export function ListRow({
 	return (
 		<Pressable
 			role="button"
+			accessibilityState={{ selected: isSelected }}
 			onPress={onPress}
-			className={twMerge(ROW_CLASSES, 'active:bg-border')}
+			className={twMerge(ROW_CLASSES, 'active:bg-border', isSelected && 'bg-tint-surface')}
 			{...props}
 		>
 			{content}

@@ -3,6 +3,7 @@ import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/constants/tones';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 const DEFAULT_ICONS = {
@@ -25,6 +26,7 @@ export function Notice({
 	...props
 }) {
 	const { color, text, surface } = TONES[tone];
+	useAnnouncement(props.role === 'alert' && [title, message].filter(Boolean).join('. '));
 	const classes = twMerge(
 		'justify-center gap-1.5 rounded-xl px-3.5 py-2.5',
 		tone === 'neutral' ? 'bg-card' : surface,

@@ -1,14 +1,23 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { useCallback, useId, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useId, useMemo, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { AlertDialog } from '@/components/ui/AlertDialog';
-import { OverlayHostNameContext } from '@/components/ui/Overlay';
+import { OverlayHostContext } from '@/components/ui/Overlay';
 import { ConfirmContext } from '@/hooks/useConfirm';
 
 /** Hosts one screen's dialogs. A single host at the root would be behind native sheets. */
 export function OverlayHost({ children }) {
 	const hostName = useId();
 	const [confirmation, setConfirmation] = useState(null);
+	const [overlayCount, setOverlayCount] = useState(0);
+
+	const host = useMemo(() => {
+		function registerOverlay() {
+			setOverlayCount((count) => count + 1);
+			return () => setOverlayCount((count) => count - 1);
+		}
+		return { hostName, registerOverlay };
+	}, [hostName]);
 
 	const confirm = useCallback((dialogProps) => {
 		Keyboard.dismiss();
@@ -26,9 +35,12 @@ export function OverlayHost({ children }) {
 	}
 
 	return (
-		<OverlayHostNameContext value={hostName}>
+		<OverlayHostContext value={host}>
 			<ConfirmContext value={confirm}>
-				{children}
+				{/* Android has no modal views, so TalkBack would otherwise read what a dialog covers. */}
+				<View collapsable={false} aria-hidden={overlayCount > 0} className="flex-1">
+					{children}
+				</View>
 				{confirmation ? (
 					<AlertDialog
 						{...confirmation.dialogProps}
@@ -39,6 +51,6 @@ export function OverlayHost({ children }) {
 				) : null}
 				<PortalHost name={hostName} />
 			</ConfirmContext>
-		</OverlayHostNameContext>
+		</OverlayHostContext>
 	);
 }

@@ -12,7 +12,7 @@ export function ScreenHeader({ title, subtitle, backLabel, onBack = navigateBack
 			<View className="-mx-2 flex-row items-center justify-between">
 				<Pressable
 					role="button"
-					aria-label={t('common.back')}
+					aria-label={backLabel ? t('common.backTo', { name: backLabel }) : t('common.back')}
 					onPress={() => onBack()}
 					className="min-h-11 shrink flex-row items-center pr-3 active:opacity-60"
 				>

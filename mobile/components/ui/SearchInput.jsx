@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/hooks/useTheme';
@@ -7,8 +9,14 @@ import { useTheme } from '@/hooks/useTheme';
 export function SearchInput({ placeholder, value, onChange, ...props }) {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
+	const [isFocused, setIsFocused] = useState(false);
 	return (
-		<View className="flex-row items-center gap-2 rounded-xl bg-card pl-3.5">
+		<View
+			className={twMerge(
+				'flex-row items-center gap-2 rounded-xl border bg-card pl-3.5',
+				isFocused ? 'border-tint' : 'border-card',
+			)}
+		>
 			<Icon name="search" size={18} />
 			<TextInput
 				role="searchbox"
@@ -17,6 +25,8 @@ export function SearchInput({ placeholder, value, onChange, ...props }) {
 				placeholderTextColor={colors['muted-foreground']}
 				value={value}
 				onChangeText={onChange}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
 				autoCapitalize="none"
 				autoCorrect={false}
 				returnKeyType="search"

@@ -13,7 +13,11 @@ export function SegmentedControl({ label, options, value, onChange, className })
 	}
 
 	return (
-		<View role="radiogroup" aria-label={label} className={twMerge('flex-row px-0.5', className)}>
+		<View
+			role="radiogroup"
+			aria-label={label}
+			className={twMerge('max-w-full flex-row flex-wrap px-0.5', className)}
+		>
 			{/* The track is drawn shorter than the 44 pt touch targets above it. */}
 			<View className="absolute inset-x-0 inset-y-1 rounded-[10px] bg-border" />
 			{options.map((option) => {

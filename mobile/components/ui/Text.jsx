@@ -16,6 +16,15 @@ const getTextClasses = cva('text-foreground', {
 	},
 });
 
+// Like the system's own styles, large text grows less than body text.
+const MAX_FONT_SCALES = { title: 1.4, heading: 1.7 };
+
 export function Text({ variant = 'body', className, ...props }) {
-	return <NativeText className={twMerge(getTextClasses({ variant }), className)} {...props} />;
+	return (
+		<NativeText
+			maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+			className={twMerge(getTextClasses({ variant }), className)}
+			{...props}
+		/>
+	);
 }

@@ -16,6 +16,7 @@ export function TextField({
 		<Field label={label} hint={hint} error={error} className={className}>
 			<Input
 				aria-label={label}
+				accessibilityHint={error || hint}
 				value={value ?? ''}
 				onChangeText={onChange}
 				hasError={Boolean(error)}

@@ -4,6 +4,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCheckIn } from '@/hooks/useCheckIn';
 import { useLockState } from '@/hooks/useLockState';
 
@@ -11,6 +12,7 @@ import { useLockState } from '@/hooks/useLockState';
 const BOTTOM_OFFSET = 88;
 
 function ToastContent({ icon, message }) {
+	useAnnouncement(message);
 	return (
 		<View
 			role="alert"

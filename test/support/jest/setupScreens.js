@@ -1,5 +1,6 @@
 // Runs before each screen test file, under both React Native presets.
 import { configure } from '@testing-library/react-native';
+import { PHONE_SIZE, setWindowSize } from '../windowSize.js';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -31,6 +32,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => setWindowSize(PHONE_SIZE));
 
 // Sync with the real server updates screens at any time, so updates outside act() are expected.
 beforeEach(() => {

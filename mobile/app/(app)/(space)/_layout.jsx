@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import { AppStack } from '@/components/navigation/AppStack';
+import { PatientListStateProvider } from '@/components/providers/PatientListStateProvider';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
 
 export { SpaceCrashScreen as ErrorBoundary } from '@/components/navigation/SpaceCrashScreen';
@@ -10,5 +11,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SpaceLayout() {
 	const space = useCurrentSpace();
 	if (!space) return <Redirect href="/spaces" />;
-	return <AppStack key={space.id} />;
+	return (
+		<PatientListStateProvider key={space.id}>
+			<AppStack />
+		</PatientListStateProvider>
+	);
 }

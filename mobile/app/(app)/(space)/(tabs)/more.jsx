@@ -1,1 +1,1 @@
-export { MoreMenu as default } from '@/components/more/MoreMenu';
+export { MoreScreen as default } from '@/components/more/MoreScreen';

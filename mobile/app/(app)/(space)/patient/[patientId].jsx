@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { PatientRecord } from '@/components/patients/PatientRecord';
+import { PatientRecordScreen } from '@/components/patients/PatientRecordScreen';
 
 export default function PatientRoute() {
 	const { patientId } = useLocalSearchParams();
-	return <PatientRecord patientId={patientId} />;
+	return <PatientRecordScreen patientId={patientId} />;
 }
