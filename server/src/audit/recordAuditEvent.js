@@ -1,4 +1,5 @@
 import { getAuditKind } from '@curvalis/domain/audit/auditActions';
+import { prepareStatement } from '../database/prepareStatement.js';
 
 /**
  * Appends the `events` of one actor to a space's log, in order, with one statement. An event is
@@ -9,7 +10,7 @@ export async function recordAuditEvents(database, { spaceId, actorId }, events) 
 	if (events.length === 0) return;
 	const rows = events.map((event) => ({ ...event, kind: getAuditKind(event.action) }));
 	await database.query(
-		`INSERT INTO audit_events (
+		prepareStatement(`INSERT INTO audit_events (
 			space_id, actor_id, actor_name, occurred_at, kind, action, patient_id, entity, entity_id,
 			changed_fields, member_id, member_name, invitation_id, access, device_event_id
 		)
@@ -22,7 +23,7 @@ export async function recordAuditEvents(database, { spaceId, actorId }, events) 
 			"entityId" uuid, "changedFields" text[], "memberId" uuid, "invitationId" uuid, access jsonb,
 			"deviceEventId" uuid
 		)
-		ON CONFLICT (space_id, actor_id, device_event_id) WHERE device_event_id IS NOT NULL DO NOTHING`,
+		ON CONFLICT (space_id, actor_id, device_event_id) WHERE device_event_id IS NOT NULL DO NOTHING`),
 		[spaceId, actorId, JSON.stringify(rows)],
 	);
 }

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { SESSION_IDLE_TIMEOUT_DAYS } from '@curvalis/domain/security/sessionTimeout';
 import { subDays } from 'date-fns/subDays';
+import { prepareStatement } from '../database/prepareStatement.js';
 import { USER_COLUMNS } from '../users/userQueries.js';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -33,10 +34,10 @@ export async function createSession(database, { userId, deviceName, now }) {
  */
 export async function findSessionByToken(database, token) {
 	const { rows } = await database.query(
-		`SELECT ${USER_COLUMNS}, sessions.id AS "sessionId", device_name AS "deviceName",
+		prepareStatement(`SELECT ${USER_COLUMNS}, sessions.id AS "sessionId", device_name AS "deviceName",
 			last_used_at AS "lastUsedAt", revoked_at AS "revokedAt"
 		FROM sessions LEFT JOIN users ON users.id = sessions.user_id
-		WHERE token_hash = $1`,
+		WHERE token_hash = $1`),
 		[hashToken(token)],
 	);
 	if (rows.length === 0) return null;

@@ -1,8 +1,10 @@
+import { prepareStatement } from '../database/prepareStatement.js';
+
 /** Stores `revisions`, as `describeRevision` returns them, with one statement. */
 export async function insertRevisions(database, { spaceId, authorId }, revisions) {
 	if (revisions.length === 0) return;
 	await database.query(
-		`INSERT INTO record_revisions (
+		prepareStatement(`INSERT INTO record_revisions (
 			space_id, author_id, author_name, patient_id, entity, entity_id, version, action, written_at,
 			changed_fields, content
 		)
@@ -10,7 +12,7 @@ export async function insertRevisions(database, { spaceId, authorId }, revisions
 		FROM jsonb_to_recordset($3) AS revision(
 			"patientId" uuid, entity text, "entityId" uuid, version bigint, action text,
 			"writtenAt" timestamptz, "changedFields" text[], content jsonb
-		)`,
+		)`),
 		[spaceId, authorId, JSON.stringify(revisions)],
 	);
 }

@@ -1,3 +1,4 @@
+import { prepareStatement } from '../database/prepareStatement.js';
 import { RECORD_TABLES } from './recordTables.js';
 
 /**
@@ -23,9 +24,9 @@ export async function upsertRecords(database, entity, records) {
 	const columnList = columns.join(', ');
 	const excludedList = columns.map((column) => `excluded.${column}`).join(', ');
 	await database.query(
-		`INSERT INTO ${name} (${columnList})
+		prepareStatement(`INSERT INTO ${name} (${columnList})
 		SELECT ${columnList} FROM jsonb_populate_recordset(NULL::${name}, $1)
-		ON CONFLICT (space_id, id) DO UPDATE SET (${columnList}) = (${excludedList})`,
+		ON CONFLICT (space_id, id) DO UPDATE SET (${columnList}) = (${excludedList})`),
 		[JSON.stringify(records.map(convertToRow))],
 	);
 }

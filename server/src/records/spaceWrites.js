@@ -1,4 +1,5 @@
 import { ENTITY_NAMES } from '@curvalis/domain/entities';
+import { prepareStatement } from '../database/prepareStatement.js';
 import { notifySpaceChanged } from '../sync/notifications.js';
 import { upsertRecords } from './recordQueries.js';
 
@@ -8,7 +9,7 @@ import { upsertRecords } from './recordQueries.js';
  */
 export async function lockSpaceCounter(client, spaceId) {
 	const { rows } = await client.query(
-		'SELECT value FROM space_counters WHERE space_id = $1 FOR UPDATE',
+		prepareStatement('SELECT value FROM space_counters WHERE space_id = $1 FOR UPDATE'),
 		[spaceId],
 	);
 	return Number(rows[0].value);
@@ -20,7 +21,7 @@ export async function writeSpaceRecords(client, spaceId, { changedRecords, count
 	if (entities.length === 0) return;
 
 	for (const entity of entities) await upsertRecords(client, entity, changedRecords[entity]);
-	await client.query('UPDATE space_counters SET value = $2 WHERE space_id = $1', [
+	await client.query(prepareStatement('UPDATE space_counters SET value = $2 WHERE space_id = $1'), [
 		spaceId,
 		counter,
 	]);

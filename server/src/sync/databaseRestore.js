@@ -1,3 +1,4 @@
+import { prepareStatement } from '../database/prepareStatement.js';
 import { withTransaction } from '../database/withTransaction.js';
 
 /**
@@ -25,9 +26,9 @@ export function resetSyncAfterRestore(pool) {
 /** Returns the lost ranges of the user's spaces, or undefined when there is none. */
 export async function findLostVersions(database, userId) {
 	const { rows } = await database.query(
-		`SELECT space_id AS "spaceId", after_version::double precision AS "afterVersion",
+		prepareStatement(`SELECT space_id AS "spaceId", after_version::double precision AS "afterVersion",
 			to_version::double precision AS "toVersion"
-		FROM lost_versions JOIN memberships USING (space_id) WHERE user_id = $1`,
+		FROM lost_versions JOIN memberships USING (space_id) WHERE user_id = $1`),
 		[userId],
 	);
 	return rows.length > 0 ? rows : undefined;

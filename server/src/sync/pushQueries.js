@@ -1,9 +1,11 @@
+import { prepareStatement } from '../database/prepareStatement.js';
+
 /** Returns the user's memberships among `spaceIds`, leaving out deleted spaces. */
 export async function findMemberships(database, userId, spaceIds) {
 	const { rows } = await database.query(
-		`SELECT space_id AS "spaceId", role, permissions
+		prepareStatement(`SELECT space_id AS "spaceId", role, permissions
 		FROM memberships JOIN spaces ON spaces.id = memberships.space_id
-		WHERE user_id = $1 AND space_id = ANY($2) AND spaces.deleted_at IS NULL`,
+		WHERE user_id = $1 AND space_id = ANY($2) AND spaces.deleted_at IS NULL`),
 		[userId, spaceIds],
 	);
 	return rows;
@@ -11,8 +13,8 @@ export async function findMemberships(database, userId, spaceIds) {
 
 export async function findOutcomes(database, spaceId, changeIds) {
 	const { rows } = await database.query(
-		`SELECT change_id AS "changeId", status, error FROM change_outcomes
-		WHERE space_id = $1 AND change_id = ANY($2)`,
+		prepareStatement(`SELECT change_id AS "changeId", status, error FROM change_outcomes
+		WHERE space_id = $1 AND change_id = ANY($2)`),
 		[spaceId, changeIds],
 	);
 	return rows.map((outcome) => ({ ...outcome, error: outcome.error ?? undefined }));
@@ -20,9 +22,9 @@ export async function findOutcomes(database, spaceId, changeIds) {
 
 export async function insertOutcomes(database, spaceId, outcomes) {
 	await database.query(
-		`INSERT INTO change_outcomes (space_id, change_id, status, error)
+		prepareStatement(`INSERT INTO change_outcomes (space_id, change_id, status, error)
 		SELECT $1, "changeId", status, error
-		FROM jsonb_to_recordset($2) AS outcome("changeId" uuid, status text, error jsonb)`,
+		FROM jsonb_to_recordset($2) AS outcome("changeId" uuid, status text, error jsonb)`),
 		[spaceId, JSON.stringify(outcomes)],
 	);
 }
