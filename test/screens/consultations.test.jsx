@@ -70,7 +70,7 @@ describe('a new consultation', () => {
 
 		await pressButton('Save');
 		await screen.findByRole('tab', { name: 'Summary' });
-		await pressButton('Back');
+		await pressButton('Back to Patients');
 
 		expect(await screen.findByText(/Seen today/)).toBeOnTheScreen();
 	});

@@ -17,37 +17,40 @@ export function WeekStripDay({ date, marking = {}, onPress }) {
 	];
 
 	return (
-		<Pressable
-			role="button"
-			aria-label={labelParts.filter(Boolean).join(', ')}
-			accessibilityState={{ selected }}
-			onPress={() => onPress(date)}
-			className="h-[76px] w-full items-center justify-center gap-1 active:opacity-60"
-		>
-			<Text variant="secondary" maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
+		<View className="h-[76px] w-full items-center justify-center gap-1">
+			{' '}
+			<Text aria-hidden variant="secondary" maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
 				{format(day, 'EEEEE')}
 			</Text>
-			<View
-				className={twMerge(
-					'h-9 w-9 items-center justify-center rounded-full bg-background',
-					today && 'bg-tint-surface',
-					selected && 'bg-primary',
-				)}
+			<Pressable
+				role="button"
+				aria-label={labelParts.filter(Boolean).join(', ')}
+				accessibilityState={{ selected }}
+				onPress={() => onPress(date)}
+				className="w-full items-center gap-1 active:opacity-60"
 			>
-				<Text
-					variant="rowTitle"
-					maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
-					className={twMerge(today && 'text-tint', selected && 'text-primary-foreground')}
+				<View
+					className={twMerge(
+						'h-9 w-9 items-center justify-center rounded-full bg-background',
+						today && 'bg-tint-surface',
+						selected && 'bg-primary',
+					)}
 				>
-					{format(day, 'd')}
-				</Text>
-			</View>
-			<View
-				className={twMerge(
-					'h-[5px] w-[5px] rounded-full bg-tint',
-					!appointmentCount && 'opacity-0',
-				)}
-			/>
-		</Pressable>
+					<Text
+						variant="rowTitle"
+						maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+						className={twMerge(today && 'text-tint', selected && 'text-primary-foreground')}
+					>
+						{format(day, 'd')}
+					</Text>
+				</View>
+				<View
+					className={twMerge(
+						'h-[5px] w-[5px] rounded-full bg-tint',
+						!appointmentCount && 'opacity-0',
+					)}
+				/>
+			</Pressable>
+		</View>
 	);
 }

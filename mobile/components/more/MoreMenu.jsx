@@ -24,7 +24,7 @@ export function MoreMenu() {
 				<ReadOnlySpaceNotice />
 				<GroupedCard>
 					<ListRow
-						aria-label={t('navigation.more.account')}
+						accessibilityHint={t('navigation.more.account')}
 						leading={<Avatar name={user.displayName} size="large" />}
 						title={user.displayName}
 						subtitle={user.email}

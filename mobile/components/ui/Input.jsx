@@ -10,6 +10,8 @@ export function Input({ hasError = false, multiline = false, className, ...props
 			multiline={multiline}
 			textAlignVertical={multiline ? 'top' : 'center'}
 			placeholderTextColor={colors['muted-foreground']}
+			cursorColor={colors.tint}
+			selectionHandleColor={colors.tint}
 			className={twMerge(
 				'min-h-11 rounded-xl border bg-card px-3.5 py-2.5 text-[16px] text-foreground',
 				hasError ? 'border-destructive focus:border-destructive' : 'border-card focus:border-tint',

@@ -23,6 +23,8 @@ export function SearchInput({ placeholder, value, onChange, ...props }) {
 				aria-label={placeholder}
 				placeholder={placeholder}
 				placeholderTextColor={colors['muted-foreground']}
+				cursorColor={colors.tint}
+				selectionHandleColor={colors.tint}
 				value={value}
 				onChangeText={onChange}
 				onFocus={() => setIsFocused(true)}

@@ -33,7 +33,12 @@ export function TabStrip({ options, value, onChange }) {
 	return (
 		<View>
 			<View className="absolute inset-x-0 bottom-0 h-px bg-border" />
-			<ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
+			<ScrollView
+				ref={scrollViewRef}
+				horizontal
+				keyboardShouldPersistTaps="handled"
+				showsHorizontalScrollIndicator={false}
+			>
 				<View role="tablist" className="flex-row px-1.5">
 					{options.map((option) => {
 						const isSelected = option.value === value;

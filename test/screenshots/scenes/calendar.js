@@ -49,7 +49,7 @@ export const scenes = [
 			await capture('week');
 			await pressButton(page, 'Go to a date');
 			await capture('month');
-			await page.getByTestId(/rightArrow$/).click({ clickCount: 14, delay: 30 });
+			await page.getByRole('button', { name: 'Next month' }).click({ clickCount: 14, delay: 30 });
 			await page.getByRole('dialog').getByText('15', { exact: true }).click();
 			await page.getByRole('radio', { name: 'Mine' }).click();
 			await capture('empty');
@@ -80,7 +80,7 @@ export const scenes = [
 			await page.getByRole('searchbox').last().fill('reyes');
 			await pressButton(page, 'Reyes de la Fuente');
 			await pressButton(page, /^Date/);
-			await page.getByTestId(/rightArrow$/).click();
+			await page.getByRole('button', { name: 'Next month' }).click();
 			await page.getByRole('dialog').getByText('25', { exact: true }).click();
 			await page.getByRole('radio', { name: 'Other' }).click();
 			await page.getByLabel('Duration in minutes').fill('0');
