@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormField } from '@/components/ui/FormField';
 
-export function ProfileFields({ control }) {
+export function ProfileFields({ control, onSubmit }) {
 	const { t } = useTranslation();
 	return (
 		<>
@@ -18,6 +18,7 @@ export function ProfileFields({ control }) {
 				autoCapitalize="words"
 				autoCorrect={false}
 				returnKeyType="done"
+				onSubmitEditing={() => onSubmit()}
 			/>
 			<FormField
 				control={control}

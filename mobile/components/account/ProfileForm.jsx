@@ -28,7 +28,7 @@ export function ProfileForm() {
 		>
 			<ScrollBody>
 				{submitError ? null : <OfflineNotice title={t('accounts.profile.connectionNeeded')} />}
-				<ProfileFields control={control} />
+				<ProfileFields control={control} onSubmit={submit} />
 			</ScrollBody>
 		</Sheet>
 	);

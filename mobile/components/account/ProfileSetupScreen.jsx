@@ -25,7 +25,7 @@ export function ProfileSetupScreen() {
 					</Text>
 					<Text className="text-lg text-muted-foreground">{t('accounts.setup.subtitle')}</Text>
 				</View>
-				<ProfileFields control={control} />
+				<ProfileFields control={control} onSubmit={submit} />
 				<View className="mt-auto gap-1">
 					<ErrorNotice error={submitError} className="mb-2" />
 					<Button label={t('accounts.setup.submit')} isLoading={isSubmitting} onPress={submit} />

@@ -7,6 +7,7 @@ import { FieldError } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const MAX_INLINE_LABEL_LENGTH = 7;
 const ICONS = {
@@ -59,11 +60,13 @@ function getAnswerAfterPress(item, selectedIndexes, index) {
 export function ChoiceInput({ item, input, errorCode, showsPoints, isCheckIn, onChange }) {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
+	const { isTextLarge } = useWindowLayout();
 	const { label, options } = item;
 	const selectedIndexes = listSelectedIndexes(input);
 	const isMulti = item.type === 'multi';
 	const isInline =
 		!isCheckIn &&
+		!isTextLarge &&
 		options.length === 2 &&
 		options.every((option) => option.label.length <= MAX_INLINE_LABEL_LENGTH);
 	const separatorClass = isInline ? 'border-l' : 'border-t';

@@ -39,6 +39,9 @@ export function PatientFields({ form, autoFocus }) {
 				name="birthDate"
 				as={TypedDateField}
 				label={t('patients.form.birthDate')}
+				returnKeyType="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus('recordNumber')}
 			/>
 			<FormField
 				control={control}

@@ -4,13 +4,14 @@ import { FrequencyField } from '@/components/treatments/FrequencyField';
 import { RouteField } from '@/components/treatments/RouteField';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/FormField';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-// Two fields share a row, except on the narrowest phones.
+// Two fields share a row, except on the narrowest phones and with large text.
 const ROW_CLASSES = 'flex-row flex-wrap gap-2.5';
-const HALF_ROW_CLASSES = 'min-w-40 flex-1';
 
 export function DosingFields({ control }) {
 	const { t } = useTranslation();
+	const fieldClasses = useWindowLayout().isTextLarge ? 'w-full' : 'min-w-40 flex-1';
 	return (
 		<>
 			<View className={ROW_CLASSES}>
@@ -22,14 +23,14 @@ export function DosingFields({ control }) {
 					autoCapitalize="none"
 					autoCorrect={false}
 					returnKeyType="done"
-					className={HALF_ROW_CLASSES}
+					className={fieldClasses}
 				/>
 				<FormField
 					control={control}
 					name="route"
 					as={RouteField}
 					label={t('treatments.form.route')}
-					className={HALF_ROW_CLASSES}
+					className={fieldClasses}
 				/>
 			</View>
 			<FormField
@@ -44,7 +45,7 @@ export function DosingFields({ control }) {
 					name="startDate"
 					as={DateField}
 					label={t('treatments.form.startDate')}
-					className={HALF_ROW_CLASSES}
+					className={fieldClasses}
 				/>
 				<FormField
 					control={control}
@@ -53,7 +54,7 @@ export function DosingFields({ control }) {
 					isClearable
 					label={t('treatments.form.endDate')}
 					placeholder={t('treatments.form.noEndDate')}
-					className={HALF_ROW_CLASSES}
+					className={fieldClasses}
 				/>
 			</View>
 		</>
