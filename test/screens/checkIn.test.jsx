@@ -222,7 +222,7 @@ describe('leaving', () => {
 
 		await pressButton('Staff');
 		await pressButton('Done');
-		await pressButton('Back');
+		await pressButton('Back to Patients');
 
 		expect(await screen.findByRole('button', { name: 'Add patient' })).toBeOnTheScreen();
 	});

@@ -45,7 +45,7 @@ async function publishFlareScreen() {
 	await pressButton('Publish');
 	await pressButton('Publish now');
 	await screen.findByText('Published');
-	await pressButton('Back to Templates');
+	await pressButton('Back');
 }
 
 test('a built template whose options sum to 14 in a high band from 10 to 20 gives high priority', async () => {

@@ -53,15 +53,27 @@ async function captureScene({ scene, variant, page, server, checksAccessibility 
  */
 export async function runScene({ scene, variant }, options) {
 	const { browser, previewUrl, templateName, checksAccessibility } = options;
+	const sceneId = `${scene.feature}/${scene.name}`;
 	const server = await startDemoServer({ allowedOrigins: [previewUrl], templateName });
+	const pageErrors = new Set();
+	const onError = (message) => pageErrors.add(message);
 	let page;
 	try {
-		page = await openDevice({ browser, previewUrl, server, login: 'owner', ...variant, ...scene });
+		page = await openDevice({
+			browser,
+			previewUrl,
+			server,
+			onError,
+			login: 'owner',
+			...variant,
+			...scene,
+		});
 		await captureScene({ scene, variant, page, server, checksAccessibility });
 	} catch (error) {
-		reportFailure(`Scene ${scene.feature}/${scene.name} failed: ${error.message}`);
+		reportFailure(`Scene ${sceneId} failed: ${error.message}`);
 	} finally {
 		await page?.context().close();
 		await server.stop();
 	}
+	for (const message of pageErrors) console.error(`Scene ${sceneId} logged: ${message}`);
 }

@@ -86,7 +86,7 @@ export function WeekGrid({ days, overlappingIds, currentTime, onSelect }) {
 					{days.map(({ date }) => (
 						<Pressable
 							key={date}
-							focusable={false}
+							tabIndex={-1}
 							onPress={() => onSelect(date)}
 							className="flex-1 bg-background opacity-0 active:opacity-40"
 						/>

@@ -18,7 +18,6 @@ export function WeekStripDay({ date, marking = {}, onPress }) {
 
 	return (
 		<View className="h-[76px] w-full items-center justify-center gap-1">
-			{' '}
 			<Text aria-hidden variant="secondary" maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
 				{format(day, 'EEEEE')}
 			</Text>

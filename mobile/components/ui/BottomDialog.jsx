@@ -29,7 +29,7 @@ export function BottomDialog({ title, isOpen, onClose, children }) {
 				<View className={twMerge('flex-1 bg-scrim', isTablet ? 'justify-center' : 'justify-end')}>
 					<Pressable
 						accessible={false}
-						focusable={false}
+						tabIndex={-1}
 						onPress={() => onClose()}
 						style={StyleSheet.absoluteFill}
 					/>

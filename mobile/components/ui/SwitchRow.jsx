@@ -11,7 +11,7 @@ export function SwitchRow({ title, subtitle, value, onChange }) {
 			subtitle={subtitle}
 			role="none"
 			accessible={false}
-			focusable={false}
+			tabIndex={-1}
 			hasChevron={false}
 			onPress={() => onChange(!value)}
 			trailing={
