@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AttachmentContent } from '@/components/documents/AttachmentContent';
-import { AttachmentRow } from '@/components/documents/AttachmentRow';
+import { PhotoStrip } from '@/components/documents/PhotoStrip';
 import { BottomDialog } from '@/components/ui/BottomDialog';
-import { Card, GroupedCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/formatDate';
@@ -42,19 +42,12 @@ export function PhotoPane({ photo, photos, onChange }) {
 				isOpen={isPickerOpen}
 				onClose={() => setIsPickerOpen(false)}
 			>
-				<GroupedCard role="radiogroup">
-					{photos.map((option) => (
-						<AttachmentRow
-							key={option.id}
-							attachment={option}
-							role="radio"
-							aria-checked={option === photo}
-							hasChevron={false}
-							trailing={option === photo ? <Icon name="checkmark" color="tint" /> : null}
-							onPress={() => selectPhoto(option)}
-						/>
-					))}
-				</GroupedCard>
+				<PhotoStrip
+					label={t('documents.compare.choose')}
+					photos={photos}
+					value={photo}
+					onChange={selectPhoto}
+				/>
 			</BottomDialog>
 		</Card>
 	);
