@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
@@ -17,29 +17,37 @@ const ICONS = {
 
 function Option({ role, label, points, isSelected, isLarge, className, onPress }) {
 	const { t } = useTranslation();
+	const { isTextLarge } = useWindowLayout();
 	const hasPoints = points !== null;
 	return (
-		<Pressable
-			role={role}
-			aria-label={label}
-			aria-checked={isSelected}
-			accessibilityHint={hasPoints ? t('evaluations.item.points', { count: points }) : undefined}
-			onPress={onPress}
-			className={twMerge(
-				'min-h-11 flex-row items-center gap-3 border-border px-3.5 py-2.5',
-				isSelected ? 'bg-tint-surface active:opacity-70' : 'bg-card active:bg-border',
-				isLarge && 'min-h-16 px-4',
-				className,
-			)}
-		>
-			<Icon
-				name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
-				size={isLarge ? 28 : 22}
-				color={isSelected ? 'tint' : 'muted-foreground'}
-			/>
-			<Text className={twMerge('flex-1', isLarge && 'text-xl')}>{label}</Text>
-			{hasPoints ? <Text variant="secondary">{points}</Text> : null}
-		</Pressable>
+		<View className={twMerge('justify-center border-border', className)}>
+			<Pressable
+				role={role}
+				aria-label={label}
+				aria-checked={isSelected}
+				accessibilityHint={hasPoints ? t('evaluations.item.points', { count: points }) : undefined}
+				onPress={onPress}
+				className={twMerge(
+					'min-h-11 grow flex-row items-center gap-3 px-3.5 py-2.5',
+					isSelected ? 'bg-tint-surface active:opacity-70' : 'bg-card active:bg-border',
+					isLarge && 'min-h-16 px-4',
+					hasPoints && (isTextLarge ? 'pr-16' : 'pr-11'),
+				)}
+			>
+				<Icon
+					name={isSelected ? ICONS[role].selected : ICONS[role].unselected}
+					size={isLarge ? 28 : 22}
+					color={isSelected ? 'tint' : 'muted-foreground'}
+				/>
+				<Text className={twMerge('flex-1', isLarge && 'text-xl')}>{label}</Text>
+			</Pressable>
+			{/* Outside the option, so that its visible text is the name that voice control accepts. */}
+			{hasPoints ? (
+				<View aria-hidden className="pointer-events-none absolute right-3.5">
+					<Text variant="secondary">{points}</Text>
+				</View>
+			) : null}
+		</View>
 	);
 }
 

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { FILLED_TONE, TONES } from '@/constants/tones';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const VARIANTS = {
 	primary: FILLED_TONE,
@@ -24,6 +25,7 @@ export function Button({
 	...props
 }) {
 	const { color, text, surface } = VARIANTS[variant];
+	const { isTextLarge } = useWindowLayout();
 	return (
 		<Pressable
 			role="button"
@@ -32,6 +34,7 @@ export function Button({
 			disabled={disabled || isLoading}
 			className={twMerge(
 				'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-5 py-2 active:opacity-70',
+				isTextLarge && 'px-3',
 				surface,
 				isLarge && 'min-h-14 px-6',
 				disabled && 'opacity-50',
