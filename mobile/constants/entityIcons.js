@@ -7,5 +7,6 @@ export const ENTITY_ICONS = {
 	consultation: 'chatbubbles-outline',
 	note: 'create-outline',
 	attachment: 'document-attach-outline',
+	report: 'document-text-outline',
 	conflict: 'git-merge-outline',
 };

@@ -60,6 +60,10 @@ function listAnswerRows(answers, template) {
  * item. `context` is `{ getMemberName, template }`.
  */
 export function listFieldRows(entity, values, context) {
+	// The draft of a report is not a record, so it has no schema.
+	if (entity === 'report') {
+		return [{ key: 'message', label: getFieldLabel('message'), text: values.selection.message }];
+	}
 	const { shape } = ENTITIES[entity].schema;
 	const fields = DISPLAYED_FIELDS.filter((field) => field in shape && values[field] !== undefined);
 	return fields.flatMap((field) =>

@@ -18,6 +18,10 @@ export function openRecord(entity, record) {
 	OPEN_BY_ENTITY[entity](record);
 }
 
-export function openConflict({ spaceId, id }) {
-	openRoute('/conflict', { spaceId, conflictId: id });
+export function getConflictRoute({ spaceId, id }) {
+	return { pathname: '/conflict', params: { spaceId, conflictId: id } };
+}
+
+export function openConflict(conflict) {
+	router.navigate(getConflictRoute(conflict));
 }

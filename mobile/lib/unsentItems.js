@@ -5,7 +5,7 @@ import { canRetryItem } from '@/sync/createRejectedActions';
 // Pending changes, rejected items and drafts are shown in one shape, an unsent item:
 // `{ id, status, action, spaceId, entity, entityId, patientId, values, time, reason, canRetry }`.
 // `action` names its label under `sync.actions`, and `values` is what the user entered.
-// An item that has a file also has its `attachment`.
+// An item that has a file also has its `attachment`, and a draft has its stored item as `draft`.
 
 function readChange(change) {
 	const { spaceId, entity, entityId, op, payload, createdAt } = change;
@@ -48,7 +48,8 @@ export function readRejectedItem(item) {
 	return { id, status: 'rejected', spaceId, entity, patientId, reason, canRetry, ...content };
 }
 
-export function readDraftItem({ id, spaceId, entity, patientId, value, openedRecord, savedAt }) {
+export function readDraftItem(draft) {
+	const { id, spaceId, entity, patientId, value, openedRecord, savedAt } = draft;
 	const content = { action: 'draft', entityId: openedRecord?.id, values: value, time: savedAt };
-	return { id, status: 'draft', spaceId, entity, patientId, ...content };
+	return { id, status: 'draft', spaceId, entity, patientId, draft, ...content };
 }

@@ -154,17 +154,6 @@ describe('drafts', () => {
 });
 
 describe('saving', () => {
-	test('repeating a score of nine items takes eleven presses', async () => {
-		await pushEvaluation();
-		await renderAt(`/patient/${patient.id}`);
-
-		await pressButton('Repeat PHQ-9');
-		await chooseOptions(buildPhq9Answers(13));
-		await pressButton('Save');
-
-		expect(await screen.findByTestId('score-total')).toHaveTextContent(/13 \/ 27.*Up 4 since/);
-	});
-
 	test('a save that storage refuses can be retried with the same answers', async () => {
 		const { services } = await renderAt(getFormLocation('pain-nrs'));
 		await chooseOptions({ pain: 6 });

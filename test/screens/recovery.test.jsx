@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Questionnaire } from '@/components/checkIn/Questionnaire';
 import { PatientList } from '@/components/patients/PatientList';
+import { CHECKPOINT_ENTRY_NAME } from '@/storage/loadCheckpoint';
 import { pullAll } from '../support/changes.js';
 import { launchApp, pullNoteTexts } from '../support/noteScreens.js';
 import { createPractice } from '../support/practice.js';
@@ -137,4 +138,12 @@ describe('after Android kills the app behind the camera', () => {
 		expect(await findHeading('Patients')).toBeOnTheScreen();
 		expect(screen.queryByText('Add document or photo')).toBeNull();
 	});
+});
+
+test('a link opens its patient when the first pull ended before its checkpoint', async () => {
+	await device.getAccount().storage.writeValue(CHECKPOINT_ENTRY_NAME, null);
+
+	await launchApp(server, device, `/patient/${patient.id}`);
+
+	expect(await findHeading('Moreau, Hélène')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { buildUniformPermissions } from '@curvalis/domain/permissions/permission
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { changeAccess } from '../support/apiUsers.js';
 import { savePhoto, uploadPhoto } from '../support/attachments.js';
+import { readAuditEvents } from '../support/audit.js';
 import { pullAll } from '../support/changes.js';
 import { createMember } from '../support/practice.js';
 import { readReportText } from '../support/readReportText.js';
@@ -64,10 +65,20 @@ function waitForStoredReport() {
 }
 
 describe('the report of a consultation', () => {
-	test('reaches the share sheet in three taps, in a file named only by its date', async () => {
+	test('is shared in a file named only by its date', async () => {
 		const { fileName } = await shareReport(await previewConsultation());
 
 		expect(fileName).toMatch(/^Report \d+ \w{3} \d{4} at \d\d\.\d\d\.pdf$/);
+	});
+
+	test('is in the audit log once it is shared', async () => {
+		await shareReport(await previewConsultation());
+
+		await waitFor(async () =>
+			expect(await readAuditEvents(owner, space, { kind: 'export' })).toMatchObject([
+				{ action: 'report_shared', patientId: patient.id },
+			]),
+		);
 	});
 
 	test('is saved once and linked to it after Save and Share', async () => {
@@ -197,4 +208,21 @@ test('leaving with a covering message asks first', async () => {
 	await pressButton('Back');
 
 	expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a covering message continues from Sync after a restart', async () => {
+	const { services, unmount } = await renderApp({
+		server,
+		user: owner,
+		space,
+		location: getReportLocation(),
+	});
+	await fillField('Covering message (optional)', 'Dear Dr Okafor,');
+	await unmount();
+	await renderApp({ server, services, location: '/sync' });
+
+	await pressButton(/Dear Dr Okafor/);
+	await pressButton('Continue editing');
+
+	expect(await screen.findByDisplayValue('Dear Dr Okafor,')).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { createSpace } from '../support/apiUsers.js';
-import { buildDelete, buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
+import { addMember, createSpace, signInUser } from '../support/apiUsers.js';
+import {
+	buildDelete,
+	pullAll,
+	pushChanges,
+	pushConcurrentEdits,
+	pushRecord,
+} from '../support/changes.js';
 import {
 	buildEvaluation,
 	buildPatient,
@@ -130,6 +136,20 @@ describe('Not sent', () => {
 	});
 });
 
+test('a draft in a space that is not selected continues in its form', async () => {
+	const otherSpace = await createSpace(await signInUser(server));
+	await addMember(server, otherSpace, owner, { permissions: { identity: 'view' } });
+	device = await createTestDevice({ server, user: owner, space: otherSpace });
+	await saveNoteDraft(device, patient, 'Half a sentence');
+	await launchApp(server, device, '/more');
+	await pressButton(/^Sync/);
+	await pressButton(/Half a sentence/);
+
+	await pressButton('Continue editing');
+
+	expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Half a sentence');
+});
+
 test('the draft of a deleted patient can still be copied after a restart', async () => {
 	await saveNoteDraft(device, patient, 'Typed text');
 	await pushChanges(owner, [buildDelete('patient', patient)]);
@@ -173,19 +193,11 @@ describe('a pending note', () => {
 });
 
 describe('conflicts', () => {
-	/** Pushes each of `edits` against the same base, so that each one replaces the previous. */
-	function pushConcurrentEdits(entity, record, edits) {
-		return pushChanges(
-			owner,
-			edits.map((edit) => buildUpdate(entity, record, edit)),
-		);
-	}
-
 	test('putting a prescription back restores its dose and frequency together', async () => {
 		const values = buildTreatment({ patientId: patient.id });
 		const treatment = await pushRecord(owner, space, 'treatment', values);
 		const replacedEdit = { dose: '25 mg', frequency: 'twice daily' };
-		await pushConcurrentEdits('treatment', treatment, [
+		await pushConcurrentEdits(owner, 'treatment', treatment, [
 			replacedEdit,
 			{ dose: '100 mg', frequency: 'once daily' },
 		]);
@@ -199,7 +211,7 @@ describe('conflicts', () => {
 	});
 
 	test('keeping the current birth date resolves the conflict without a change', async () => {
-		await pushConcurrentEdits('patient', patient, [
+		await pushConcurrentEdits(owner, 'patient', patient, [
 			{ birthDate: '1959-03-15' },
 			{ birthDate: '1959-03-16' },
 		]);
@@ -213,10 +225,10 @@ describe('conflicts', () => {
 	});
 
 	test('texts that arrive during a merge stay in conflict after it is saved', async () => {
-		await pushConcurrentEdits('note', note, [{ text: 'One.' }, { text: 'Two.' }]);
+		await pushConcurrentEdits(owner, 'note', note, [{ text: 'One.' }, { text: 'Two.' }]);
 		await launchApp(server, device, getTimelineLocation(patient));
 		await pressButton('Edited in two places');
-		await pushConcurrentEdits('note', note, [{ text: 'Three.' }, { text: 'Four.' }]);
+		await pushConcurrentEdits(owner, 'note', note, [{ text: 'Three.' }, { text: 'Four.' }]);
 		await screen.findByText('Three.');
 
 		await pressButton('Save');
@@ -234,7 +246,7 @@ describe('conflicts', () => {
 	});
 
 	test('a conflict in a space that is not selected can be merged', async () => {
-		await pushConcurrentEdits('note', note, [{ text: 'One.' }, { text: 'Two.' }]);
+		await pushConcurrentEdits(owner, 'note', note, [{ text: 'One.' }, { text: 'Two.' }]);
 		const user = await createColleague(server, space);
 		await renderApp({
 			server,
@@ -252,7 +264,7 @@ describe('conflicts', () => {
 	});
 
 	test('a member with notes=view sees the replaced text and cannot resolve it', async () => {
-		await pushConcurrentEdits('note', note, [{ text: 'One.' }, { text: 'Two.' }]);
+		await pushConcurrentEdits(owner, 'note', note, [{ text: 'One.' }, { text: 'Two.' }]);
 		const user = await createColleague(server, space, { notes: 'view' });
 		await renderApp({ server, user, space, location: getTimelineLocation(patient) });
 

@@ -62,3 +62,11 @@ export async function pullAll(apiUser, since) {
 	const records = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, listRecords(entity)]));
 	return { ...pages.at(-1), records };
 }
+
+/** Pushes each of `edits` against the same base, so that each one replaces the previous. */
+export function pushConcurrentEdits(apiUser, entity, record, edits) {
+	return pushChanges(
+		apiUser,
+		edits.map((edit) => buildUpdate(entity, record, edit)),
+	);
+}

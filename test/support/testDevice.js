@@ -71,6 +71,7 @@ export function saveNote(device, patient, text) {
 }
 
 export function saveNoteDraft(device, patient, text) {
-	const draft = { id: patient.id, spaceId: patient.spaceId, entity: 'note', patientId: patient.id };
-	return device.getAccount().drafts.putItems([{ ...draft, value: { text } }]);
+	const scope = { spaceId: patient.spaceId, entity: 'note', patientId: patient.id, key: 'new' };
+	const id = Object.values(scope).join('/');
+	return device.getAccount().drafts.putItems([{ id, ...scope, value: { text } }]);
 }

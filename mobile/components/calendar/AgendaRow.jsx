@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppointmentCard } from '@/components/calendar/AppointmentCard';
+import { ConflictBadge } from '@/components/conflicts/ConflictMarks';
 import { PatientBadges } from '@/components/patients/PatientBadges';
 import { Badge } from '@/components/ui/Badge';
 import { useAppointmentDetails } from '@/hooks/useAppointmentDetails';
@@ -37,6 +38,7 @@ export const AgendaRow = memo(function AgendaRow({ appointment, date, isOverlapp
 		>
 			<View className="items-end gap-1">
 				<PatientBadges {...getPatientFlags(evaluations, getTemplate)} />
+				<ConflictBadge record={appointment} />
 				{isOverlapping ? (
 					<Badge label={t('calendar.overlap.badge')} icon="copy-outline" tone="warning" />
 				) : null}

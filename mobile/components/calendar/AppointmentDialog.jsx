@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { OpeningRecorder } from '@/components/audit/OpeningRecorder';
+import { FieldConflicts } from '@/components/conflicts/ConflictMarks';
 import { BottomDialog } from '@/components/ui/BottomDialog';
 import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
@@ -15,6 +16,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { useRecordActions } from '@/hooks/useRecordActions';
 import { formatTimeRange, formatWeekdayDate } from '@/lib/formatAppointment';
 import { formatTime } from '@/lib/formatDate';
+import { openConflict } from '@/lib/openRecord';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 /** The details and permitted actions of an appointment; open while `appointmentId` names one. */
@@ -37,6 +39,11 @@ export function AppointmentDialog({ appointmentId, canOpenRecord = false, onClos
 		router.navigate({ pathname, params });
 	}
 
+	function showConflict(conflict) {
+		onClose();
+		openConflict(conflict);
+	}
+
 	async function cancelAppointment() {
 		onClose();
 		const time = formatTime(appointment.start);
@@ -55,6 +62,7 @@ export function AppointmentDialog({ appointmentId, canOpenRecord = false, onClos
 	return (
 		<BottomDialog title={patientLabel} isOpen onClose={onClose}>
 			<OpeningRecorder params={{ patientId }} />
+			<FieldConflicts record={appointment} onOpen={showConflict} />
 			<GroupedCard>
 				<ListRow
 					icon="time-outline"

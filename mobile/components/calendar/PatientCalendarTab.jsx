@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppointmentCard } from '@/components/calendar/AppointmentCard';
 import { AppointmentDialog } from '@/components/calendar/AppointmentDialog';
+import { ConflictBadge } from '@/components/conflicts/ConflictMarks';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -42,7 +43,9 @@ function PatientAppointmentRow({ appointment, currentTime, onSelect }) {
 			title={formatTimeRange(appointment)}
 			details={details}
 			onPress={() => onSelect(appointment.id)}
-		/>
+		>
+			<ConflictBadge record={appointment} />
+		</AppointmentCard>
 	);
 }
 

@@ -17,6 +17,7 @@ import { useConflictResolution } from '@/hooks/useConflictResolution';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { useServices } from '@/hooks/useServices';
+import { MERGE_DRAFT_PREFIX } from '@/lib/draftNavigation';
 import { showSuccessToast } from '@/lib/toast';
 
 function getNoticeKey(canResolve, versions) {
@@ -41,7 +42,7 @@ export function MergeForm({ conflict }) {
 		entity,
 		patientId,
 		recordId: entityId,
-		draftKey: `merge/${openedConflicts.at(-1)?.id}`,
+		draftKey: `${MERGE_DRAFT_PREFIX}${openedConflicts.at(-1)?.id}`,
 		schema: ENTITIES[entity].schema.pick({ [field]: true }),
 		getFormValues: () => ({ [field]: versions.map(getText).reduce(mergeTexts, '') }),
 		onSubmit: (values, openedRecord) => resolveConflicts(values, openedRecord, openedConflicts),

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConflictNotice } from '@/components/conflicts/ConflictMarks';
 import { ConsultationScores } from '@/components/consultations/ConsultationScores';
 import { ConsultationAttachments } from '@/components/documents/ConsultationAttachments';
 import { AllergyBanner } from '@/components/patients/AllergyBanner';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -16,7 +17,6 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
 import { openHistory } from '@/lib/openHistory';
-import { openConflict } from '@/lib/openRecord';
 
 /**
  * What the editor and the reader share: the header, the menu and the sections below `children`.
@@ -75,14 +75,7 @@ export function ConsultationLayout({
 			<ErrorNotice error={error} className="mx-4 mt-2" />
 			<ScrollBody>
 				{patient ? <AllergyBanner patient={patient} /> : null}
-				{conflict ? (
-					<Notice
-						tone="warning"
-						icon="git-merge-outline"
-						title={t('conflicts.mark')}
-						onPress={() => openConflict(conflict)}
-					/>
-				) : null}
+				{conflict ? <ConflictNotice conflict={conflict} /> : null}
 				{children}
 				{patient ? (
 					<>

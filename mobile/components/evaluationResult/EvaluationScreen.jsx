@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FieldConflicts } from '@/components/conflicts/ConflictMarks';
 import { EvaluationMenu } from '@/components/evaluationResult/EvaluationMenu';
 import { EvaluationResult } from '@/components/evaluationResult/EvaluationResult';
 import { StoredResult } from '@/components/evaluationResult/StoredResult';
@@ -84,6 +85,7 @@ function LoadedEvaluation({ evaluation, patient }) {
 			</View>
 			<ScrollBody {...refreshProps} className="pt-1">
 				<AlertNotices alerts={alerts} />
+				<FieldConflicts record={evaluation} />
 				{template ? (
 					<EvaluationResult evaluation={evaluation} template={template} />
 				) : (

@@ -4,6 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { usePermissions } from '@/hooks/usePermissions';
+import { getDraftRoute } from '@/lib/draftNavigation';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
 /** Links to the patient's evaluations that were started and never saved. The parent sets the gap. */
@@ -16,23 +17,16 @@ export function EvaluationDrafts({ patientId }) {
 	);
 	if (!canEdit('evaluations')) return null;
 
-	return draftItems.map(({ id, value }) => {
-		const { templateId, templateVersion, initialSide, initialSite, details } = value;
+	return draftItems.map((draft) => {
+		const { templateId, initialSide, details } = draft.value;
 		const side = details.side ?? initialSide;
 		const title = formatSeriesTitle({ template: getTemplate(templateId), side });
-		const params = {
-			patientId,
-			templateId,
-			version: templateVersion,
-			...(initialSide && { side: initialSide }),
-			...(initialSite && { site: initialSite }),
-		};
 		return (
 			<Notice
-				key={id}
+				key={draft.id}
 				icon="time-outline"
 				title={t('evaluations.continueDraft', { title })}
-				onPress={() => router.push({ pathname: '/evaluation-form', params })}
+				onPress={() => router.push(getDraftRoute(draft))}
 			/>
 		);
 	});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConflictNotice } from '@/components/conflicts/ConflictMarks';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Avatar } from '@/components/ui/Avatar';
@@ -16,7 +17,6 @@ import { useServices } from '@/hooks/useServices';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
 import { formatDateTime } from '@/lib/formatDate';
 import { navigateBack } from '@/lib/navigateBack';
-import { openConflict } from '@/lib/openRecord';
 import { showSuccessToast } from '@/lib/toast';
 
 function DeleteNoteRow({ note, hasConflict }) {
@@ -63,14 +63,7 @@ export function NoteDetails({ note }) {
 
 	return (
 		<>
-			{conflict ? (
-				<Notice
-					tone="warning"
-					icon="git-merge-outline"
-					title={t('conflicts.mark')}
-					onPress={() => openConflict(conflict)}
-				/>
-			) : null}
+			{conflict ? <ConflictNotice conflict={conflict} /> : null}
 			<GroupedCard>
 				<ListRow
 					leading={<Avatar name={authorName} />}

@@ -1,5 +1,6 @@
 import { getPatientFlags } from '@curvalis/domain/patients/patientIndicators';
 import { ScrollView, View } from 'react-native';
+import { FieldConflicts } from '@/components/conflicts/ConflictMarks';
 import { AllergyBanner } from '@/components/patients/AllergyBanner';
 import { PatientAvatar } from '@/components/patients/PatientAvatar';
 import { PatientBadges } from '@/components/patients/PatientBadges';
@@ -35,6 +36,7 @@ export function PatientHeader({ patient }) {
 				</WrappingRow>
 			</View>
 			<AllergyBanner patient={patient} />
+			<FieldConflicts record={patient} />
 		</ScrollView>
 	);
 }

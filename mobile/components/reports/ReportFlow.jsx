@@ -1,34 +1,40 @@
 import { buildReport } from '@curvalis/domain/reports/buildReport';
 import { getDefaultSelection } from '@curvalis/domain/reports/reportItems';
-import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { ReportForm } from '@/components/reports/ReportForm';
 import { ReportPreview } from '@/components/reports/ReportPreview';
+import { DraftNotice } from '@/components/sync/DraftNotice';
 import { useAttachmentPrefetch } from '@/hooks/useAttachmentPrefetch';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useReportDraft } from '@/hooks/useReportDraft';
 import { useServices } from '@/hooks/useServices';
 
-/** The choice of `items`, then the preview. A report on `evaluationId` starts at the preview. */
+/**
+ * The choice of `items`, then the preview. A report on `evaluationId` starts at the preview, unless
+ * it has a draft.
+ */
 export function ReportFlow({ patient, items, consultationId, evaluationId }) {
 	const { createId } = useServices();
 	const { canView } = usePermissions();
 	const membership = useCurrentSpace();
 	const currentDate = useCurrentDate();
 	const getTemplate = useGetTemplate();
-	const [selection, setSelection] = useState(() =>
-		getDefaultSelection(items, { consultationId, evaluationId, currentDate, getTemplate }),
-	);
-	const [baseSelection, setBaseSelection] = useState(selection);
+	const draftForm = useReportDraft({
+		patientId: patient.id,
+		consultationId,
+		evaluationId,
+		getInitialSelection: () =>
+			getDefaultSelection(items, { consultationId, evaluationId, currentDate, getTemplate }),
+	});
+	const { selection, setSelection, isRestored, markSaved } = draftForm;
 	const createReport = () => ({
 		id: createId(),
 		...buildReport({ membership, patient, items, selection, getTemplate }),
 	});
-	const [report, setReport] = useState(() => (evaluationId ? createReport() : null));
-	useDiscardGuard(!isEqual(selection, baseSelection));
+	const [report, setReport] = useState(() => (evaluationId && !isRestored ? createReport() : null));
 	useAttachmentPrefetch(patient.id);
 
 	// The preview closes when a sync hides one of its sections.
@@ -39,7 +45,7 @@ export function ReportFlow({ patient, items, consultationId, evaluationId }) {
 				report={report}
 				consultationId={consultationId}
 				onEdit={() => setReport(null)}
-				onSaved={() => setBaseSelection(selection)}
+				onSaved={markSaved}
 			/>
 		);
 	}
@@ -48,6 +54,7 @@ export function ReportFlow({ patient, items, consultationId, evaluationId }) {
 			patientId={patient.id}
 			items={items}
 			selection={selection}
+			notice={<DraftNotice draftForm={draftForm} />}
 			onChange={(changes) => setSelection({ ...selection, ...changes })}
 			onSubmit={() => setReport(createReport())}
 		/>

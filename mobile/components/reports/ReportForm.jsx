@@ -4,6 +4,7 @@ import {
 } from '@curvalis/domain/reports/reportItems';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ReportItemList } from '@/components/reports/ReportItemList';
 import { ReportOptions } from '@/components/reports/ReportOptions';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -15,7 +16,7 @@ import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { useServices } from '@/hooks/useServices';
 
 /** `onChange` receives the changed fields of `selection`. */
-export function ReportForm({ patientId, items, selection, onChange, onSubmit }) {
+export function ReportForm({ patientId, items, selection, notice, onChange, onSubmit }) {
 	const { t } = useTranslation();
 	const { haptics } = useServices();
 	const patientLabel = usePatientLabel(patientId);
@@ -38,12 +39,15 @@ export function ReportForm({ patientId, items, selection, onChange, onSubmit }) 
 				recordIds={selection.recordIds}
 				onChange={(recordIds) => onChange({ recordIds })}
 				header={
-					<ReportOptions
-						patientId={patientId}
-						hasScores={items.evaluation.length > 0}
-						selection={selection}
-						onChange={onChange}
-					/>
+					<View className="gap-1.5">
+						{notice}
+						<ReportOptions
+							patientId={patientId}
+							hasScores={items.evaluation.length > 0}
+							selection={selection}
+							onChange={onChange}
+						/>
+					</View>
 				}
 			/>
 			<BottomBar>

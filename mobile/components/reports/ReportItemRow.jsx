@@ -1,15 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { ConflictBadge } from '@/components/conflicts/ConflictMarks';
 import { ITEM_SUMMARIES } from '@/components/reports/ItemSummaries';
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/hooks/useServices';
-import { useSyncMarks } from '@/hooks/useSyncMarks';
 
 export function ReportItemRow({ entity, record, isSelected, onToggle }) {
-	const { t } = useTranslation();
 	const { haptics } = useServices();
-	const getSyncMarks = useSyncMarks(record.patientId);
 	const Summary = ITEM_SUMMARIES[entity];
 
 	function toggleItem() {
@@ -31,14 +27,7 @@ export function ReportItemRow({ entity, record, isSelected, onToggle }) {
 			/>
 			<View className="flex-1 gap-1">
 				<Summary record={record} />
-				{getSyncMarks(record.id).conflict ? (
-					<Badge
-						tone="warning"
-						icon="git-merge-outline"
-						label={t('conflicts.mark')}
-						className="self-start"
-					/>
-				) : null}
+				<ConflictBadge record={record} className="self-start" />
 			</View>
 		</Pressable>
 	);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ContinueDraftButton } from '@/components/sync/ContinueDraftButton';
 import { Button } from '@/components/ui/Button';
 import { CopyButton } from '@/components/ui/CopyButton';
 import { ErrorNotice } from '@/components/ui/Notice';
@@ -55,6 +56,7 @@ export function UnsentItemActions({ item, contentText }) {
 	return (
 		<View className="mt-1.5 gap-2.5">
 			<ErrorNotice error={error} />
+			{item.draft ? <ContinueDraftButton draft={item.draft} /> : null}
 			{item.canRetry ? (
 				<Button label={t('common.retry')} onPress={() => runAndClose(() => retryItem(item.id))} />
 			) : null}

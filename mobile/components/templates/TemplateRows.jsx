@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/useServices';
+import { getDraftRoute } from '@/lib/draftNavigation';
 import { formatDateTime } from '@/lib/formatDate';
-import { openTemplate, openTemplateForm } from '@/lib/templateNavigation';
+import { openTemplate } from '@/lib/templateNavigation';
 
 /** `draft` is a stored item of `useDraft`. */
-export function TemplateDraftRow({ draft: { key, value, openedRecord, savedAt } }) {
+export function TemplateDraftRow({ draft }) {
+	const { value, openedRecord, savedAt } = draft;
 	const { t } = useTranslation();
 	const { clock } = useServices();
 	const { title } = { ...openedRecord, ...value };
@@ -17,7 +20,7 @@ export function TemplateDraftRow({ draft: { key, value, openedRecord, savedAt } 
 			subtitle={t(openedRecord ? 'templates.draft.nextVersion' : 'templates.draft.new', {
 				time: formatDateTime(savedAt, clock.now()),
 			})}
-			onPress={() => openTemplateForm(openedRecord ? { templateId: key } : { draftKey: key })}
+			onPress={() => router.navigate(getDraftRoute(draft))}
 		/>
 	);
 }

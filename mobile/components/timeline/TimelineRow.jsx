@@ -2,18 +2,18 @@ import { parseISO } from 'date-fns';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { ConflictNotice } from '@/components/conflicts/ConflictMarks';
 import { Thumbnail } from '@/components/documents/Thumbnail';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { ENTRY_SUMMARIES } from '@/components/timeline/EntrySummaries';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { GroupedCell } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useMemberName } from '@/hooks/useMemberName';
 import { formatRelativeDate, formatTime } from '@/lib/formatDate';
-import { openConflict, openRecord } from '@/lib/openRecord';
+import { openRecord } from '@/lib/openRecord';
 
 /** An entry of `buildTimeline` with its marks from `useSyncMarks`, under its day's heading. */
 export const TimelineRow = memo(function TimelineRow({
@@ -60,15 +60,7 @@ export const TimelineRow = memo(function TimelineRow({
 						</View>
 					</View>
 				</Pressable>
-				{conflict ? (
-					<Notice
-						tone="warning"
-						icon="git-merge-outline"
-						title={t('conflicts.mark')}
-						onPress={() => openConflict(conflict)}
-						className="rounded-none"
-					/>
-				) : null}
+				{conflict ? <ConflictNotice conflict={conflict} className="rounded-none" /> : null}
 			</GroupedCell>
 		</>
 	);

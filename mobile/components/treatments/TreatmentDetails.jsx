@@ -1,5 +1,6 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { useTranslation } from 'react-i18next';
+import { FieldConflicts } from '@/components/conflicts/ConflictMarks';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { AllergyCheck } from '@/components/treatments/AllergyCheck';
 import { TreatmentByline } from '@/components/treatments/TreatmentByline';
@@ -27,6 +28,7 @@ export function TreatmentDetails({ patient, treatment }) {
 				{upperFirst(drugName)}
 			</Text>
 			<TreatmentByline treatment={treatment} />
+			<FieldConflicts record={treatment} />
 			<AllergyCheck patient={patient} treatment={treatment} drug={{ drugName, ingredients }} />
 			<Section footnote={t('treatments.details.readOnly')}>
 				<GroupedCard>

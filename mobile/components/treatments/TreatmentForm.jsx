@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FieldConflicts } from '@/components/conflicts/ConflictMarks';
 import { DosingFields } from '@/components/treatments/DosingFields';
 import { DrugFields } from '@/components/treatments/DrugFields';
 import { TreatmentActions } from '@/components/treatments/TreatmentActions';
@@ -24,6 +25,8 @@ export function TreatmentForm({ patient, treatment }) {
 			<ScrollBody>
 				{/* An edit made while a save waits for the ingredients would not be part of that save. */}
 				<View className="gap-2.5" style={{ pointerEvents: editor.isSaving ? 'none' : 'auto' }}>
+					{/* Not a link: resolving a conflict would leave this form with outdated values. */}
+					{treatment ? <FieldConflicts record={treatment} onOpen={null} /> : null}
 					{treatment ? <TreatmentByline treatment={treatment} /> : null}
 					<DrugFields
 						form={editor.form}

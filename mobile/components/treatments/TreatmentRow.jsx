@@ -3,10 +3,10 @@ import { getTreatmentWarnings } from '@curvalis/domain/treatments/treatmentWarni
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { ConflictNotice } from '@/components/conflicts/ConflictMarks';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useMemberName } from '@/hooks/useMemberName';
@@ -14,7 +14,6 @@ import { useRecord } from '@/hooks/useRecord';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
 import { formatAcknowledgement, formatWarningTitle } from '@/lib/formatAllergyWarning';
 import { formatTreatmentDetails, formatTreatmentTitle } from '@/lib/formatTreatment';
-import { openConflict } from '@/lib/openRecord';
 import { openTreatment } from '@/lib/openTreatment';
 
 /** Uses the patient's current allergies, so that one added later flags the treatment too. */
@@ -69,15 +68,7 @@ export function TreatmentRow({ treatment }) {
 				</View>
 				<Icon name="chevron-forward" size={16} />
 			</Pressable>
-			{conflict ? (
-				<Notice
-					tone="warning"
-					icon="git-merge-outline"
-					title={t('conflicts.mark')}
-					onPress={() => openConflict(conflict)}
-					className="rounded-none"
-				/>
-			) : null}
+			{conflict ? <ConflictNotice conflict={conflict} className="rounded-none" /> : null}
 		</>
 	);
 }

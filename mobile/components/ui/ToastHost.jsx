@@ -8,15 +8,13 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCheckIn } from '@/hooks/useCheckIn';
 import { useLockState } from '@/hooks/useLockState';
 
-// Clears a tab bar or a BottomBar.
-const BOTTOM_OFFSET = 88;
-
 function ToastContent({ icon, message }) {
 	useAnnouncement(message);
 	return (
 		<View
 			role="alert"
 			aria-live="polite"
+			style={{ pointerEvents: 'none' }}
 			className="mx-6 max-w-sm flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-3"
 		>
 			<Icon name={icon} color="background" />
@@ -37,13 +35,8 @@ export function ToastHost() {
 	// A toast may name a patient.
 	if (checkIn || isLocked) return null;
 
-	const toast = (
-		<Toast
-			config={TOAST_RENDERERS}
-			position="bottom"
-			bottomOffset={insets.bottom + BOTTOM_OFFSET}
-		/>
-	);
+	// Over the header, whose controls stay usable because the toast takes no touches.
+	const toast = <Toast config={TOAST_RENDERERS} topOffset={insets.top} />;
 	if (Platform.OS !== 'ios') return toast;
 	// A page sheet covers the root view.
 	return (

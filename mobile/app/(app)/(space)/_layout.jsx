@@ -1,7 +1,10 @@
 import { Redirect } from 'expo-router';
 import { AppStack } from '@/components/navigation/AppStack';
+import { LaunchScreen } from '@/components/navigation/LaunchScreen';
 import { PatientListStateProvider } from '@/components/providers/PatientListStateProvider';
+import { useAccountStore } from '@/hooks/useAccountStore';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+import { useSpaces } from '@/hooks/useSpaces';
 
 export { SpaceCrashScreen as ErrorBoundary } from '@/components/navigation/SpaceCrashScreen';
 
@@ -10,6 +13,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SpaceLayout() {
 	const space = useCurrentSpace();
+	const { isLoaded } = useSpaces();
+	const canPull = useAccountStore('sync', ({ isOnline, error }) => isOnline && !error);
+	// The list of spaces is stored only at the end of the first pull. A redirect would lose the link.
+	if (!isLoaded && canPull) return <LaunchScreen />;
 	if (!space) return <Redirect href="/spaces" />;
 	return (
 		<PatientListStateProvider key={space.id}>
