@@ -42,11 +42,12 @@ export function BottomDialog({ title, isOpen, onClose, children }) {
 					>
 						<DialogPrimitive.Content>
 							<View className="flex-row items-center py-2 pl-5 pr-2">
-								<DialogPrimitive.Title asChild>
-									<Text variant="rowTitle" className="flex-1">
-										{title}
-									</Text>
-								</DialogPrimitive.Title>
+								{/* The native Title ignores `asChild` and nests its child, which then cannot flex. */}
+								<View className="flex-1">
+									<DialogPrimitive.Title asChild>
+										<Text variant="rowTitle">{title}</Text>
+									</DialogPrimitive.Title>
+								</View>
 								<IconButton
 									icon="close-circle"
 									size={28}
