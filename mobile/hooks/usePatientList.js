@@ -5,6 +5,7 @@ import {
 } from '@curvalis/domain/patients/patientIndicators';
 import { searchPatients } from '@curvalis/domain/patients/searchPatients';
 import { sortPatients } from '@curvalis/domain/patients/sortPatients';
+import mapValues from 'lodash/mapValues.js';
 import { useMemo } from 'react';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
@@ -28,9 +29,13 @@ export function usePatientList(query) {
 	const sortedPatients = useMemo(() => sortPatients(patients), [patients]);
 	const getFlagsByPatientId = useMemo(() => createFlagSelector(getTemplate), [getTemplate]);
 	const flags = useMemo(() => getFlagsByPatientId(evaluations), [getFlagsByPatientId, evaluations]);
+	const groups = useMemo(
+		() => groupPatientsByFilter(sortedPatients, flags),
+		[sortedPatients, flags],
+	);
 	const patientsByFilter = useMemo(
-		() => groupPatientsByFilter(searchPatients(sortedPatients, query), flags),
-		[sortedPatients, query, flags],
+		() => mapValues(groups, (group) => searchPatients(group, query)),
+		[groups, query],
 	);
 
 	function getIndicators(patientId) {
