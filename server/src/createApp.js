@@ -26,6 +26,8 @@ import {
 import { createSyncRouter } from './sync/syncRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
 
+/** The default, 6, takes twice as long on a page of records for a slightly smaller result. */
+const GZIP_LEVEL = 3;
 const ANONYMOUS_BODY_LIMIT = '16kb';
 const AUTHENTICATED_BODY_LIMIT = '10mb';
 
@@ -38,7 +40,7 @@ export function createApp(dependencies) {
 	app.use(createRequestLogger(logger));
 	app.use(helmet());
 	app.use(cors({ origin: config.allowedOrigins, exposedHeaders: 'Retry-After' }));
-	app.use(compression());
+	app.use(compression({ level: GZIP_LEVEL }));
 	app.use(disableCaching);
 
 	app.use('/auth', express.json({ limit: ANONYMOUS_BODY_LIMIT }));
