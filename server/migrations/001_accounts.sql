@@ -11,7 +11,8 @@ CREATE TABLE users (
 
 CREATE TABLE sessions (
 	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-	user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+	-- A session outlives its user, so that the device is told to erase the account's data.
+	user_id uuid REFERENCES users ON DELETE SET NULL,
 	token_hash bytea NOT NULL UNIQUE,
 	device_name text,
 	created_at timestamptz NOT NULL,

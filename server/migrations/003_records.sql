@@ -197,9 +197,17 @@ CREATE TABLE change_outcomes (
 	PRIMARY KEY (space_id, change_id)
 );
 
+-- The versions in (after_version, to_version] were assigned after a backup that was then restored.
+CREATE TABLE lost_versions (
+	space_id uuid NOT NULL REFERENCES spaces ON DELETE CASCADE,
+	after_version bigint NOT NULL,
+	to_version bigint NOT NULL CHECK (to_version > after_version),
+	PRIMARY KEY (space_id, after_version)
+);
+
 DROP TABLE record_columns;
 
 -- Down Migration
 
 DROP TABLE conflicts, attachments, notes, consultations, appointments, treatments, evaluations,
-	templates, patients, change_outcomes;
+	templates, patients, change_outcomes, lost_versions;

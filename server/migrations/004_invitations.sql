@@ -19,10 +19,6 @@ WHERE status = 'pending';
 
 CREATE INDEX invitations_space_id_index ON invitations (space_id);
 
--- The offer is part of the membership, so it ends when the member leaves.
-ALTER TABLE memberships ADD COLUMN has_ownership_offer boolean NOT NULL DEFAULT false;
-
 -- Down Migration
 
-ALTER TABLE memberships DROP COLUMN has_ownership_offer;
 DROP TABLE invitations;

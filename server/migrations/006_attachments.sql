@@ -39,7 +39,7 @@ CREATE TABLE blob_chunks (
 	FOREIGN KEY (space_id, storage_key) REFERENCES attachment_blobs ON DELETE CASCADE
 );
 
--- PDFs and images are already compressed.
+-- PDFs and images are already compressed. CREATE TABLE cannot set this before PostgreSQL 16.
 ALTER TABLE blob_chunks ALTER COLUMN bytes SET STORAGE EXTERNAL;
 
 -- Down Migration
