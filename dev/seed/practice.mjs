@@ -1,5 +1,6 @@
+import { insertMembership } from '@curvalis/server/members/memberQueries';
 import { createSpace } from '@curvalis/server/spaces/createSpace';
-import { insertMembership, listSpaces } from '@curvalis/server/spaces/spaceQueries';
+import { listSpaces } from '@curvalis/server/spaces/spaceQueries';
 import { findOrCreateUser, updateProfile } from '@curvalis/server/users/userQueries';
 import { TEST_LOGINS } from './testLogins.mjs';
 

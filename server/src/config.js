@@ -1,32 +1,37 @@
 import { z } from 'zod';
-import { commaSeparatedList, httpUrl, requiredText } from './settingSchemas.js';
+import {
+	appIdSchema,
+	commaSeparatedListSchema,
+	httpUrlSchema,
+	requiredTextSchema,
+} from './settingSchemas.js';
 import { storeSettingsSchema } from './subscriptions/storeSettingsSchema.js';
 
 const MIN_AUTH_SECRET_LENGTH = 32;
 
 const databaseSettingsSchema = z.object({
-	DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+	DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
 });
 
 const settingsSchema = databaseSettingsSchema.extend({
-	SMTP_URL: requiredText.pipe(
+	SMTP_URL: requiredTextSchema.pipe(
 		z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
 	),
-	MAIL_FROM: requiredText.includes('@', 'must contain an e-mail address'),
-	PUBLIC_URL: requiredText.pipe(httpUrl),
-	AUTH_SECRET: requiredText.min(
+	MAIL_FROM: requiredTextSchema.includes('@', 'must contain an e-mail address'),
+	PUBLIC_URL: requiredTextSchema.pipe(httpUrlSchema),
+	AUTH_SECRET: requiredTextSchema.min(
 		MIN_AUTH_SECRET_LENGTH,
 		`must have at least ${MIN_AUTH_SECRET_LENGTH} characters`,
 	),
 	PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
-	RXNAV_URL: httpUrl.default('https://rxnav.nlm.nih.gov/REST'),
-	ALLOWED_ORIGINS: commaSeparatedList.pipe(z.array(httpUrl)),
+	RXNAV_URL: httpUrlSchema.default('https://rxnav.nlm.nih.gov/REST'),
+	ALLOWED_ORIGINS: commaSeparatedListSchema.pipe(z.array(httpUrlSchema)),
 	PASSKEY_RP_ID: z.hostname('must be a domain name').optional(),
-	PASSKEY_IOS_APP_IDS: commaSeparatedList.pipe(
+	PASSKEY_IOS_APP_IDS: commaSeparatedListSchema.pipe(
 		z.array(z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must list <team id>.<bundle id> values')),
 	),
-	PASSKEY_ANDROID_PACKAGE: z.string().default('com.curvalis.app'),
-	PASSKEY_ANDROID_FINGERPRINTS: commaSeparatedList.pipe(
+	PASSKEY_ANDROID_PACKAGE: appIdSchema,
+	PASSKEY_ANDROID_FINGERPRINTS: commaSeparatedListSchema.pipe(
 		z.array(
 			z
 				.string()
@@ -34,7 +39,7 @@ const settingsSchema = databaseSettingsSchema.extend({
 				.regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must list SHA-256 fingerprints with colons'),
 		),
 	),
-	TRUSTED_PROXIES: commaSeparatedList.pipe(
+	TRUSTED_PROXIES: commaSeparatedListSchema.pipe(
 		z.array(
 			z.union(
 				[z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createApp } from './createApp.js';
 
-/** Node's default of 5 minutes would cut a 25 MB upload short on a slow mobile network. */
-const REQUEST_TIMEOUT_MS = 25 * 60_000;
+/** Node's default of 5 minutes would abort a 25 MB upload on a slow mobile network. */
+const REQUEST_TIMEOUT_MS = 25 * millisecondsInMinute;
 const DRAIN_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 

@@ -5,9 +5,9 @@ import {
 	findSessionByToken,
 	revokeSession,
 } from '@curvalis/server/auth/sessionQueries';
-import { deleteMembership } from '@curvalis/server/members/memberQueries';
+import { deleteMembership, insertMembership } from '@curvalis/server/members/memberQueries';
 import { findRecords } from '@curvalis/server/records/recordQueries';
-import { insertMembership, insertSpace } from '@curvalis/server/spaces/spaceQueries';
+import { insertSpace } from '@curvalis/server/spaces/spaceQueries';
 import { findOrCreateUser } from '@curvalis/server/users/userQueries';
 import axios from 'axios';
 import { createUniqueEmail } from '../support/apiUsers.js';

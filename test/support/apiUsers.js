@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { SECTIONS } from '@curvalis/domain/permissions/permissions';
-import { insertMembership } from '@curvalis/server/spaces/spaceQueries';
+import { insertMembership } from '@curvalis/server/members/memberQueries';
 import { upsertSubscription } from '@curvalis/server/subscriptions/subscriptionQueries';
-import { addDays } from 'date-fns/addDays';
+import { addDays } from 'date-fns';
 import supertest from 'supertest';
 
 export function createUniqueEmail() {
@@ -89,6 +89,7 @@ export async function setSubscription(server, apiUser, fields) {
 		plan: 'monthly',
 		expiresAt: addDays(new Date(), fields.status === 'expired' ? -3 : 30),
 		willRenew: false,
+		needsAcknowledgement: false,
 		checkedAt: new Date(),
 		...fields,
 	});

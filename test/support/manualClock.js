@@ -1,4 +1,4 @@
-import { add } from 'date-fns/add';
+import { add } from 'date-fns';
 
 /** A clock that moves only on `advance(duration)`, where `duration` is like `{ minutes: 10 }`. */
 export function createManualClock() {

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { add } from 'date-fns/add';
+import { add } from 'date-fns';
 
 export const APP_ID = 'com.curvalis.app';
 

@@ -26,7 +26,7 @@ const downloadQuerySchema = z.object({ spaceId: idSchema.optional() });
 /** A phone reads the response only once it has sent its whole body, so the rest is discarded. */
 function discardBody(error, request, _response, next) {
 	request.resume();
-	// Answering at once would close this connection while the client is still writing.
+	// Responding at once would close this connection while the client is still writing.
 	if (request.get('Connection') === 'close') finished(request, () => next(error));
 	else next(error);
 }

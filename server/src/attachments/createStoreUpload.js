@@ -3,18 +3,21 @@ import { buildRecord } from '@curvalis/domain/sync/buildRecord';
 import { withTransaction } from '../database/withTransaction.js';
 import { recordRevisions } from '../history/recordRevisions.js';
 import { HttpError } from '../http/HttpError.js';
+import { findRecord } from '../records/recordQueries.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
 import { createKeyedQueue } from '../sync/createKeyedQueue.js';
 import { findBlob, insertBlob, isBlobLinked, linkBlob } from './blobQueries.js';
 import { checkChunks, checkDeclaredFile } from './checkContent.js';
 import { deleteBlob } from './deleteBlobs.js';
-import { authorizeUpload, findAttachment, requireDocumentEditor } from './uploadAccess.js';
+import { authorizeUpload, requireDocumentEditor } from './uploadAccess.js';
 import { deleteUpload, findUpload } from './uploadQueries.js';
 
 /** A stored attachment stands for its upload, so that a PUT can be repeated. */
 async function requireUpload(pool, uploadKey) {
 	await requireDocumentEditor(pool, uploadKey);
-	const upload = (await findUpload(pool, uploadKey)) ?? (await findAttachment(pool, uploadKey));
+	const upload =
+		(await findUpload(pool, uploadKey)) ??
+		(await findRecord(pool, uploadKey.spaceId, 'attachment', uploadKey.id));
 	if (upload?.authorId !== uploadKey.authorId || upload.deletedAt) {
 		throw new HttpError(404, 'not_found', `The user has no upload ${uploadKey.id}`);
 	}
@@ -39,7 +42,7 @@ async function checkBytesAreUnchanged(database, { id, spaceId, authorId }, sha25
 async function commitUpload(client, upload, blob) {
 	const { id, spaceId, authorId, createdAt, ...values } = upload;
 	const version = (await lockSpaceCounter(client, spaceId)) + 1;
-	// The rights or the patient may have changed while the bytes arrived.
+	// The permissions or the patient may have changed while the bytes arrived.
 	const { attachment } = await authorizeUpload(client, upload);
 	if (attachment) {
 		await checkBytesAreUnchanged(client, upload, blob.sha256);
@@ -81,7 +84,7 @@ export function createStoreUpload(dependencies) {
 				withTransaction(pool, (client) => commitUpload(client, upload, completeBlob)),
 			);
 		} finally {
-			// Read back, because a commit can succeed although its answer is lost.
+			// Read back, because a commit can succeed although its response is lost.
 			if (!(await isBlobLinked(pool, blob))) await deleteBlob(dependencies, blob);
 		}
 	};

@@ -1,9 +1,8 @@
 import { canViewRecord } from '@curvalis/domain/permissions/filterRecord';
 import { HttpError } from '../http/HttpError.js';
 import { requireMembership } from '../members/spaceAccess.js';
-import { findRecords } from '../records/recordQueries.js';
+import { findRecord } from '../records/recordQueries.js';
 import { findBlob } from './blobQueries.js';
-import { findAttachment } from './uploadAccess.js';
 
 /**
  * Returns `{ attachment, chunks }` if `userId` may view the attachment. One in a space of other
@@ -15,13 +14,11 @@ export async function openAttachment({ pool, blobStore }, { attachmentId, userId
 	if (!blob) throw notFoundError;
 
 	const membership = await requireMembership(pool, { spaceId: blob.spaceId, userId });
-	const attachment = await findAttachment(pool, { spaceId: blob.spaceId, id: attachmentId });
+	const attachment = await findRecord(pool, blob.spaceId, 'attachment', attachmentId);
 	if (!canViewRecord(membership, 'attachment', attachment)) {
 		throw new HttpError(403, 'forbidden', `The user cannot view attachment ${attachmentId}`);
 	}
-	const [patient] = await findRecords(pool, blob.spaceId, 'patient', {
-		id: [attachment.patientId],
-	});
+	const patient = await findRecord(pool, blob.spaceId, 'patient', attachment.patientId);
 	if (attachment.deletedAt || patient.deletedAt) throw notFoundError;
 	return { attachment, chunks: blobStore.readBlob(blob, attachment.sizeBytes) };
 }

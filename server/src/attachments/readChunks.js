@@ -17,7 +17,7 @@ export async function* readChunks(request) {
 			}
 		}
 	} catch (error) {
-		throw new HttpError(400, 'validation_failed', 'The body was cut short', { cause: error });
+		throw new HttpError(400, 'validation_failed', 'The body is truncated', { cause: error });
 	}
 	if (byteCount > 0) yield Buffer.concat(parts);
 }

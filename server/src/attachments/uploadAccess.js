@@ -2,12 +2,7 @@ import { canViewRecord } from '@curvalis/domain/permissions/filterRecord';
 import { canEdit } from '@curvalis/domain/permissions/permissions';
 import { HttpError } from '../http/HttpError.js';
 import { requireMembership } from '../members/spaceAccess.js';
-import { findRecords } from '../records/recordQueries.js';
-
-export async function findAttachment(database, { spaceId, id }) {
-	const [attachment] = await findRecords(database, spaceId, 'attachment', { id: [id] });
-	return attachment;
-}
+import { findRecord } from '../records/recordQueries.js';
 
 export async function requireDocumentEditor(database, { spaceId, authorId }) {
 	const membership = await requireMembership(database, { spaceId, userId: authorId });
@@ -17,8 +12,8 @@ export async function requireDocumentEditor(database, { spaceId, authorId }) {
 	return membership;
 }
 
-async function requireActivePatient(database, { spaceId, patientId }) {
-	const [patient] = await findRecords(database, spaceId, 'patient', { id: [patientId] });
+async function checkPatientIsActive(database, { spaceId, patientId }) {
+	const patient = await findRecord(database, spaceId, 'patient', patientId);
 	if (!patient) throw new HttpError(404, 'not_found', `Patient ${patientId} is not in this space`);
 	if (patient.deletedAt) {
 		throw new HttpError(409, 'patient_deleted', `Patient ${patientId} is deleted`);
@@ -31,13 +26,13 @@ async function requireActivePatient(database, { spaceId, patientId }) {
  */
 export async function authorizeUpload(database, upload) {
 	const membership = await requireDocumentEditor(database, upload);
-	const attachment = await findAttachment(database, upload);
+	const attachment = await findRecord(database, upload.spaceId, 'attachment', upload.id);
 	if (attachment && attachment.authorId !== upload.authorId) {
 		throw new HttpError(409, 'already_exists', `Attachment ${upload.id} has another author`);
 	}
 	if (!canViewRecord(membership, 'attachment', attachment ?? upload)) {
 		throw new HttpError(403, 'forbidden', 'The user cannot view every one of sourceSections');
 	}
-	await requireActivePatient(database, attachment ?? upload);
+	await checkPatientIsActive(database, attachment ?? upload);
 	return { membership, attachment };
 }

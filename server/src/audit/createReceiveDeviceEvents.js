@@ -21,7 +21,7 @@ function buildAuditEvent({ id, attachmentId, ...event }) {
  * what their device opened offline, before it learned of the removal, belongs in the log.
  */
 export function createReceiveDeviceEvents({ pool }) {
-	const formerMemberLimit = createRateLimit({
+	const requestsPerFormerMember = createRateLimit({
 		pool,
 		name: 'former_member_audit_events',
 		limit: MAX_FORMER_MEMBER_REQUESTS_PER_DAY,
@@ -34,7 +34,7 @@ export function createReceiveDeviceEvents({ pool }) {
 		if (!(await isFormerMember(pool, { spaceId, userId }))) {
 			throw new HttpError(403, 'forbidden', `The user is not a member of space ${spaceId}`);
 		}
-		await formerMemberLimit.consume(`${spaceId}:${userId}`);
+		await requestsPerFormerMember.consume(`${spaceId}:${userId}`);
 	}
 
 	return async function receiveDeviceEvents({ spaceId, userId, events }) {

@@ -9,9 +9,9 @@ function createUnauthorizedError(code, message) {
 	return new HttpError(401, code, message, { headers: { 'WWW-Authenticate': 'Bearer' } });
 }
 
-/** Returns middleware that sets `request.user` and `request.session`, or answers 401. */
+/** Returns middleware that sets `request.user` and `request.session`, or throws a 401. */
 export function createAuthenticate({ pool, clock }) {
-	return async function authenticate(request, response, next) {
+	return async function authenticate(request, _response, next) {
 		const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
 		const match = token && (await findSessionByToken(pool, token));
 		if (!match) {

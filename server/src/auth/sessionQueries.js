@@ -1,12 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { SESSION_IDLE_TIMEOUT_DAYS } from '@curvalis/domain/security/sessionTimeout';
-import { subDays } from 'date-fns/subDays';
+import { subDays } from 'date-fns';
 import { prepareStatement } from '../database/prepareStatement.js';
 import { USER_COLUMNS } from '../users/userQueries.js';
 
 const TOKEN_BYTE_COUNT = 32;
 // A lost device may stay offline for months, and erases its records only if its session is found.
-export const REVOKED_SESSION_RETENTION_DAYS = 365;
+const REVOKED_SESSION_RETENTION_DAYS = 365;
 
 /** A session whose last use is not after the returned time has expired. */
 export function getIdleCutoff(now) {

@@ -1,9 +1,9 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@curvalis/domain/schemas/user';
-import { addMinutes } from 'date-fns/addMinutes';
+import { addMinutes } from 'date-fns';
 
 export const CODE_LIFETIME_MINUTES = 10;
-export const MAX_ATTEMPTS_PER_CODE = 5;
+const MAX_ATTEMPTS_PER_CODE = 5;
 
 /** Keyed, because a plain hash of six digits is reversed by trying all of them. */
 function hashCode({ email, code, authSecret }) {

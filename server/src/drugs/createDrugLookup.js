@@ -1,9 +1,10 @@
 import { normalizeText } from '@curvalis/domain/text/normalizeText';
+import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 import { createRxNavClient } from './createRxNavClient.js';
 import { findLeadingName, matchNames, matchProducts } from './matchSuggestions.js';
 
-const CACHE_TTL_MS = 12 * 60 * 60 * 1000;
+const CACHE_TTL_MS = 12 * millisecondsInHour;
 const MAX_CACHE_ENTRY_COUNT = 2000;
 const MAX_SUGGESTION_COUNT = 8;
 

@@ -44,7 +44,7 @@ export function createRxNavClient({ baseUrl, pool, timeoutMs = DEFAULT_TIMEOUT_M
 				signal: AbortSignal.timeout(timeoutMs),
 			});
 			const text = await response.text();
-			if (!response.ok) throw new Error(`RxNav answered with status ${response.status}`);
+			if (!response.ok) throw new Error(`RxNav responded with status ${response.status}`);
 			return schema.parse(JSON.parse(text));
 		} catch (cause) {
 			throw new HttpError(503, 'drug_lookup_unavailable', 'The RxNav request failed', { cause });

@@ -21,7 +21,7 @@ function sendExport(response, fileName, chunks) {
 
 export function createExportRouter(dependencies) {
 	const { pool, clock } = dependencies;
-	const spaceExportLimit = createRateLimit({
+	const exportsPerSpace = createRateLimit({
 		pool,
 		name: 'space_exports',
 		limit: MAX_SPACE_EXPORTS_PER_HOUR,
@@ -47,7 +47,7 @@ export function createExportRouter(dependencies) {
 		const userId = request.user.id;
 		const space = await findSpace(pool, { spaceId, userId });
 		await requireOwner(pool, { spaceId, userId });
-		await spaceExportLimit.consume(spaceId);
+		await exportsPerSpace.consume(spaceId);
 		await recordAuditEvent(pool, { spaceId, actorId: userId, action: 'space_exported' });
 		const files = generateSpaceFiles(dependencies, { space, userId });
 		await sendExport(response, 'space.zip', createZipStream(files, clock.now()));

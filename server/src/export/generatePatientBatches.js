@@ -1,15 +1,8 @@
 import { NIL as NIL_ID } from 'uuid';
 import { withSnapshot } from '../database/withSnapshot.js';
 import { requireOwner } from '../members/spaceAccess.js';
+import { listPatientIds } from '../records/recordQueries.js';
 import { readPatientRecords } from './readPatientRecords.js';
-
-async function listPatientIds(database, { spaceId, afterId, limit }) {
-	const { rows } = await database.query(
-		'SELECT id FROM patients WHERE space_id = $1 AND id > $2 ORDER BY id LIMIT $3',
-		[spaceId, afterId, limit],
-	);
-	return rows.map(({ id }) => id);
-}
 
 /**
  * Yields the result of `readPatientRecords` for `batchSize` patients at a time. Each batch is one

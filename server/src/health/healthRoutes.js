@@ -4,11 +4,11 @@ import { HttpError } from '../http/HttpError.js';
 export function createHealthRouter({ pool }) {
 	const router = Router();
 
-	router.get('/health', async (request, response) => {
+	router.get('/health', async (_request, response) => {
 		try {
 			await pool.query('SELECT 1');
 		} catch (cause) {
-			throw new HttpError(503, 'database_unavailable', 'The database does not answer', { cause });
+			throw new HttpError(503, 'database_unavailable', 'The database query failed', { cause });
 		}
 		response.json({ status: 'ok' });
 	});

@@ -1,16 +1,16 @@
 import { listHistoryFields, pickFields } from '@curvalis/domain/history/revisions';
 import { HttpError } from '../http/HttpError.js';
 import { requireMembership } from '../members/spaceAccess.js';
-import { findRecords } from '../records/recordQueries.js';
+import { findRecord } from '../records/recordQueries.js';
 import { listRevisions } from './revisionQueries.js';
 
 export const HISTORY_PAGE_SIZE = 20;
 
 /** Returns the record, unless it is missing or belongs to a deleted patient. */
 async function findReachableRecord(database, { spaceId, entity, entityId }) {
-	const [record] = await findRecords(database, spaceId, entity, { id: [entityId] });
+	const record = await findRecord(database, spaceId, entity, entityId);
 	if (!record?.patientId) return record;
-	const [patient] = await findRecords(database, spaceId, 'patient', { id: [record.patientId] });
+	const patient = await findRecord(database, spaceId, 'patient', record.patientId);
 	return patient.deletedAt ? undefined : record;
 }
 

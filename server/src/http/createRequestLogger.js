@@ -11,6 +11,6 @@ export function createRequestLogger(logger) {
 			res: (response) => ({ status: response.statusCode, userId: response.req.user?.id }),
 			err: serializeError,
 		},
-		customLogLevel: (request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
+		customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
 	});
 }

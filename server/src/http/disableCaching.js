@@ -1,5 +1,5 @@
 /** Keeps responses out of proxies and out of the phone's unencrypted HTTP cache. */
-export function disableCaching(request, response, next) {
+export function disableCaching(_request, response, next) {
 	response.set('Cache-Control', 'no-store');
 	next();
 }

@@ -1,7 +1,7 @@
-import { subDays } from 'date-fns/subDays';
+import { subDays } from 'date-fns';
 
 /** How long after its expiry an invitation, and so the address in it, is kept. */
-export const INVITATION_RETENTION_DAYS = 30;
+const INVITATION_RETENTION_DAYS = 30;
 
 /** Returns the unanswered invitations that match `condition`, whose parameters start at $2. */
 async function selectUnanswered(database, now, condition, values) {

@@ -1,7 +1,8 @@
 import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { HttpError } from '../http/HttpError.js';
+import { insertMembership } from '../members/memberQueries.js';
 import { withSpaceLock } from '../members/spaceAccess.js';
-import { findSpace, insertMembership } from '../spaces/spaceQueries.js';
+import { findSpace } from '../spaces/spaceQueries.js';
 import { notifyUserChanged } from '../sync/notifications.js';
 import { findUnansweredInvitation, setInvitationStatus } from './invitationQueries.js';
 

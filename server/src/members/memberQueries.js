@@ -28,6 +28,13 @@ export async function findMemberByEmail(database, { spaceId, email }) {
 	return rows[0];
 }
 
+export async function insertMembership(database, { spaceId, userId, role, permissions }) {
+	await database.query(
+		'INSERT INTO memberships (space_id, user_id, role, permissions) VALUES ($1, $2, $3, $4)',
+		[spaceId, userId, role, JSON.stringify(permissions)],
+	);
+}
+
 /** Returns whether the access differed. The new epoch makes the member's devices pull from zero. */
 export async function setMemberAccess(database, { spaceId, userId, role, permissions }) {
 	const { rowCount } = await database.query(

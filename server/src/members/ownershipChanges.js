@@ -1,8 +1,9 @@
 import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
 import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { HttpError } from '../http/HttpError.js';
-import { assertCanOwnAnotherSpace } from '../spaces/createSpace.js';
+import { checkCanOwnAnotherSpace } from '../spaces/createSpace.js';
 import { notifyUserSpacesChanged } from '../spaces/notifyUserSpacesChanged.js';
+import { replaceOwner } from '../spaces/spaceQueries.js';
 import { requireNonOwnerMember } from './memberChanges.js';
 import { findMember, setMemberAccess, setOwnershipOffer } from './memberQueries.js';
 import { requireMembership, withOwnedSpaceLock, withSpaceLock } from './spaceAccess.js';
@@ -18,17 +19,7 @@ function withOfferedSpaceLock(pool, { spaceId, userId }, callback) {
 	return withSpaceLock(pool, { spaceId, authorize }, callback);
 }
 
-/** Returns the id of the previous owner. */
-async function replaceOwner(client, { spaceId, userId }) {
-	const { rows } = await client.query('SELECT owner_id FROM spaces WHERE id = $1', [spaceId]);
-	await client.query('UPDATE spaces SET owner_id = $2, owned_since = now() WHERE id = $1', [
-		spaceId,
-		userId,
-	]);
-	return rows[0].owner_id;
-}
-
-/** Replaces any earlier offer. Nobody's rights change until `userId` accepts. */
+/** Replaces any earlier offer. No permission changes until `userId` accepts. */
 export function offerOwnership(pool, { spaceId, actorId, userId }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
 		await requireNonOwnerMember(client, { spaceId, userId });
@@ -59,7 +50,7 @@ export function declineOwnership(pool, { spaceId, userId }) {
 /** Makes `userId` the owner. The previous owner stays as a member who edits every section. */
 export function acceptOwnership(pool, { spaceId, userId }) {
 	return withOfferedSpaceLock(pool, { spaceId, userId }, async (client) => {
-		await assertCanOwnAnotherSpace(client, userId);
+		await checkCanOwnAnotherSpace(client, userId);
 		const previousOwnerId = await replaceOwner(client, { spaceId, userId });
 		const permissions = buildUniformPermissions('edit');
 		await setMemberAccess(client, {

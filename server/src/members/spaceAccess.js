@@ -23,7 +23,7 @@ export async function requireOwner(database, { spaceId, userId }) {
 
 /**
  * Runs `callback(client, authorization)` in a transaction that holds the space's counter lock, and
- * wakes the members' pulls. A push therefore sees the rights from before the change or from after.
+ * notifies the members' pulls. A push therefore sees either the old permissions or the new ones.
  * `authorize(database)` throws or returns the authorization. It also runs before the transaction,
  * so that a refused request never takes the lock.
  */

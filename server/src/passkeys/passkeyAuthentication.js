@@ -17,7 +17,7 @@ export async function startAuthentication({ config, pool, clock }) {
 	return options;
 }
 
-/** Verifies the device's answer to `startAuthentication`, and returns the id of its user. */
+/** Verifies the device's response to `startAuthentication`, and returns the id of its user. */
 export async function finishAuthentication(dependencies, { challenge, credential }) {
 	const { pool, clock } = dependencies;
 	const storedCredential = await findCredential(pool, credential.id);

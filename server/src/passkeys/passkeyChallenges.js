@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMilliseconds } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 export const CHALLENGE_LIFETIME_MS = 5 * millisecondsInMinute;

@@ -9,7 +9,7 @@ import { verifyCeremony } from './verifyCeremony.js';
 
 export const MAX_PASSKEYS_PER_USER = 10;
 
-function assertBelowPasskeyLimit(passkeys) {
+function checkBelowPasskeyLimit(passkeys) {
 	if (passkeys.length >= MAX_PASSKEYS_PER_USER) {
 		const message = `The user has reached MAX_PASSKEYS_PER_USER ${MAX_PASSKEYS_PER_USER}`;
 		throw new HttpError(409, 'passkey_limit_reached', message);
@@ -17,7 +17,7 @@ function assertBelowPasskeyLimit(passkeys) {
 }
 
 /** No certificate is requested, and checking one would fetch the revocation URL that it names. */
-function assertNoCertificates({ response }) {
+function checkNoCertificates({ response }) {
 	const attestation = decodeAttestationObject(isoBase64URL.toBuffer(response.attestationObject));
 	if (
 		!['none', 'packed'].includes(attestation.get('fmt')) ||
@@ -30,7 +30,7 @@ function assertNoCertificates({ response }) {
 /** Returns the options from which a device creates a passkey for `user`. */
 export async function startRegistration({ config, pool, clock }, user) {
 	const passkeys = await listPasskeys(pool, user.id);
-	assertBelowPasskeyLimit(passkeys);
+	checkBelowPasskeyLimit(passkeys);
 
 	const options = await generateRegistrationOptions({
 		rpName: 'Curvalis',
@@ -47,21 +47,21 @@ export async function startRegistration({ config, pool, clock }, user) {
 	return options;
 }
 
-/** Verifies the device's answer to `startRegistration`, and returns the stored passkey. */
+/** Verifies the device's response to `startRegistration`, and returns the stored passkey. */
 export async function finishRegistration(dependencies, { userId, challenge, credential, name }) {
 	const { pool, clock } = dependencies;
 	const { registrationInfo } = await verifyCeremony(
 		dependencies,
 		{ challenge, userId },
 		async (expectations) => {
-			assertNoCertificates(credential);
+			checkNoCertificates(credential);
 			return verifyRegistrationResponse({ ...expectations, response: credential });
 		},
 	);
 
 	return withTransaction(pool, async (client) => {
 		await lockUser(client, userId);
-		assertBelowPasskeyLimit(await listPasskeys(client, userId));
+		checkBelowPasskeyLimit(await listPasskeys(client, userId));
 		const passkey = await insertPasskey(client, {
 			userId,
 			name,

@@ -21,11 +21,11 @@ function buildAssetLinks({ androidPackage, androidFingerprints }) {
 export function createWellKnownRouter({ config }) {
 	const router = Router();
 
-	router.get('/.well-known/apple-app-site-association', (request, response) => {
+	router.get('/.well-known/apple-app-site-association', (_request, response) => {
 		response.json({ webcredentials: { apps: config.passkeys.iosAppIds } });
 	});
 
-	router.get('/.well-known/assetlinks.json', (request, response) => {
+	router.get('/.well-known/assetlinks.json', (_request, response) => {
 		response.json(buildAssetLinks(config.passkeys));
 	});
 

@@ -18,6 +18,11 @@ export async function findRecords(database, spaceId, entity, idsByColumn) {
 	return rows.map(convertToRecord);
 }
 
+export async function findRecord(database, spaceId, entity, id) {
+	const [record] = await findRecords(database, spaceId, entity, { id: [id] });
+	return record;
+}
+
 /** Inserts or replaces `records` with one statement. */
 export async function upsertRecords(database, entity, records) {
 	const { name, columns, convertToRow } = RECORD_TABLES[entity];
@@ -29,4 +34,12 @@ export async function upsertRecords(database, entity, records) {
 		ON CONFLICT (space_id, id) DO UPDATE SET (${columnList}) = (${excludedList})`),
 		[JSON.stringify(records.map(convertToRow))],
 	);
+}
+
+export async function listPatientIds(database, { spaceId, afterId, limit }) {
+	const { rows } = await database.query(
+		'SELECT id FROM patients WHERE space_id = $1 AND id > $2 ORDER BY id LIMIT $3',
+		[spaceId, afterId, limit],
+	);
+	return rows.map(({ id }) => id);
 }

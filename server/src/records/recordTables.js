@@ -1,4 +1,6 @@
 import { ENTITIES } from '@curvalis/domain/entities';
+import omit from 'lodash/omit.js';
+import snakeCase from 'lodash/snakeCase.js';
 
 const COMMON_FIELDS = [
 	'id',
@@ -13,13 +15,9 @@ const COMMON_FIELDS = [
 ];
 const INSTANT_FIELD_PATTERN = /^(date|start|.+At)$/;
 
-function getColumnName(field) {
-	return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
-
 /** Formats values in SQL, so that a selected row is already the record that the API sends. */
 function getSelectExpression(field) {
-	const column = getColumnName(field);
+	const column = snakeCase(field);
 	if (field === 'version') return 'version::double precision';
 	if (!INSTANT_FIELD_PATTERN.test(field)) return column;
 	return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -32,7 +30,7 @@ function listSchemaFields(entity) {
 /** Describes a table that has one column per field. */
 function defineTable(name, contentFields) {
 	const fields = [...COMMON_FIELDS, ...contentFields];
-	const fieldColumns = fields.map(getColumnName);
+	const fieldColumns = fields.map(snakeCase);
 	return {
 		name,
 		fields,
@@ -49,14 +47,12 @@ function defineTable(name, contentFields) {
 /** A template's definition is one jsonb column, because its optional fields must stay absent. */
 function defineTemplateTable() {
 	const table = defineTable('templates', ['familyId', 'versionNumber', 'archivedAt', 'definition']);
-	const getDefinition = (record) =>
-		Object.fromEntries(Object.entries(record).filter(([field]) => !table.fields.includes(field)));
 	return {
 		...table,
 		convertToRecord: ({ definition, ...record }) => ({ ...definition, ...record }),
 		convertToRow: (record) => ({
 			...table.convertToRow(record),
-			definition: getDefinition(record),
+			definition: omit(record, table.fields),
 		}),
 	};
 }

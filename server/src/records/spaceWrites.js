@@ -15,7 +15,7 @@ export async function lockSpaceCounter(client, spaceId) {
 	return Number(rows[0].value);
 }
 
-/** Stores `changedRecords` (entity -> array) and the locked `counter`, and wakes waiting pulls. */
+/** Stores `changedRecords` (entity -> array) and the locked `counter`, and notifies waiting pulls. */
 export async function writeSpaceRecords(client, spaceId, { changedRecords, counter }) {
 	const entities = ENTITY_NAMES.filter((entity) => changedRecords[entity]?.length > 0);
 	if (entities.length === 0) return;

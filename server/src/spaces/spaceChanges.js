@@ -1,12 +1,12 @@
 import { recordAuditEvent } from '../audit/recordAuditEvent.js';
 import { withOwnedSpaceLock } from '../members/spaceAccess.js';
 import { notifyUserSpacesChanged } from './notifyUserSpacesChanged.js';
-import { findSpace } from './spaceQueries.js';
+import { findSpace, markSpaceDeleted, setSpaceName } from './spaceQueries.js';
 
 /** Returns the renamed space. */
 export function renameSpace(pool, { spaceId, actorId, name }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
-		await client.query('UPDATE spaces SET name = $2 WHERE id = $1', [spaceId, name]);
+		await setSpaceName(client, { spaceId, name });
 		return findSpace(client, { spaceId, userId: actorId });
 	});
 }
@@ -14,7 +14,7 @@ export function renameSpace(pool, { spaceId, actorId, name }) {
 /** Ends everyone's access at once. The content stays until `eraseExpiredSpaces` removes it. */
 export function deleteSpace(pool, { spaceId, actorId, now }) {
 	return withOwnedSpaceLock(pool, { spaceId, actorId }, async (client) => {
-		await client.query('UPDATE spaces SET deleted_at = $2 WHERE id = $1', [spaceId, now]);
+		await markSpaceDeleted(client, { spaceId, now });
 		await recordAuditEvent(client, { spaceId, actorId, action: 'space_deleted' });
 		// Another space of the owner may have become writable.
 		await notifyUserSpacesChanged(client, actorId);

@@ -55,9 +55,20 @@ export async function insertSpace(database, { name, ownerId }) {
 	return rows[0].space_id;
 }
 
-export async function insertMembership(database, { spaceId, userId, role, permissions }) {
-	await database.query(
-		'INSERT INTO memberships (space_id, user_id, role, permissions) VALUES ($1, $2, $3, $4)',
-		[spaceId, userId, role, JSON.stringify(permissions)],
-	);
+export async function setSpaceName(database, { spaceId, name }) {
+	await database.query('UPDATE spaces SET name = $2 WHERE id = $1', [spaceId, name]);
+}
+
+export async function markSpaceDeleted(database, { spaceId, now }) {
+	await database.query('UPDATE spaces SET deleted_at = $2 WHERE id = $1', [spaceId, now]);
+}
+
+/** Returns the id of the previous owner. */
+export async function replaceOwner(database, { spaceId, userId }) {
+	const { rows } = await database.query('SELECT owner_id FROM spaces WHERE id = $1', [spaceId]);
+	await database.query('UPDATE spaces SET owner_id = $2, owned_since = now() WHERE id = $1', [
+		spaceId,
+		userId,
+	]);
+	return rows[0].owner_id;
 }

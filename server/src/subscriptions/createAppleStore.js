@@ -1,7 +1,7 @@
 import { findApplePlan } from '@curvalis/domain/subscriptions/plans';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
-import { createTextSchema } from './createTextSchema.js';
+import { createDecodingSchema } from './createDecodingSchema.js';
 import { fetchStoreBody } from './fetchStoreBody.js';
 
 /** 3 is a billing retry with no grace period, and 5 a refund. */
@@ -10,7 +10,7 @@ const STATUSES = { 1: 'active', 2: 'expired', 3: 'expired', 4: 'grace', 5: 'expi
 const purchaseIdSchema = z.string().regex(/^\d{1,30}$/);
 
 // No signature is verified: a response comes from Apple over TLS, and a notification is not trusted.
-const signedDataSchema = createTextSchema(decodeJwt, 'must be a JWS');
+const signedDataSchema = createDecodingSchema(decodeJwt, 'must be a JWS');
 
 const lastTransactionSchema = z.object({
 	originalTransactionId: z.string(),

@@ -1,7 +1,7 @@
 import { GOOGLE_PRODUCT_ID, PLANS } from '@curvalis/domain/subscriptions/plans';
 import { z } from 'zod';
+import { createDecodingSchema } from './createDecodingSchema.js';
 import { createGoogleTokenSource } from './createGoogleTokenSource.js';
-import { createTextSchema } from './createTextSchema.js';
 import { fetchStoreBody } from './fetchStoreBody.js';
 
 const STATUSES = {
@@ -45,7 +45,7 @@ const notifiedPurchaseSchema = z.object({ purchaseToken: purchaseIdSchema });
 
 const notificationSchema = z.object({
 	message: z.object({
-		data: createTextSchema(
+		data: createDecodingSchema(
 			(text) => JSON.parse(Buffer.from(text, 'base64').toString()),
 			'must be base64-encoded JSON',
 		).pipe(

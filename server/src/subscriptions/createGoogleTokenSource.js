@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns/addSeconds';
+import { addSeconds } from 'date-fns';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { fetchStoreBody } from './fetchStoreBody.js';

@@ -7,6 +7,6 @@ export async function fetchStoreBody(url, { missingStatuses = [], ...options }) 
 	const text = await response.text();
 	if (missingStatuses.includes(response.status)) return null;
 	// The path holds the purchase token, so the message names only the host.
-	if (!response.ok) throw new Error(`${url.host} answered with status ${response.status}`);
+	if (!response.ok) throw new Error(`${url.host} responded with status ${response.status}`);
 	return text ? JSON.parse(text) : null;
 }

@@ -1,7 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
-import { commaSeparatedList, httpUrl } from '../settingSchemas.js';
-import { createTextSchema } from './createTextSchema.js';
+import { appIdSchema, commaSeparatedListSchema, httpUrlSchema } from '../settingSchemas.js';
+import { createDecodingSchema } from './createDecodingSchema.js';
 
 const APPLE_CREDENTIAL_NAMES = ['APP_STORE_ISSUER_ID', 'APP_STORE_KEY_ID', 'APP_STORE_PRIVATE_KEY'];
 
@@ -9,7 +9,7 @@ function parseServiceAccount(text) {
 	const key = JSON.parse(text);
 	return {
 		email: z.email().parse(key.client_email),
-		tokenUrl: httpUrl.parse(key.token_uri),
+		tokenUrl: httpUrlSchema.parse(key.token_uri),
 		privateKey: createPrivateKey(key.private_key),
 	};
 }
@@ -31,20 +31,20 @@ export const storeSettingsSchema = z
 	.object({
 		APP_STORE_ISSUER_ID: z.string().optional(),
 		APP_STORE_KEY_ID: z.string().optional(),
-		APP_STORE_PRIVATE_KEY: createTextSchema(
+		APP_STORE_PRIVATE_KEY: createDecodingSchema(
 			createPrivateKey,
 			'must be the text of a .p8 file',
 		).optional(),
-		APP_STORE_BUNDLE_ID: z.string().default('com.curvalis.app'),
-		APP_STORE_API_URLS: commaSeparatedList
-			.pipe(z.array(httpUrl))
+		APP_STORE_BUNDLE_ID: appIdSchema,
+		APP_STORE_API_URLS: commaSeparatedListSchema
+			.pipe(z.array(httpUrlSchema))
 			.default(['https://api.storekit.apple.com']),
-		GOOGLE_PLAY_SERVICE_ACCOUNT: createTextSchema(
+		GOOGLE_PLAY_SERVICE_ACCOUNT: createDecodingSchema(
 			parseServiceAccount,
 			"must be the text of a service account's JSON key",
 		).optional(),
-		GOOGLE_PLAY_PACKAGE: z.string().default('com.curvalis.app'),
-		GOOGLE_PLAY_API_URL: httpUrl.default('https://androidpublisher.googleapis.com'),
+		GOOGLE_PLAY_PACKAGE: appIdSchema,
+		GOOGLE_PLAY_API_URL: httpUrlSchema.default('https://androidpublisher.googleapis.com'),
 	})
 	.superRefine(checkAppleCredentials)
 	.transform((settings) => ({

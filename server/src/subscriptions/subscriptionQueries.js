@@ -30,7 +30,7 @@ export async function upsertSubscription(database, subscription) {
 		status,
 		expiresAt,
 		willRenew,
-		needsAcknowledgement = false,
+		needsAcknowledgement,
 		checkedAt,
 	} = subscription;
 	await database.query(

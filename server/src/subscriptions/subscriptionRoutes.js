@@ -1,4 +1,5 @@
-import { json, Router } from 'express';
+import { secondsInMinute } from 'date-fns/constants';
+import express, { Router } from 'express';
 import { z } from 'zod';
 import { createRateLimit } from '../http/createRateLimit.js';
 import { getClientNetwork } from '../http/getClientNetwork.js';
@@ -9,6 +10,9 @@ import { findSubscription } from './subscriptionQueries.js';
 
 // Apple's notification holds three certificate chains.
 const NOTIFICATION_BODY_LIMIT = '100kb';
+const MAX_NOTIFICATIONS_PER_MINUTE = 120;
+const MAX_PURCHASES_PER_WINDOW = 30;
+const PURCHASE_WINDOW_SECONDS = 10 * secondsInMinute;
 
 const storeSchema = z.object({ store: z.enum(STORE_NAMES) });
 
@@ -17,7 +21,7 @@ function requireAppStore(appStores, store) {
 	throw new HttpError(409, 'store_unavailable', `The server has no credentials for store ${store}`);
 }
 
-function assertPurchaseAccepted(purchase, userId) {
+function checkPurchaseAccepted(purchase, userId) {
 	if (!purchase) {
 		throw new HttpError(
 			422,
@@ -40,7 +44,12 @@ function assertPurchaseAccepted(purchase, userId) {
 export function createSubscriptionRouter(dependencies) {
 	const { pool, appStores } = dependencies;
 	const router = Router();
-	const userLimit = createRateLimit({ pool, name: 'purchases', limit: 30, windowSeconds: 600 });
+	const purchasesPerUser = createRateLimit({
+		pool,
+		name: 'purchases',
+		limit: MAX_PURCHASES_PER_WINDOW,
+		windowSeconds: PURCHASE_WINDOW_SECONDS,
+	});
 
 	router.get('/subscription', async (request, response) => {
 		const subscription = await findSubscription(pool, request.user.id);
@@ -51,10 +60,10 @@ export function createSubscriptionRouter(dependencies) {
 		const { store } = storeSchema.parse(request.body);
 		const { purchaseIdSchema } = requireAppStore(appStores, store);
 		const { purchaseId } = z.object({ purchaseId: purchaseIdSchema }).parse(request.body);
-		await userLimit.consume(request.user.id);
+		await purchasesPerUser.consume(request.user.id);
 
 		const purchase = await refreshPurchase(dependencies, { store, purchaseId });
-		assertPurchaseAccepted(purchase, request.user.id);
+		checkPurchaseAccepted(purchase, request.user.id);
 		response.json({ subscription: await findSubscription(pool, request.user.id) });
 	});
 
@@ -65,20 +74,20 @@ export function createSubscriptionRouter(dependencies) {
 export function createStoreNotificationRouter(dependencies) {
 	const { pool, appStores } = dependencies;
 	const router = Router();
-	const parseBody = json({ limit: NOTIFICATION_BODY_LIMIT });
+	const parseBody = express.json({ limit: NOTIFICATION_BODY_LIMIT });
 	// It protects the stores' API quotas. Both stores send a refused notification again.
-	const networkLimit = createRateLimit({
+	const notificationsPerIp = createRateLimit({
 		pool,
 		name: 'store_notifications',
-		limit: 120,
-		windowSeconds: 60,
+		limit: MAX_NOTIFICATIONS_PER_MINUTE,
+		windowSeconds: secondsInMinute,
 	});
 
 	router.post('/store-notifications/:store', parseBody, async (request, response) => {
 		const { store } = storeSchema.parse(request.params);
 		const purchaseId = requireAppStore(appStores, store).parseNotification(request.body);
 		if (purchaseId) {
-			await networkLimit.consume(getClientNetwork(request.ip));
+			await notificationsPerIp.consume(getClientNetwork(request.ip));
 			await refreshPurchase(dependencies, { store, purchaseId });
 		}
 		response.status(204).end();

@@ -1,5 +1,5 @@
 import { LOCK_TIMEOUT_MINUTES } from '@curvalis/domain/security/isLockRequired';
-import { addMinutes } from 'date-fns/addMinutes';
+import { addMinutes } from 'date-fns';
 
 /** Gives `page` a built-in authenticator that recognises its user without a prompt. */
 export async function addVirtualAuthenticator(page) {
