@@ -11,7 +11,7 @@ import { buildUnreadableEntry } from './rejectedItems.js';
 export function createSyncEngine(accountContext) {
 	const { services, stores, cache, checkpoint, queue, rejected, unreadableNames } = accountContext;
 	const context = { ...accountContext, restoreDetector: createRestoreDetector(accountContext) };
-	const pullPage = createPuller(context);
+	const { pullPage, pullPages } = createPuller(context);
 	const runExclusive = createMutex();
 	let isCacheLoaded = false;
 	let queuedSync = null;
@@ -41,9 +41,8 @@ export function createSyncEngine(accountContext) {
 		let pushError = null;
 		let hasMore = true;
 		while (hasMore) {
-			// Before each page, so that a long pull does not hold back a save.
 			pushError ??= await pushAll();
-			({ hasMore } = await pullPage());
+			({ hasMore } = await pullPages());
 		}
 		if (pushError) throw pushError;
 	}

@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import axios from 'axios';
+import { yieldToEventLoop } from '../../mobile/lib/runInSlices.js';
 
 export const NETWORK_FAULTS = [
 	'dropRequest',
@@ -45,6 +46,8 @@ export function createFaultyNetwork({ sendRequest, delayedRequests, isKilled }) 
 		/** The history goes on while the response is in transit. */
 		async holdResponse(config) {
 			const response = await sendRequest(config);
+			// The client stores its previous page first, so that a history replays identically.
+			await yieldToEventLoop();
 			events.emit('hold');
 			await once(events, 'release');
 			return response;
