@@ -1,5 +1,6 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['`´‘’ʻʼ]/g;
+const ASCII_WORD = /^[\w-]*$/;
 const WHITESPACE = /\s+/g;
 
 // Unicode gives these letters no decomposition into a base letter and a combining mark.
@@ -23,6 +24,7 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
  * whitespace trimmed and collapsed. Other punctuation is preserved. Not for display.
  */
 export function normalizeText(text) {
+	if (ASCII_WORD.test(text)) return text.toLowerCase();
 	return text
 		.replace(APOSTROPHES, '')
 		.normalize('NFKD')
