@@ -15,14 +15,14 @@ function PhotoOption({ photo, isSelected, onPress }) {
 			aria-checked={isSelected}
 			onPress={onPress}
 			className={twMerge(
-				'mx-[5px] w-36 overflow-hidden rounded-xl border-2 bg-card active:opacity-70',
+				'mx-[5px] w-32 overflow-hidden rounded-xl border-2 bg-card active:opacity-70',
 				isSelected ? 'border-tint' : 'border-card',
 			)}
 		>
 			<Thumbnail attachment={photo} className="h-32" />
 			<View className="px-2.5 py-2">
 				<View className="flex-row items-center justify-between">
-					<Text className="shrink font-semibold">{formatDate(photo.createdAt)}</Text>
+					<Text className="shrink text-sm font-semibold">{formatDate(photo.createdAt)}</Text>
 					{isSelected ? <Icon name="checkmark-circle" size={18} color="tint" /> : null}
 				</View>
 				<Text variant="secondary" numberOfLines={1}>
