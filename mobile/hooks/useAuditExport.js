@@ -32,6 +32,7 @@ export function useAuditExport(params) {
 		const { signal } = controllerRef.current;
 		const uri = await downloadExport(api, services, { path, params, fileName, signal });
 		try {
+			if (signal.aborted) return;
 			await services.sharing.shareTemporaryFile({ uri, fileName, mime: 'text/csv' });
 		} finally {
 			services.sharing.releaseFile(uri);

@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { changeAccess } from '../support/apiUsers.js';
 import { uploadAttachment } from '../support/attachments.js';
 import { buildOpening, readAuditEvents, sendDeviceEvents } from '../support/audit.js';
 import { buildUpdate, pushChanges, pushRecord } from '../support/changes.js';
-import { buildEvaluation } from '../support/factories.js';
+import { buildEvaluation, buildPatient } from '../support/factories.js';
 import { createColleague, launchApp } from '../support/noteScreens.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { pressButton, pressControl } from '../support/screenActions.js';
@@ -101,6 +102,16 @@ describe('what the device reports', () => {
 		await launchApp(server, device, `/evaluation?evaluationId=${evaluation.id}`);
 
 		await waitForEvents('opening', [{ patientId: patient.id }]);
+	});
+
+	test('switching the open record to another patient counts as opening them', async () => {
+		const otherPatient = await pushRecord(owner, space, 'patient', buildPatient());
+		await launchApp(server, device, `/patient/${patient.id}`);
+		await waitForEvents('opening', [{ patientId: patient.id }]);
+
+		await act(async () => router.setParams({ patientId: otherPatient.id }));
+
+		await waitForEvents('opening', [{ patientId: otherPatient.id }, { patientId: patient.id }]);
 	});
 
 	test('sharing a report is in the log', async () => {
