@@ -12,7 +12,7 @@ function isServing(port) {
 	);
 }
 
-/** Starts Expo's bundler for the dev entry, and resolves with its process once it answers. */
+/** Starts Expo's bundler for the dev entry, and resolves with its process once it responds. */
 export async function startMetro({ hostname, port, apiPort, printerUrl, storePort }) {
 	const metroProcess = spawnExpo({
 		workspace: 'dev',

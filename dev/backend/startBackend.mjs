@@ -45,7 +45,7 @@ export async function startBackend({
 		RXNAV_URL: rxnavUrl || rxnav.url,
 		ALLOWED_ORIGINS: allowedOrigins.join(','),
 	});
-	const logger = createLogger().child({}, { level: 'error' });
+	const logger = createLogger({ level: 'error' });
 	const dependencies = createDependencies(config, { logger });
 	const server = await startServer(dependencies);
 	const url = `http://localhost:${port}`;

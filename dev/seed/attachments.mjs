@@ -2,8 +2,8 @@ import { PDF_MIME } from '@curvalis/domain/attachments/fileTypes';
 import { drawLetter } from './drawLetter.mjs';
 import { drawWoundPhoto } from './drawWoundPhoto.mjs';
 import { getPatientId } from './patients.mjs';
-import { withSession } from './pushRecords.mjs';
 import { getPastInstant, getSeedId } from './seedValues.mjs';
+import { withSession } from './withSession.mjs';
 
 const BLOOD_RESULTS = {
 	sender: 'Northfield Laboratory',

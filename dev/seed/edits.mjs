@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns';
-import { withSession } from './pushRecords.mjs';
 import { getPastInstant, getSeedId } from './seedValues.mjs';
+import { withSession } from './withSession.mjs';
 
 const KNEE_NOTE = 'Flexion 115°, walking unaided indoors. Stationary bike added.';
 const CORRECTED_KNEE_NOTE =

@@ -9,10 +9,10 @@ import { seedOpenings } from './openings.mjs';
 import { buildPatients } from './patients.mjs';
 import { seedPractice } from './practice.mjs';
 import { pushRecords } from './pushRecords.mjs';
-import { buildTemplates } from './templates.mjs';
-import { buildTreatments } from './treatments.mjs';
 import { seedDeletedPatient, seedInvitation } from './sharing.mjs';
 import { seedSubscriptions } from './subscriptions.mjs';
+import { buildTemplates } from './templates.mjs';
+import { buildTreatments } from './treatments.mjs';
 
 /**
  * Pushed in this order. Each returns `[{ entity, key, payload, createdAt, author }]`: the record's

@@ -1,7 +1,8 @@
 import { createInvitation } from '@curvalis/server/invitations/sentInvitations';
-import { buildCreateChange, withSession } from './pushRecords.mjs';
+import { buildCreateChange } from './pushRecords.mjs';
 import { getPastInstant, getSeedId } from './seedValues.mjs';
 import { TEST_LOGINS } from './testLogins.mjs';
+import { withSession } from './withSession.mjs';
 
 const DELETED_PATIENT = {
 	entity: 'patient',

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns';
 
 /**
- * Gives the stand-in `store`, which forgets everything on exit, the database's subscriptions. The
+ * Gives the stand-in `store`, whose ledger is only in memory, the database's subscriptions. The
  * practice's owner gets a yearly one if they have none.
  */
 export async function seedSubscriptions({ pool, store }, { users }) {

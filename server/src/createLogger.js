@@ -17,6 +17,6 @@ export function serializeError(error) {
 }
 
 /** Writes JSON lines to the `destination` stream, or to standard output. */
-export function createLogger(destination) {
-	return pino({ serializers: { err: serializeError } }, destination);
+export function createLogger({ level = 'info', destination } = {}) {
+	return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -28,7 +28,7 @@ function waitForPort(child) {
 /** Runs the production entry point of the project in `directory`, on `databaseUrl` and a local inbox. */
 export async function createDeployment({ databaseUrl, directory = PROJECT_DIRECTORY }) {
 	const inbox = await startInbox();
-	const pool = createPool({ databaseUrl, logger: createLogger().child({}, { level: 'error' }) });
+	const pool = createPool({ databaseUrl, logger: createLogger({ level: 'error' }) });
 	const mailbox = { getLatestCode: async (email) => findLatestCode(inbox.messages, email) };
 	const settings = { ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, SMTP_URL: inbox.smtpUrl };
 	const servers = [];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SECTIONS } from '@curvalis/domain/permissions/permissions';
+import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
 import { insertMembership } from '@curvalis/server/members/memberQueries';
 import { upsertSubscription } from '@curvalis/server/subscriptions/subscriptionQueries';
 import { addDays } from 'date-fns';
@@ -68,9 +68,7 @@ export async function addMember(
 		spaceId: space.id,
 		userId: apiUser.user.id,
 		role,
-		permissions: Object.fromEntries(
-			SECTIONS.map((section) => [section, permissions[section] ?? 'none']),
-		),
+		permissions: { ...buildUniformPermissions('none'), ...permissions },
 	});
 }
 

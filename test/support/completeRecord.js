@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createSpace, setSubscription, signInUser } from './apiUsers.js';
 import { uploadAttachment, uploadPhoto } from './attachments.js';
-import { buildUpdate, pushChanges, pushRecord } from './changes.js';
+import { pushConcurrentEdits, pushRecord } from './changes.js';
 import {
 	buildAppointment,
 	buildConsultation,
@@ -107,7 +107,9 @@ export async function createCompleteRecord(server) {
 	await pushChild('appointment', buildAppointment());
 
 	const note = await pushChild('note', buildNote());
-	const edits = ['Replaced édit', 'Kept édit'].map((text) => buildUpdate('note', note, { text }));
-	await pushChanges(owner, edits);
+	await pushConcurrentEdits(owner, 'note', note, [
+		{ text: 'Replaced édit' },
+		{ text: 'Kept édit' },
+	]);
 	return { owner, space, patient, consultation };
 }

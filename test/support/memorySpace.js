@@ -52,7 +52,7 @@ export function createMemorySpace({ applyBatch = applyChanges } = {}) {
 		return result.record;
 	}
 
-	/** The counter does not go back, so a lost version is never given out again. */
+	/** The counter never decreases, so a lost version is never assigned again. */
 	function restoreBackup(backup) {
 		Object.assign(records, backup.records);
 		storedOutcomes = backup.storedOutcomes;

@@ -19,7 +19,7 @@ export async function startServerProcess(options = {}) {
 	const { url, databaseUrl, storeUrl } = await waitUntilListening(child);
 	const pool = new pg.Pool({ connectionString: databaseUrl });
 
-	// The child answers in order, so each answer belongs to the oldest request.
+	// The child responds in order, so each response belongs to the oldest request.
 	const pendingResolvers = [];
 	child.on('message', (messages) => pendingResolvers.shift()(messages));
 

@@ -29,7 +29,7 @@ function buildAuthenticatorData({ rpId, flags }) {
 
 /**
  * Returns a `passkeys` service that holds one key pair. Each ceremony takes the server's options,
- * and then `{ origin, isUserVerified }` or `{ origin, attestation }` to vary the answer.
+ * and then `{ origin, isUserVerified }` or `{ origin, attestation }` to vary the response.
  */
 export function createSoftwareAuthenticator() {
 	const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });

@@ -34,7 +34,7 @@ export async function startTestServer({ environment, hasStore = false, ...overri
 		RXNAV_URL: rxnav.url,
 	});
 	const mailbox = createMailbox();
-	const logger = createLogger().child({}, { level: 'error' });
+	const logger = createLogger({ level: 'error' });
 	const dependencies = createDependencies(config, { mailer: mailbox, logger, ...overrides });
 	const server = await startServer(dependencies);
 	const url = `http://127.0.0.1:${server.port}`;

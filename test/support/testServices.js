@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { loadCatalogue } from '@curvalis/server/catalogue/loadCatalogue';
 import axios from 'axios';
 
+import { haptics } from '../../dev/fakes/haptics.js';
 import { unavailableAppStore } from '../../mobile/services/appStore/unavailableAppStore.js';
 import { createMemoryKeyStore, createMemoryKeyValueStore } from './memoryStores.js';
 import { nodeCipher } from './nodeCipher.js';
@@ -83,7 +84,7 @@ export function createTestServices({ apiUrl, catalogue = loadCatalogue(), ...ove
 		clock: { now: () => new Date() },
 		createId: () => randomUUID(),
 		getUptimeMs: () => Date.now(),
-		haptics: { notifySelection() {}, notifySuccess() {}, notifyError() {} },
+		haptics,
 		keyStore: createMemoryKeyStore(),
 		keyValueStore: createMemoryKeyValueStore(),
 		openAppSettings: async () => {},

@@ -3,7 +3,7 @@ import { add } from 'date-fns';
 
 export const APP_ID = 'com.curvalis.app';
 
-/** How the store answers the next purchases. */
+/** How the store responds to the next purchases. */
 export const BEHAVIOURS = ['approve', 'cancel', 'pend', 'refuse', 'unreachable'];
 
 /** The states that a paid purchase can be moved to. An unpaid one is `pending`. */

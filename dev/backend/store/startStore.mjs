@@ -18,7 +18,7 @@ export async function startStore({ host, allowedOrigins = [] } = {}) {
 	const apis = { apple: createAppleApi(ledger), google: createGoogleApi(ledger) };
 	let apiServer = null;
 
-	/** Returns the HTTP status of the server's answer. */
+	/** Returns the HTTP status of the server's response. */
 	async function sendNotification(purchase) {
 		const response = await fetch(`${apiServer.url}/store-notifications/${purchase.store}`, {
 			method: 'POST',

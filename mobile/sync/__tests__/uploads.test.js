@@ -1,4 +1,4 @@
-import pino from 'pino';
+import { createLogger } from '@curvalis/server/createLogger';
 
 import { savePhoto } from '../../../test/support/attachments.js';
 import { buildDelete, pullAll, pushChanges, pushRecord } from '../../../test/support/changes.js';
@@ -18,7 +18,7 @@ let patient;
 let device;
 
 beforeAll(async () => {
-	server = await startTestServer({ blobStore, logger: pino({ level: 'silent' }) });
+	server = await startTestServer({ blobStore, logger: createLogger({ level: 'silent' }) });
 });
 beforeEach(async () => {
 	blobStore.setFailing(false);

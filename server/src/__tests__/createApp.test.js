@@ -13,14 +13,14 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 describe('GET /health', () => {
-	test('answers 200 when the database answers', async () => {
+	test('responds with 200 when the database is reachable', async () => {
 		expect(await anonymous.get('/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
 	});
 
-	test('answers 503 when the database does not exist', async () => {
+	test('responds with 503 when the database does not exist', async () => {
 		const unhealthyServer = await startTestServer({
 			environment: { DATABASE_URL: new URL('/curvalis_missing', server.databaseUrl).href },
-			logger: createLogger({ write() {} }),
+			logger: createLogger({ level: 'silent' }),
 		});
 
 		const response = await createApiClient(unhealthyServer).get('/health');
@@ -31,26 +31,26 @@ describe('GET /health', () => {
 });
 
 describe('errors', () => {
-	test('answers 400 to malformed JSON without quoting it', async () => {
+	test('responds with 400 to malformed JSON without quoting it', async () => {
 		const response = await anonymous.post('/auth/request').type('json').send('{"email": Moreau');
 
 		expect(response.status).toBe(400);
 		expect(response.text).not.toContain('Moreau');
 	});
 
-	test('answers 400 to a request without a body', async () => {
+	test('responds with 400 to a request without a body', async () => {
 		const response = await anonymous.post('/auth/request');
 
 		expect(response.body.error.code).toBe('validation_failed');
 	});
 
-	test('answers 413 to a large body without a session', async () => {
+	test('responds with 413 to a large body without a session', async () => {
 		const response = await anonymous.post('/auth/request', { email: 'a'.repeat(20_000) });
 
 		expect(response).toMatchObject({ status: 413, body: { error: { code: 'payload_too_large' } } });
 	});
 
-	test('answers 413 to a body over 10 MB from a signed-in user', async () => {
+	test('responds with 413 to a body over 10 MB from a signed-in user', async () => {
 		const apiUser = await signInUser(server);
 
 		const response = await apiUser.post('/spaces', { name: 'a'.repeat(10 * 1024 * 1024) });
@@ -58,7 +58,7 @@ describe('errors', () => {
 		expect(response.status).toBe(413);
 	});
 
-	test('answers 404 to an unknown route', async () => {
+	test('responds with 404 to an unknown route', async () => {
 		const apiUser = await signInUser(server);
 
 		const response = await apiUser.get('/unknown');

@@ -14,8 +14,8 @@ let logEntries;
 let server;
 
 beforeAll(async () => {
-	const logger = createLogger({ write: (line) => logEntries.push(JSON.parse(line)) });
-	logger.level = 'trace';
+	const destination = { write: (line) => logEntries.push(JSON.parse(line)) };
+	const logger = createLogger({ level: 'trace', destination });
 	server = await startTestServer({ logger });
 });
 beforeEach(() => {

@@ -24,7 +24,7 @@ test('exits with a message that names a missing variable', () => {
 	expect(result.stderr).toContain('DATABASE_URL is required');
 });
 
-test('answers the request in progress on SIGTERM, then exits with code 0', async () => {
+test('completes the request in progress on SIGTERM, then exits with code 0', async () => {
 	const env = { ...TEST_ENVIRONMENT, DATABASE_URL: database.url };
 	const child = spawn(process.execPath, [MAIN_PATH], { env });
 	const exitEvent = once(child, 'exit');

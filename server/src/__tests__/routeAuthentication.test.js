@@ -44,7 +44,7 @@ test('only the public routes are mounted ahead of authentication', () => {
 	expect(routes.toSorted()).toEqual(PUBLIC_ROUTES.toSorted());
 });
 
-test('only the public routes answer a request without a token', async () => {
+test('only the public routes accept a request without a token', async () => {
 	const routes = listRoutes(server.app.router.stack);
 
 	const errorCodes = await Promise.all(routes.map(getAnonymousErrorCode));

@@ -57,7 +57,7 @@ describe('POST /attachments', () => {
 		expect(response.status).toBe(expectedStatus);
 	});
 
-	test('gives the same answer when it is repeated', async () => {
+	test('gives the same response when it is repeated', async () => {
 		const upload = buildUpload(patient);
 		const first = await owner.post('/attachments', upload);
 
@@ -187,7 +187,7 @@ describe('GET /attachments/:id', () => {
 		expect(response.body).toEqual(buildPdfBytes('Own'));
 	});
 
-	test('answers 404 while the patient is deleted', async () => {
+	test('responds with 404 while the patient is deleted', async () => {
 		const attachment = await uploadAttachment(owner, patient);
 
 		await pushChanges(owner, [buildDelete('patient', patient)]);

@@ -81,7 +81,7 @@ test('an upload that is disconnected leaves no bytes', async () => {
 	expect(await countStoredRows()).toEqual(NO_ROWS);
 });
 
-test('an upload is refused and leaves no bytes if the right is withdrawn before it ends', async () => {
+test('an upload is refused and leaves no bytes if the permission is revoked before it ends', async () => {
 	const member = await createMember(server, space, { documents: 'edit' });
 	const upload = await startUpload(member);
 

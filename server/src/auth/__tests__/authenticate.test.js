@@ -57,7 +57,7 @@ test('keeps the other sessions of a user who signs out', async () => {
 	expect((await tablet.get('/me')).status).toBe(200);
 });
 
-test('answers session_revoked to a revoked session', async () => {
+test('responds with session_revoked to a revoked session', async () => {
 	const apiUser = await signInUser(server);
 	await server.pool.query('UPDATE sessions SET revoked_at = now() WHERE user_id = $1', [
 		apiUser.user.id,

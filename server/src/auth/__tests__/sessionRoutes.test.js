@@ -48,7 +48,7 @@ test('omits a revoked session from the list', async () => {
 	expect(await listSessions(phone)).toMatchObject([{ deviceName: 'Pixel 9' }]);
 });
 
-test('answers session_revoked to a device that was signed out remotely', async () => {
+test('responds with session_revoked to a device that was signed out remotely', async () => {
 	await phone.post(await getRevocationPath(tablet)).expect(204);
 
 	expect(await tablet.get('/sync')).toMatchObject(SESSION_REVOKED);

@@ -9,7 +9,7 @@ let pool;
 
 beforeAll(async () => {
 	database = await createTestDatabase();
-	pool = createPool({ databaseUrl: database.url, logger: createLogger({ write() {} }) });
+	pool = createPool({ databaseUrl: database.url, logger: createLogger({ level: 'silent' }) });
 });
 afterAll(async () => {
 	await pool.end();

@@ -1,6 +1,6 @@
-import { addHours } from 'date-fns';
 import { startHttpServer } from '../../../../dev/backend/httpServer.mjs';
 import { handleRxNavRequest } from '../../../../dev/backend/rxnav.mjs';
+import { createManualClock } from '../../../../test/support/manualClock.js';
 import { createTestDatabase } from '../../../../test/support/testDatabase.js';
 import { createLogger } from '../../createLogger.js';
 import { createPool } from '../../database/createPool.js';
@@ -8,14 +8,14 @@ import { createDrugLookup } from '../createDrugLookup.js';
 import { createRxNavClient } from '../createRxNavClient.js';
 
 const UNAVAILABLE = { status: 503, code: 'drug_lookup_unavailable' };
-const logger = createLogger().child({}, { level: 'silent' });
+const clock = createManualClock();
+const logger = createLogger({ level: 'silent' });
 
 let database;
 let pool;
 let rxnav;
 let requestUrls;
 let handleRequest;
-let now;
 
 beforeAll(async () => {
 	database = await createTestDatabase();
@@ -33,7 +33,6 @@ afterAll(async () => {
 beforeEach(async () => {
 	requestUrls = [];
 	handleRequest = handleRxNavRequest;
-	now = new Date();
 	await pool.query('TRUNCATE rate_limits');
 });
 
@@ -41,7 +40,7 @@ function createLookup() {
 	return createDrugLookup({
 		config: { rxnavUrl: rxnav.url },
 		pool,
-		clock: { now: () => now },
+		clock,
 		logger,
 	});
 }
@@ -97,7 +96,7 @@ describe('cache', () => {
 	])('two lookups %i hours apart make %i request(s)', async (hourCount, expectedCount) => {
 		const lookup = createLookup();
 		await lookup.listIngredients('308191');
-		now = addHours(now, hourCount);
+		clock.advance({ hours: hourCount });
 
 		await lookup.listIngredients('308191');
 

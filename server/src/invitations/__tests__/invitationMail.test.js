@@ -12,7 +12,7 @@ let server;
 let email;
 
 beforeAll(async () => {
-	server = await startTestServer({ logger: createLogger().child({}, { level: 'silent' }) });
+	server = await startTestServer({ logger: createLogger({ level: 'silent' }) });
 });
 beforeEach(() => {
 	email = createUniqueEmail();

@@ -31,7 +31,7 @@ beforeAll(async () => {
 		smtpUrl: `smtp://127.0.0.1:${listener.address().port}`,
 		mailFrom: 'no-reply@curvalis.test',
 	});
-	server = await startTestServer({ mailer, logger: createLogger({ write() {} }) });
+	server = await startTestServer({ mailer, logger: createLogger({ level: 'silent' }) });
 });
 afterAll(async () => {
 	await server.stop();
@@ -51,7 +51,7 @@ test('signs in with the code that arrives over SMTP', async () => {
 	expect(response).toMatchObject({ status: 200, body: { user: { email } } });
 });
 
-test('answers 503 when the SMTP server refuses the message', async () => {
+test('responds with 503 when the SMTP server refuses the message', async () => {
 	const response = await createApiClient(server).post('/auth/request', { email: REFUSED_EMAIL });
 
 	expect(response).toMatchObject({ status: 503, body: { error: { code: 'mail_not_sent' } } });

@@ -37,14 +37,14 @@ async function listPasskeys(owner) {
 	return (await owner.get('/passkeys').expect(200)).body.passkeys;
 }
 
-async function answerSignInChallenge(variations) {
+async function createAssertion(variations) {
 	const { options } = (await anonymous.post('/auth/passkey/challenge').expect(200)).body;
 	const credential = await authenticator.getCredential(options, variations);
 	return { challenge: options.challenge, credential };
 }
 
-function verifyAnswer(answer) {
-	return anonymous.post('/auth/passkey/verify', answer);
+function verifyAssertion(assertion) {
+	return anonymous.post('/auth/passkey/verify', assertion);
 }
 
 describe('adding a passkey', () => {
@@ -120,61 +120,61 @@ describe('signing in', () => {
 	beforeEach(() => registerPasskey(apiUser, authenticator));
 
 	test('opens a session for the owner of the passkey', async () => {
-		const { token } = (await verifyAnswer(await answerSignInChallenge())).body;
+		const { token } = (await verifyAssertion(await createAssertion())).body;
 
 		expect((await createApiClient(server, token).get('/me')).body.user).toEqual(apiUser.user);
 	});
 
 	test('records when the passkey was used', async () => {
-		await verifyAnswer(await answerSignInChallenge());
+		await verifyAssertion(await createAssertion());
 
 		expect(await listPasskeys(apiUser)).toMatchObject([{ lastUsedAt: clock.now().toISOString() }]);
 	});
 
 	test('accepts the origin of the configured Android app', async () => {
-		const answer = await answerSignInChallenge({ origin: ANDROID_ORIGIN });
+		const assertion = await createAssertion({ origin: ANDROID_ORIGIN });
 
-		expect((await verifyAnswer(answer)).status).toBe(200);
+		expect((await verifyAssertion(assertion)).status).toBe(200);
 	});
 
-	test('accepts an answer only once among concurrent requests', async () => {
-		const answer = await answerSignInChallenge();
+	test('accepts an assertion only once among concurrent requests', async () => {
+		const assertion = await createAssertion();
 
-		const responses = await Promise.all([verifyAnswer(answer), verifyAnswer(answer)]);
+		const responses = await Promise.all([verifyAssertion(assertion), verifyAssertion(assertion)]);
 
 		expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
 	});
 
-	test('rejects an answer after 5 minutes', async () => {
-		const answer = await answerSignInChallenge();
+	test('rejects an assertion after 5 minutes', async () => {
+		const assertion = await createAssertion();
 
 		clock.advance({ minutes: 5 });
 
-		expect(await verifyAnswer(answer)).toMatchObject(INVALID_PASSKEY);
+		expect(await verifyAssertion(assertion)).toMatchObject(INVALID_PASSKEY);
 	});
 
-	test('rejects an old answer that is sent with a new challenge', async () => {
-		const { credential } = await answerSignInChallenge();
-		const { challenge } = await answerSignInChallenge();
+	test('rejects an old assertion that is sent with a new challenge', async () => {
+		const { credential } = await createAssertion();
+		const { challenge } = await createAssertion();
 
-		expect(await verifyAnswer({ challenge, credential })).toMatchObject(INVALID_PASSKEY);
+		expect(await verifyAssertion({ challenge, credential })).toMatchObject(INVALID_PASSKEY);
 	});
 
 	test('rejects a signature of other data', async () => {
-		const answer = await answerSignInChallenge();
-		const otherAnswer = await answerSignInChallenge();
-		answer.credential.response.signature = otherAnswer.credential.response.signature;
+		const assertion = await createAssertion();
+		const otherAssertion = await createAssertion();
+		assertion.credential.response.signature = otherAssertion.credential.response.signature;
 
-		expect(await verifyAnswer(answer)).toMatchObject(INVALID_PASSKEY);
+		expect(await verifyAssertion(assertion)).toMatchObject(INVALID_PASSKEY);
 	});
 
 	test.each([
 		['from another site', { origin: 'https://other.test' }],
 		['without user verification', { isUserVerified: false }],
-	])('rejects an answer %s', async (_condition, variations) => {
-		const answer = await answerSignInChallenge(variations);
+	])('rejects an assertion %s', async (_condition, variations) => {
+		const assertion = await createAssertion(variations);
 
-		expect(await verifyAnswer(answer)).toMatchObject(INVALID_PASSKEY);
+		expect(await verifyAssertion(assertion)).toMatchObject(INVALID_PASSKEY);
 	});
 });
 
@@ -184,10 +184,10 @@ describe('removing a passkey', () => {
 
 		await apiUser.delete(`/passkeys/${passkey.id}`).expect(204);
 
-		expect(await verifyAnswer(await answerSignInChallenge())).toMatchObject(INVALID_PASSKEY);
+		expect(await verifyAssertion(await createAssertion())).toMatchObject(INVALID_PASSKEY);
 	});
 
-	test('answers 404 for the passkey of another user', async () => {
+	test('responds with 404 for the passkey of another user', async () => {
 		const { passkey } = (await registerPasskey(await signInUser(server), authenticator)).body;
 
 		expect((await apiUser.delete(`/passkeys/${passkey.id}`)).status).toBe(404);

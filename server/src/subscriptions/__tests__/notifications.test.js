@@ -15,7 +15,11 @@ let ledger;
 let buyer;
 
 beforeAll(async () => {
-	server = await startTestServer({ hasStore: true, clock, logger: createLogger({ write() {} }) });
+	server = await startTestServer({
+		hasStore: true,
+		clock,
+		logger: createLogger({ level: 'silent' }),
+	});
 	({ ledger } = server.store);
 });
 afterAll(() => server.stop());

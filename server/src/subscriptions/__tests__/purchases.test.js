@@ -9,7 +9,7 @@ let server;
 let buyer;
 
 beforeAll(async () => {
-	server = await startTestServer({ hasStore: true, logger: createLogger({ write() {} }) });
+	server = await startTestServer({ hasStore: true, logger: createLogger({ level: 'silent' }) });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
@@ -111,7 +111,7 @@ describe.each(['apple', 'google'])('a purchase from %s', (store) => {
 		expect(secondResponse).toMatchObject({ status: 200, body: firstResponse.body });
 	});
 
-	test('answers 503 and grants nothing while the store fails', async () => {
+	test('responds with 503 and grants nothing while the store fails', async () => {
 		jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('', { status: 500 }));
 
 		const response = await postPurchase(buyer, addPurchase({ store }));

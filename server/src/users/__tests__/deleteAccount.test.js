@@ -69,7 +69,7 @@ test('removes the user from the spaces of others', async () => {
 	expect((await pullAll(owner)).spaces).toMatchObject([{ memberCount: 1 }]);
 });
 
-test('answers account_deleted to the other devices of the user', async () => {
+test('responds with account_deleted to the other devices of the user', async () => {
 	const phone = await signInUser(server);
 	const tablet = await signInUser(server, { email: phone.user.email });
 
