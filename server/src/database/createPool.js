@@ -1,16 +1,20 @@
 import pg from 'pg';
 
-const MAX_CONNECTION_COUNT = 10;
+const DEFAULT_MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function createPool({ databaseUrl, logger }) {
+export function createPool({
+	databaseUrl,
+	logger,
+	maxConnectionCount = DEFAULT_MAX_CONNECTION_COUNT,
+}) {
 	// The default parser makes a `date` a local midnight, which shifts the day across time zones.
 	const types = new pg.TypeOverrides();
 	types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 
 	const pool = new pg.Pool({
 		connectionString: databaseUrl,
-		max: MAX_CONNECTION_COUNT,
+		max: maxConnectionCount,
 		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
 		keepAlive: true,
 		types,

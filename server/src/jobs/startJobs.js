@@ -1,8 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
+import { createPool } from '../database/createPool.js';
 import { withTransaction } from '../database/withTransaction.js';
 import { SCHEDULED_JOBS } from './scheduledJobs.js';
 
 const MAX_CONNECTION_COUNT = 2;
+const DRAIN_CHECK_INTERVAL_MS = 10;
 
 async function runJob({ name, run }, dependencies) {
 	try {
@@ -20,7 +23,12 @@ async function runJob({ name, run }, dependencies) {
  */
 export async function startJobs(dependencies, jobs = SCHEDULED_JOBS) {
 	const { config, pool, logger } = dependencies;
-	const boss = new PgBoss({ connectionString: config.databaseUrl, max: MAX_CONNECTION_COUNT });
+	const jobPool = createPool({
+		databaseUrl: config.databaseUrl,
+		logger,
+		maxConnectionCount: MAX_CONNECTION_COUNT,
+	});
+	const boss = new PgBoss({ db: { executeSql: (text, values) => jobPool.query(text, values) } });
 	boss.on('error', (error) => logger.warn({ err: error }, 'job scheduler error'));
 
 	await withTransaction(pool, async (client) => {
@@ -34,5 +42,12 @@ export async function startJobs(dependencies, jobs = SCHEDULED_JOBS) {
 	});
 	for (const job of jobs) await boss.work(job.name, () => runJob(job, dependencies));
 
-	return { stop: () => boss.stop() };
+	async function stop() {
+		await boss.stop();
+		// A closed pool never settles a queued query, and pg-boss would wait for that worker forever.
+		while (jobPool.waitingCount > 0) await setTimeout(DRAIN_CHECK_INTERVAL_MS);
+		await jobPool.end();
+	}
+
+	return { stop };
 }
