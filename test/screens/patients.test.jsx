@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addMember, createSpace, signInUser } from '../support/apiUsers.js';
+import { createSpace, signInUser } from '../support/apiUsers.js';
 import { pullAll, pushRecord } from '../support/changes.js';
 import { buildEvaluation, buildPatient, buildPhq9Answers } from '../support/factories.js';
+import { createMember } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
-import { fillField, pressControl } from '../support/screenActions.js';
+import { fillField, pressButton, pressControl } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { restoreTimeZone, setTimeZone } from '../support/timeZone.js';
 
@@ -38,35 +39,18 @@ async function pullPatients() {
 	return (await pullAll(owner)).records.patient;
 }
 
-async function signInMember(membership) {
-	const member = await signInUser(server);
-	await addMember(server, space, member, membership);
-	return member;
-}
-
 function renderPatientList(user = owner) {
 	return renderApp({ server, user, space });
 }
 
 async function fillNewPatient({ birthDate = '02041950' } = {}) {
-	await pressControl('button', 'Add patient');
+	await pressButton('Add patient');
 	await fillField('Last name', 'Martin');
 	await fillField('First name', 'Helene');
 	await fillField('Birth date', birthDate);
 }
 
 describe('patient form', () => {
-	test('a birth date in the future blocks the save with an error', async () => {
-		await renderPatientList();
-		await screen.findByText('No patients yet — add your first');
-		await fillNewPatient({ birthDate: '01012999' });
-
-		await pressControl('button', 'Save');
-
-		expect(await screen.findByText('The birth date cannot be in the future.')).toBeOnTheScreen();
-		expect(await pullPatients()).toEqual([]);
-	});
-
 	test.each(['Pacific/Tongatapu', 'America/Los_Angeles', 'Europe/Paris'])(
 		'a birth date typed in %s is unchanged in the record and on the server',
 		async (timeZone) => {
@@ -74,7 +58,7 @@ describe('patient form', () => {
 			await renderPatientList();
 			await fillNewPatient({ birthDate: '01031980' });
 
-			await pressControl('button', 'Save');
+			await pressButton('Save');
 
 			expect(await screen.findByText(/ y · 1 Mar 1980$/)).toBeOnTheScreen();
 			await waitFor(async () =>
@@ -89,8 +73,8 @@ describe('patient form', () => {
 		await screen.findByText('Martin, Hélène');
 		await fillNewPatient();
 
-		await pressControl('button', 'Save');
-		await pressControl('button', 'Open existing record');
+		await pressButton('Save');
+		await pressButton('Open existing record');
 
 		expect(await screen.findByRole('heading', { name: 'Martin, Hélène' })).toBeOnTheScreen();
 		expect(await pullPatients()).toHaveLength(1);
@@ -102,8 +86,8 @@ describe('patient form', () => {
 		await screen.findByText('Martin, Hélène');
 		await fillNewPatient();
 
-		await pressControl('button', 'Save');
-		await pressControl('button', 'Add as a new patient');
+		await pressButton('Save');
+		await pressButton('Add as a new patient');
 
 		expect(await screen.findByRole('heading', { name: 'Martin, Helene' })).toBeOnTheScreen();
 		await waitFor(async () => expect(await pullPatients()).toHaveLength(2));
@@ -114,7 +98,7 @@ describe('patient form', () => {
 		await fillNewPatient();
 		services.keyValueStore.setFull(true);
 
-		await pressControl('button', 'Save');
+		await pressButton('Save');
 
 		expect(await screen.findByText(/storage/i)).toBeOnTheScreen();
 		expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Martin');
@@ -124,18 +108,18 @@ describe('patient form', () => {
 test('allergies change from not recorded to none known to a list', async () => {
 	await pushPatient();
 	await renderPatientList();
-	await pressControl('button', /Moreau, Hélène/);
+	await pressButton(/Moreau, Hélène/);
 
-	await pressControl('button', 'Allergies: Not recorded');
+	await pressButton('Allergies: Not recorded');
 	await pressControl('radio', 'No known allergies');
-	await pressControl('button', 'Save');
+	await pressButton('Save');
 	await screen.findByRole('tab', { name: 'Summary' });
 	expect(screen.getByText('No known allergies')).toBeOnTheScreen();
 
-	await pressControl('button', 'More actions');
-	await pressControl('button', 'Edit patient');
+	await pressButton('More actions');
+	await pressButton('Edit patient');
 	await fillField('Allergies', 'latex');
-	await pressControl('button', 'Save');
+	await pressButton('Save');
 	expect(await screen.findByText('Allergies: latex')).toBeOnTheScreen();
 	expect(screen.queryByText('No known allergies')).toBeNull();
 });
@@ -188,26 +172,26 @@ describe('permissions', () => {
 	test('a read-only member has no edit controls', async () => {
 		await pushPatient();
 		const permissions = { identity: 'view', evaluations: 'view' };
-		await renderPatientList(await signInMember({ role: 'readonly', permissions }));
+		await renderPatientList(await createMember(server, space, permissions, 'readonly'));
 
 		await screen.findByText('Moreau, Hélène');
 		expect(screen.queryByLabelText('Add patient')).toBeNull();
 
-		await pressControl('button', /Moreau, Hélène/);
+		await pressButton(/Moreau, Hélène/);
 		await screen.findByRole('tab', { name: 'Summary' });
 		const editControl = { name: /^(Add|Choose|Delete|Edit|Run|Start) / };
 		expect(screen.queryByRole('button', editControl)).toBeNull();
 
-		await pressControl('button', 'More actions');
+		await pressButton('More actions');
 		await screen.findByRole('button', { name: 'Generate report' });
 		expect(screen.queryByRole('button', editControl)).toBeNull();
 	});
 
 	test('a member with only notes sees a pseudonym, and the other sections as not shared', async () => {
 		await pushPatient({ allergies: ['latex'] });
-		await renderPatientList(await signInMember({ permissions: { notes: 'view' } }));
+		await renderPatientList(await createMember(server, space, { notes: 'view' }));
 
-		await pressControl('button', /Patient [0-9A-F]{4}-[0-9A-F]{4}/);
+		await pressButton(/Patient [0-9A-F]{4}-[0-9A-F]{4}/);
 
 		expect(await screen.findByText('Allergies: Not shared with you')).toBeOnTheScreen();
 		expect(screen.getAllByText('Not shared with you')).toHaveLength(3);

@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { createUniqueEmail, signInUser } from '../support/apiUsers.js';
-import { pushRecord } from '../support/changes.js';
-import { buildNote, buildTreatment } from '../support/factories.js';
+import { Platform } from 'react-native';
+import { createUniqueEmail } from '../support/apiUsers.js';
+import { buildNote } from '../support/factories.js';
 import { createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { selectSectionLevel } from '../support/sharingActions.js';
+import { createStoreServices } from '../support/storeActions.js';
 
 let server;
+
 beforeAll(async () => {
-	server = await startServerProcess();
+	server = await startServerProcess({ hasStore: true });
 });
 afterAll(() => server.stop());
 
@@ -36,7 +38,20 @@ async function acceptAndOpenRecord(email) {
 	await screen.findByRole('tab', { name: 'Timeline' });
 }
 
-test('a colleague invited with notes=view and treatments=none has no Treatments tab and cannot edit notes', async () => {
+test('check 1: New space creates "Clinic A" from the empty state, with the user as its owner', async () => {
+	await renderApp({ server, user: await signInUser(server) });
+	await screen.findByText('No spaces yet');
+
+	await pressButton('New space');
+	await fillField('Name', 'Clinic A');
+	await pressButton('Create');
+
+	expect(await screen.findByRole('button', { name: /Clinic A/ })).toHaveTextContent(
+		/1 member.*Owner/,
+	);
+});
+
+test('check 5: a colleague invited with notes=view and treatments=none has no Treatments tab and cannot edit notes', async () => {
 	const { owner, space, patient } = await createPractice(server);
 	await pushRecord(owner, space, 'note', buildNote({ patientId: patient.id }));
 	await pushRecord(owner, space, 'treatment', buildTreatment({ patientId: patient.id }));
@@ -60,4 +75,33 @@ test('a colleague invited with notes=view and treatments=none has no Treatments 
 		await screen.findByText('You can read notes here, but not change them.'),
 	).toBeOnTheScreen();
 	expect(screen.queryByRole('button', { name: /^(Edit|Edit note|Save)$/ })).not.toBeOnTheScreen();
+});
+
+describe('check 9: a free user who owns one space', () => {
+	beforeEach(async () => {
+		const { owner } = await createPractice(server);
+		const storeName = Platform.select({ ios: 'apple', android: 'google' });
+		const services = createStoreServices(server, owner, { storeName });
+		await renderApp({ server, user: owner, services, location: '/spaces' });
+	});
+
+	test('gets the Paywall on pressing New space', async () => {
+		await pressButton('New space');
+
+		expect(await screen.findByRole('heading', { name: 'Curvalis Premium' })).toBeOnTheScreen();
+		expect(
+			await screen.findByRole('radio', { name: 'Yearly, €99.99 a year, Save 30%' }),
+		).toBeChecked();
+		expect(screen.getByRole('radio', { name: 'Monthly, €11.99 a month' })).toBeOnTheScreen();
+	});
+
+	test('creates the second space after a purchase on that Paywall', async () => {
+		await pressButton('New space');
+
+		await pressButton('Subscribe for €99.99 a year');
+		await fillField('Name', 'Clinic B');
+		await pressButton('Create');
+
+		expect(await screen.findByRole('button', { name: /Clinic B/ })).toBeOnTheScreen();
+	});
 });

@@ -38,12 +38,6 @@ async function signIn(email) {
 	await fillField('Sign-in code', await requestCode(email));
 }
 
-async function submitNewSpace(name) {
-	await pressButton('New space');
-	await fillField('Name', name);
-	await pressButton('Create');
-}
-
 describe('sign-in', () => {
 	test('leads a new user through the profile to the empty list of spaces', async () => {
 		await renderApp({ server });
@@ -115,27 +109,14 @@ describe('sign-in', () => {
 	});
 });
 
-describe('spaces', () => {
-	test('creates "Clinic A" from the empty state, with the user as its owner', async () => {
-		await renderApp({ server, user: await signInUser(server) });
-		await screen.findByText('No spaces yet');
+test('pressing a space opens its patient list', async () => {
+	const user = await signInUser(server);
+	await createSpace(user, 'Clinic A');
+	await renderApp({ server, user, location: '/spaces' });
 
-		await submitNewSpace('Clinic A');
+	await pressButton(/Clinic A/);
 
-		expect(await screen.findByRole('button', { name: /Clinic A/ })).toHaveTextContent(
-			/1 member.*Owner/,
-		);
-	});
-
-	test('opens the patient list of a pressed space', async () => {
-		const user = await signInUser(server);
-		await createSpace(user, 'Clinic A');
-		await renderApp({ server, user, location: '/spaces' });
-
-		await pressButton(/Clinic A/);
-
-		expect(await screen.findByText('No patients yet — add your first')).toBeOnTheScreen();
-	});
+	expect(await screen.findByText('No patients yet — add your first')).toBeOnTheScreen();
 });
 
 describe('account', () => {

@@ -33,7 +33,7 @@ async function syncSecondDevice() {
 	return secondDevice.listNoteTexts();
 }
 
-describe('a note added offline', () => {
+describe('check 6: a note added offline', () => {
 	async function addNote() {
 		await launchApp(server, practice.device, `/patient/${practice.patient.id}`);
 		await pressButton('Add to record');
@@ -61,7 +61,7 @@ describe('a note added offline', () => {
 	});
 });
 
-describe('a note edited offline on two devices', () => {
+describe('check 7: a note edited offline on two devices', () => {
 	async function openMergeSheet() {
 		await launchApp(server, practice.device, getTimelineLocation(practice.patient));
 		await typeNoteEdit('First', 'Sleeps well. Walks daily.');
