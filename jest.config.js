@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 const require = createRequire(import.meta.url);
 
@@ -61,6 +62,10 @@ function createScreenProject(platform, testMatch) {
 
 export default {
 	testTimeout: 60_000,
+	// Jest would leave one core idle. More than four workers can exhaust PostgreSQL's 100 connections.
+	maxWorkers: Math.min(availableParallelism(), 4),
+	// Node never frees the ES modules of a finished test file.
+	workerIdleMemoryLimit: '1200MB',
 	projects: [
 		createNodeProject('domain', ['<rootDir>/domain/**/*.test.js']),
 		createNodeProject('server', ['<rootDir>/server/**/*.test.js']),
