@@ -13,7 +13,6 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useRefresh } from '@/hooks/useRefresh';
-import { useSession } from '@/hooks/useSession';
 import { useSpaces } from '@/hooks/useSpaces';
 
 function openSpaceForm() {
@@ -22,7 +21,6 @@ function openSpaceForm() {
 
 export function SpacesScreen() {
 	const { t } = useTranslation();
-	const { user } = useSession();
 	const { spaces } = useSpaces();
 	const refreshProps = useRefresh();
 	const { requirePremium } = usePaywall('spaces');
@@ -47,7 +45,7 @@ export function SpacesScreen() {
 						onPress={() => router.push('/account')}
 						className="h-11 w-11 items-end justify-center active:opacity-60"
 					>
-						<Avatar name={user.displayName} />
+						<Avatar icon="person" />
 					</Pressable>
 				</View>
 				<Text variant="title" role="heading">
