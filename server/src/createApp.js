@@ -19,10 +19,8 @@ import { createMemberRouter } from './members/memberRoutes.js';
 import { createPasskeyRouter } from './passkeys/passkeyRoutes.js';
 import { createWellKnownRouter } from './passkeys/wellKnownRoutes.js';
 import { createSpaceRouter } from './spaces/spaceRoutes.js';
-import {
-	createStoreNotificationRouter,
-	createSubscriptionRouter,
-} from './subscriptions/subscriptionRoutes.js';
+import { createStoreNotificationRouter } from './subscriptions/storeNotificationRoutes.js';
+import { createSubscriptionRouter } from './subscriptions/subscriptionRoutes.js';
 import { createSyncRouter } from './sync/syncRoutes.js';
 import { createUserRouter } from './users/userRoutes.js';
 

@@ -6,7 +6,6 @@ import { startServer } from './startServer.js';
 const dependencies = createDependencies(readConfig(process.env));
 const jobs = await startJobs(dependencies);
 const server = await startServer(dependencies);
-dependencies.logger.info({ port: server.port }, 'server listening');
 
 for (const signal of ['SIGTERM', 'SIGINT']) {
 	process.once(signal, async () => {
@@ -16,3 +15,5 @@ for (const signal of ['SIGTERM', 'SIGINT']) {
 		await server.stop();
 	});
 }
+
+dependencies.logger.info({ port: server.port }, 'server listening');

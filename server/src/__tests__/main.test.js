@@ -14,6 +14,15 @@ beforeAll(async () => {
 });
 afterAll(() => database.drop());
 
+async function spawnServer() {
+	const env = { ...TEST_ENVIRONMENT, DATABASE_URL: database.url };
+	const child = spawn(process.execPath, [MAIN_PATH], { env });
+	const exitEvent = once(child, 'exit');
+	const logLines = createInterface(child.stdout);
+	const { port } = JSON.parse(await once(logLines, 'line'));
+	return { child, exitEvent, logLines, port };
+}
+
 test('exits with a message that names a missing variable', () => {
 	const result = spawnSync(process.execPath, [MAIN_PATH], {
 		env: TEST_ENVIRONMENT,
@@ -25,11 +34,7 @@ test('exits with a message that names a missing variable', () => {
 });
 
 test('completes the request in progress on SIGTERM, then exits with code 0', async () => {
-	const env = { ...TEST_ENVIRONMENT, DATABASE_URL: database.url };
-	const child = spawn(process.execPath, [MAIN_PATH], { env });
-	const exitEvent = once(child, 'exit');
-	const logLines = createInterface(child.stdout);
-	const { port } = JSON.parse(await once(logLines, 'line'));
+	const { child, exitEvent, logLines, port } = await spawnServer();
 	const request = http.request(`http://127.0.0.1:${port}/auth/verify`, {
 		method: 'POST',
 		headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
@@ -42,5 +47,13 @@ test('completes the request in progress on SIGTERM, then exits with code 0', asy
 	const [response] = await once(request, 'response');
 
 	expect(response.statusCode).toBe(401);
+	expect(await exitEvent).toEqual([0, null]);
+});
+
+test('exits with code 0 on SIGTERM during the first job poll', async () => {
+	const { child, exitEvent } = await spawnServer();
+
+	child.kill('SIGTERM');
+
 	expect(await exitEvent).toEqual([0, null]);
 });

@@ -1,7 +1,11 @@
+import { z } from 'zod';
+import { HttpError } from '../http/HttpError.js';
 import { createAppleStore } from './createAppleStore.js';
 import { createGoogleStore } from './createGoogleStore.js';
 
 export const STORE_NAMES = ['apple', 'google'];
+
+export const storeSchema = z.object({ store: z.enum(STORE_NAMES) });
 
 /**
  * Returns a client by store name, or undefined for a store without credentials.
@@ -15,4 +19,9 @@ export function createAppStores({ apple, google }, clock) {
 		apple: apple && createAppleStore(apple),
 		google: google && createGoogleStore(google, clock),
 	};
+}
+
+export function requireAppStore(appStores, store) {
+	if (appStores[store]) return appStores[store];
+	throw new HttpError(409, 'store_unavailable', `The server has no credentials for store ${store}`);
 }
