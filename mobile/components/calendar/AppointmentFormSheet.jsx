@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentForm } from '@/components/calendar/AppointmentForm';
 import { MissingPatient } from '@/components/patients/MissingPatient';
-import { EmptyState, NotSharedState } from '@/components/ui/EmptyState';
+import { EmptyState, NotSharedState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -26,9 +26,7 @@ export function AppointmentFormSheet({ appointmentId, patientId, date }) {
 		if (!canView('calendar')) return <NotSharedState />;
 		if (!canEdit('calendar')) {
 			return (
-				<EmptyState
-					icon="lock-closed-outline"
-					tone="neutral"
+				<ReadOnlyState
 					title={t('calendar.form.readOnlyTitle')}
 					message={t('calendar.form.readOnlyMessage')}
 				/>

@@ -5,8 +5,7 @@ import { Questionnaire } from '@/components/checkIn/Questionnaire';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -42,13 +41,7 @@ function CheckInStep({ checkIn, patient }) {
 			/>
 		);
 	}
-	if (!isLoaded && checkIn.patientId) {
-		return (
-			<ScrollBody>
-				<SkeletonList rowCount={3} />
-			</ScrollBody>
-		);
-	}
+	if (!isLoaded && checkIn.patientId) return <SkeletonBody />;
 	if (!patient || !template || !canEdit('evaluations')) return <UnavailableMessage />;
 	return <Questionnaire target={{ ...checkIn, template }} patient={patient} />;
 }

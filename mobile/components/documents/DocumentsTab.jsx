@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { useAttachments } from '@/hooks/useAttachments';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -40,13 +40,7 @@ export function DocumentsTab({ patientId }) {
 	const [width, setWidth] = useState(0);
 	const openRoute = (pathname) => router.navigate({ pathname, params: { patientId } });
 
-	if (!isLoaded) {
-		return (
-			<ScrollBody>
-				<SkeletonList rowCount={3} />
-			</ScrollBody>
-		);
-	}
+	if (!isLoaded) return <SkeletonBody />;
 	if (attachments.length === 0) {
 		return (
 			<ScrollBody {...refreshProps}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, NotSharedState } from '@/components/ui/EmptyState';
+import { NotSharedState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
@@ -13,9 +13,7 @@ export function UneditableSheet({ patientId }) {
 		<Sheet title={t('documents.title')} subtitle={usePatientLabel(patientId)}>
 			<ScrollBody>
 				{canView('documents') ? (
-					<EmptyState
-						icon="lock-closed-outline"
-						tone="neutral"
+					<ReadOnlyState
 						title={t('documents.form.readOnlyTitle')}
 						message={t('documents.form.readOnlyMessage')}
 					/>

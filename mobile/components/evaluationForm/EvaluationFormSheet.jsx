@@ -4,7 +4,7 @@ import { EvaluationForm } from '@/components/evaluationForm/EvaluationForm';
 import { MissingEvaluation } from '@/components/evaluations/MissingEvaluation';
 import { MissingPatient } from '@/components/patients/MissingPatient';
 import { MissingTemplate } from '@/components/templates/MissingTemplate';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
 import { usePaywall } from '@/hooks/usePaywall';
@@ -14,18 +14,6 @@ import { useSubscription } from '@/hooks/useSubscription';
 import { useTemplate } from '@/hooks/useTemplate';
 import { formatPatientLabel } from '@/lib/formatPatient';
 import { formatSeriesTitle } from '@/lib/formatSeries';
-
-function ReadOnlyState() {
-	const { t } = useTranslation();
-	return (
-		<EmptyState
-			icon="lock-closed-outline"
-			tone="neutral"
-			title={t('evaluations.form.readOnlyTitle')}
-			message={t('evaluations.form.readOnlyMessage')}
-		/>
-	);
-}
 
 function PremiumState() {
 	const { t } = useTranslation();
@@ -53,7 +41,14 @@ export function EvaluationFormSheet({ evaluationId, side, site, consultationId, 
 	const template = useTemplate(templateId, templateVersion);
 
 	function renderUnavailableState() {
-		if ((patientId || evaluationId) && !canEdit('evaluations')) return <ReadOnlyState />;
+		if ((patientId || evaluationId) && !canEdit('evaluations')) {
+			return (
+				<ReadOnlyState
+					title={t('evaluations.form.readOnlyTitle')}
+					message={t('evaluations.form.readOnlyMessage')}
+				/>
+			);
+		}
 		if (evaluationId && !evaluation) return <MissingEvaluation />;
 		if (patientId && !patient) return <MissingPatient />;
 		if (!template) return <MissingTemplate />;

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoteEditor } from '@/components/notes/NoteEditor';
 import { NoteReader } from '@/components/notes/NoteReader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { useDraft } from '@/hooks/useDraft';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
@@ -21,9 +20,7 @@ export function NoteSheet({ patientId, noteId }) {
 	if (!isPatientKnown || !isNoteKnown) {
 		return (
 			<Sheet title={t('notes.title')} subtitle={patientLabel}>
-				<ScrollBody>
-					<SkeletonList rowCount={2} />
-				</ScrollBody>
+				<SkeletonBody rowCount={2} />
 			</Sheet>
 		);
 	}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ImportProgress } from '@/components/patientImport/ImportProgress';
 import { ImportReview } from '@/components/patientImport/ImportReview';
 import { ImportStart } from '@/components/patientImport/ImportStart';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -41,9 +41,7 @@ export function ImportScreen() {
 	function renderContent() {
 		if (!canEdit('identity')) {
 			return (
-				<EmptyState
-					icon="lock-closed-outline"
-					tone="neutral"
+				<ReadOnlyState
 					title={t('patients.form.readOnlyTitle')}
 					message={t('patients.form.readOnlyMessage')}
 				/>

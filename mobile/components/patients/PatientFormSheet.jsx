@@ -2,7 +2,7 @@ import { isPatientStub } from '@curvalis/domain/patients/patientStub';
 import { useTranslation } from 'react-i18next';
 import { MissingPatient } from '@/components/patients/MissingPatient';
 import { PatientForm } from '@/components/patients/PatientForm';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
@@ -17,9 +17,7 @@ export function PatientFormSheet({ patientId }) {
 	if (!canEdit('identity')) {
 		return (
 			<Sheet title={title}>
-				<EmptyState
-					icon="lock-closed-outline"
-					tone="neutral"
+				<ReadOnlyState
 					title={t('patients.form.readOnlyTitle')}
 					message={t('patients.form.readOnlyMessage')}
 				/>

@@ -7,20 +7,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { useRecord } from '@/hooks/useRecord';
 import { useReportItems } from '@/hooks/useReportItems';
 import { navigateBack } from '@/lib/navigateBack';
-
-function Loading() {
-	return (
-		<ScrollBody>
-			<SkeletonList rowCount={4} />
-		</ScrollBody>
-	);
-}
 
 function NoItems() {
 	const { t } = useTranslation();
@@ -41,7 +33,7 @@ function NoItems() {
 function renderFallback({ patient, isLoaded, items, evaluationId }) {
 	if (!patient) return <MissingPatient />;
 	// A report made from part of the record would have wrong curves.
-	if (!isLoaded) return <Loading />;
+	if (!isLoaded) return <SkeletonBody rowCount={4} />;
 	if (evaluationId && !items.evaluation.some(({ id }) => id === evaluationId)) {
 		return <MissingEvaluation />;
 	}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TemplateForm } from '@/components/templateForm/TemplateForm';
 import { MissingTemplate } from '@/components/templates/MissingTemplate';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
@@ -17,9 +17,7 @@ export function TemplateFormSheet({ templateId, sourceId, draftKey }) {
 	if (!canEdit('evaluations')) {
 		return (
 			<Sheet title={t('fields.entities.template')}>
-				<EmptyState
-					icon="lock-closed-outline"
-					tone="neutral"
+				<ReadOnlyState
 					title={t('templates.readOnly')}
 					message={t('evaluations.form.readOnlyMessage')}
 				/>

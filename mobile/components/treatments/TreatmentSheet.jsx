@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingPatient } from '@/components/patients/MissingPatient';
 import { TreatmentDetails } from '@/components/treatments/TreatmentDetails';
 import { TreatmentForm } from '@/components/treatments/TreatmentForm';
-import { EmptyState, NotSharedState } from '@/components/ui/EmptyState';
+import { EmptyState, NotSharedState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -38,9 +38,7 @@ export function TreatmentSheet({ patientId, treatmentId }) {
 				message={t('treatments.details.notFoundMessage')}
 			/>
 		) : (
-			<EmptyState
-				icon="lock-closed-outline"
-				tone="neutral"
+			<ReadOnlyState
 				title={t('treatments.details.cannotAdd')}
 				message={t('treatments.details.readOnly')}
 			/>

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -51,13 +51,7 @@ export function TreatmentsTab({ patientId }) {
 	];
 	const openForm = () => openTreatment(patientId);
 
-	if (!isLoaded) {
-		return (
-			<ScrollBody>
-				<SkeletonList rowCount={3} />
-			</ScrollBody>
-		);
-	}
+	if (!isLoaded) return <SkeletonBody />;
 	if (rows.length === 0) {
 		return (
 			<ScrollBody {...refreshProps}>

@@ -47,3 +47,8 @@ export function NotSharedState() {
 		/>
 	);
 }
+
+/** Replaces a form that the member may not use. */
+export function ReadOnlyState({ title, message }) {
+	return <EmptyState icon="lock-closed-outline" tone="neutral" title={title} message={message} />;
+}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GroupedCard } from '@/components/ui/Card';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 
 /** The first-load state of a list. */
 export function SkeletonList({ rowCount = 5 }) {
@@ -17,5 +18,14 @@ export function SkeletonList({ rowCount = 5 }) {
 				</View>
 			))}
 		</GroupedCard>
+	);
+}
+
+/** The first-load state of a whole screen or tab. */
+export function SkeletonBody({ rowCount = 3 }) {
+	return (
+		<ScrollBody>
+			<SkeletonList rowCount={rowCount} />
+		</ScrollBody>
 	);
 }
