@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentForm } from '@/components/calendar/AppointmentForm';
 import { MissingPatient } from '@/components/patients/MissingPatient';
-import { EmptyState, NotSharedState, ReadOnlyState } from '@/components/ui/EmptyState';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { MissingRecord } from '@/components/records/MissingRecord';
+import { NotSharedState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 
@@ -15,7 +13,6 @@ import { useRecord } from '@/hooks/useRecord';
 export function AppointmentFormSheet({ appointmentId, patientId, date }) {
 	const { t } = useTranslation();
 	const { canView, canEdit } = usePermissions();
-	const isLoaded = useIsLoaded('appointment');
 	const appointment = useRecord('appointment', appointmentId);
 	const [openedAppointment, setOpenedAppointment] = useState(appointment);
 	if (appointment && !openedAppointment) setOpenedAppointment(appointment);
@@ -34,18 +31,12 @@ export function AppointmentFormSheet({ appointmentId, patientId, date }) {
 		}
 		if (appointmentId && !openedAppointment) {
 			return (
-				<ScrollBody>
-					{isLoaded ? (
-						<EmptyState
-							icon="calendar-clear-outline"
-							tone="neutral"
-							title={t('calendar.form.notFoundTitle')}
-							message={t('calendar.form.notFoundMessage')}
-						/>
-					) : (
-						<SkeletonList rowCount={3} />
-					)}
-				</ScrollBody>
+				<MissingRecord
+					entity="appointment"
+					icon="calendar-clear-outline"
+					title={t('calendar.form.notFoundTitle')}
+					message={t('calendar.form.notFoundMessage')}
+				/>
 			);
 		}
 		return initialPatientId && !patient ? <MissingPatient /> : null;

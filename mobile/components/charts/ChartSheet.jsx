@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EvaluationsGate } from '@/components/charts/EvaluationsGate';
 import { PointRow } from '@/components/charts/PointRow';
 import { SeriesCard } from '@/components/charts/SeriesCard';
+import { RecordsGate } from '@/components/records/RecordsGate';
 import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
@@ -54,7 +54,7 @@ export function ChartSheet({ patientId, seriesKey }) {
 	const series = useChartSeries(patientId).find(({ key }) => key === seriesKey);
 	return (
 		<Sheet title={series ? formatSeriesTitle(series) : t('charts.title')} subtitle={patientLabel}>
-			<EvaluationsGate>
+			<RecordsGate entity="evaluation">
 				{series ? (
 					<SeriesHistory series={series} />
 				) : (
@@ -64,7 +64,7 @@ export function ChartSheet({ patientId, seriesKey }) {
 						message={t('charts.empty.readOnlyMessage')}
 					/>
 				)}
-			</EvaluationsGate>
+			</RecordsGate>
 		</Sheet>
 	);
 }

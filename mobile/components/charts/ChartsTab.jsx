@@ -2,8 +2,8 @@ import { selectSeries } from '@curvalis/domain/charts/chartSeries';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EvaluationsGate } from '@/components/charts/EvaluationsGate';
 import { SeriesDetail } from '@/components/charts/SeriesDetail';
+import { RecordsGate } from '@/components/records/RecordsGate';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -62,10 +62,10 @@ function ChartsContent({ patientId }) {
 export function ChartsTab({ patientId }) {
 	const refreshProps = useRefresh();
 	return (
-		<EvaluationsGate>
+		<RecordsGate entity="evaluation">
 			<ScrollBody {...refreshProps}>
 				<ChartsContent patientId={patientId} />
 			</ScrollBody>
-		</EvaluationsGate>
+		</RecordsGate>
 	);
 }

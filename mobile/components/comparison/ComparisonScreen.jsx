@@ -3,10 +3,10 @@ import { selectEvaluationPair } from '@curvalis/domain/evaluations/selectEvaluat
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EvaluationsGate } from '@/components/charts/EvaluationsGate';
 import { AnswerComparison } from '@/components/comparison/AnswerComparison';
 import { EvaluationPicker } from '@/components/comparison/EvaluationPicker';
 import { ScoreComparison } from '@/components/comparison/ScoreComparison';
+import { RecordsGate } from '@/components/records/RecordsGate';
 import { GroupedCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -83,7 +83,7 @@ export function ComparisonScreen({ evaluationId }) {
 	return (
 		<Screen>
 			<ScreenHeader title={t('charts.compare.title')} subtitle={patientLabel} />
-			<EvaluationsGate>
+			<RecordsGate entity="evaluation">
 				{evaluations.length > 1 ? (
 					<Comparison
 						title={formatSeriesTitle(group)}
@@ -99,7 +99,7 @@ export function ComparisonScreen({ evaluationId }) {
 						onAction={navigateBack}
 					/>
 				)}
-			</EvaluationsGate>
+			</RecordsGate>
 		</Screen>
 	);
 }

@@ -2,21 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConsultationLayout } from '@/components/consultations/ConsultationLayout';
 import { MissingPatient } from '@/components/patients/MissingPatient';
+import { MissingRecord } from '@/components/records/MissingRecord';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
-import { EmptyState, NotSharedState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useDeleteConsultation } from '@/hooks/useDeleteConsultation';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { useMemberName } from '@/hooks/useMemberName';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { usePatientRecords } from '@/hooks/usePatientRecords';
@@ -71,16 +68,12 @@ function ConsultationCard({ consultation }) {
 
 function MissingConsultation({ consultationId }) {
 	const { t } = useTranslation();
-	const { canView } = usePermissions();
-	const isLoaded = useIsLoaded('consultation');
-	if (!canView('consultations')) return <NotSharedState />;
-	if (!isLoaded) return <SkeletonList rowCount={3} />;
-
 	const textKey = consultationId ? 'notFound' : 'cannotAdd';
+
 	return (
-		<EmptyState
+		<MissingRecord
+			entity="consultation"
 			icon={consultationId ? ENTITY_ICONS.consultation : 'lock-closed-outline'}
-			tone="neutral"
 			title={t(`consultations.${textKey}.title`)}
 			message={t(`consultations.${textKey}.message`)}
 		/>
@@ -102,9 +95,7 @@ export function ConsultationReader({ patientId, consultationId, onEdit }) {
 			<Screen>
 				<ScreenHeader title={t('consultations.title')} subtitle={patientLabel} />
 				{patientLabel ? (
-					<ScrollBody>
-						<MissingConsultation consultationId={consultationId} />
-					</ScrollBody>
+					<MissingConsultation consultationId={consultationId} />
 				) : (
 					<MissingPatient />
 				)}
