@@ -1,33 +1,27 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
 import { usePermissions } from '@/hooks/usePermissions';
-import { useRecordActions } from '@/hooks/useRecordActions';
 import { navigateBack } from '@/lib/navigateBack';
-import { showErrorToast, showSuccessToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/toast';
 
 /** Returns the entries of the viewer's menu that the member may use. */
 export function useAttachmentMenu(attachment) {
 	const { t } = useTranslation();
-	const confirm = useConfirm();
 	const { canEdit } = usePermissions();
-	const { deleteRecord } = useRecordActions();
+	const confirmDeletion = useConfirmDeletion('attachment', navigateBack);
 
-	async function confirmDelete() {
-		const isConfirmed = await confirm({
+	async function deleteAttachment() {
+		await confirmDeletion(attachment, {
 			title: t('documents.delete.title', { title: attachment.title }),
 			message: t('documents.delete.message'),
 			confirmLabel: t('documents.delete.confirm'),
-			isDestructive: true,
+			doneMessage: t('documents.delete.done'),
 		});
-		if (!isConfirmed) return;
-		await deleteRecord('attachment', attachment);
-		showSuccessToast(t('documents.delete.done'));
-		navigateBack();
 	}
 
-	const deletion = useAsyncAction(confirmDelete, { onError: showErrorToast });
+	const deletion = useAsyncAction(deleteAttachment, { onError: showErrorToast });
 	if (!canEdit('documents')) return [];
 	return [
 		{

@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDrugIngredients } from '@/hooks/useDrugIngredients';
@@ -44,7 +45,8 @@ export function useTreatmentForm({ patient, treatment }) {
 	const navigation = useNavigation();
 	const confirm = useConfirm();
 	const currentDate = useCurrentDate();
-	const { createRecord, updateRecord, deleteRecord } = useRecordActions();
+	const { createRecord, updateRecord } = useRecordActions();
+	const confirmDeletion = useConfirmDeletion('treatment', closeForm);
 	const [openedTreatment] = useState(treatment);
 	const form = useForm({
 		resolver: zodResolver(treatmentSchema),
@@ -62,12 +64,12 @@ export function useTreatmentForm({ patient, treatment }) {
 	const leaveForm = useDiscardGuard(form.formState.isDirty);
 	const notifyError = () => haptics.notifyError();
 	const action = useAsyncAction((runAction) => runAction(), { onError: notifyError });
-	const submitWith = (onValid) => () => action.run(form.handleSubmit(onValid, notifyError));
+	const createSubmitHandler = (onValid) => () =>
+		action.run(form.handleSubmit(onValid, notifyError));
 
-	function finish(message) {
+	function closeForm() {
 		haptics.notifySuccess();
 		leaveForm();
-		showSuccessToast(message);
 	}
 
 	function confirmWarnings(warnings) {
@@ -82,7 +84,7 @@ export function useTreatmentForm({ patient, treatment }) {
 	}
 
 	/** Writes `formValues` over `previous`, or as a new record if that is undefined. */
-	async function store(formValues, previous, message) {
+	async function writeTreatment(formValues, previous, message) {
 		Keyboard.dismiss();
 		const values = { ...formValues, ingredients: await lookup.loadIngredients(formValues) };
 		// The user may have discarded the form during a slow lookup.
@@ -96,32 +98,37 @@ export function useTreatmentForm({ patient, treatment }) {
 
 		if (previous) await updateRecord('treatment', previous, values);
 		else await createRecord('treatment', values);
-		finish(message);
+		closeForm();
+		showSuccessToast(message);
 	}
 
-	function save(values) {
-		return store(values, openedTreatment, t('treatments.form.saved'));
+	function saveValues(values) {
+		return writeTreatment(values, openedTreatment, t('treatments.form.saved'));
 	}
 
-	function stop(values) {
-		return store(stopTreatment(values, currentDate), openedTreatment, t('treatments.stop.done'));
+	function saveAsStopped(values) {
+		return writeTreatment(
+			stopTreatment(values, currentDate),
+			openedTreatment,
+			t('treatments.stop.done'),
+		);
 	}
 
-	function resume(values) {
+	function saveAsResumed(values) {
 		const previous = isResumedAsNewCourse(values, currentDate) ? undefined : openedTreatment;
-		return store(resumeTreatment(values, currentDate), previous, t('treatments.resume.done'));
+		return writeTreatment(
+			resumeTreatment(values, currentDate),
+			previous,
+			t('treatments.resume.done'),
+		);
 	}
 
-	async function confirmAndDelete() {
-		const isConfirmed = await confirm({
+	async function deleteTreatment() {
+		await confirmDeletion(openedTreatment, {
 			title: t('treatments.delete.title', { drugName: openedTreatment.drugName }),
 			message: t('treatments.delete.message'),
-			confirmLabel: t('common.delete'),
-			isDestructive: true,
+			doneMessage: t('treatments.delete.done'),
 		});
-		if (!isConfirmed) return;
-		await deleteRecord('treatment', openedTreatment);
-		finish(t('treatments.delete.done'));
 	}
 
 	return {
@@ -130,9 +137,9 @@ export function useTreatmentForm({ patient, treatment }) {
 		hasLookupFailed: lookup.isError,
 		isSaving: action.isRunning,
 		error: action.error,
-		save: submitWith(save),
-		stop: submitWith(stop),
-		resume: submitWith(resume),
-		confirmAndDelete: () => action.run(confirmAndDelete),
+		save: createSubmitHandler(saveValues),
+		stop: createSubmitHandler(saveAsStopped),
+		resume: createSubmitHandler(saveAsResumed),
+		deleteTreatment: () => action.run(deleteTreatment),
 	};
 }

@@ -7,24 +7,22 @@ import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { usePermissions } from '@/hooks/usePermissions';
 import { usePractitionerName } from '@/hooks/usePractitionerName';
 import { useRecord } from '@/hooks/useRecord';
-import { useRecordActions } from '@/hooks/useRecordActions';
 import { formatTimeRange, formatWeekdayDate } from '@/lib/formatAppointment';
 import { formatTime } from '@/lib/formatDate';
 import { openConflict } from '@/lib/openRecord';
-import { showErrorToast, showSuccessToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/toast';
 
 /** The details and permitted actions of an appointment; open while `appointmentId` names one. */
 export function AppointmentDialog({ appointmentId, canOpenRecord = false, onClose }) {
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();
-	const { deleteRecord } = useRecordActions();
-	const confirm = useConfirm();
+	const confirmDeletion = useConfirmDeletion('appointment');
 	const currentDate = useCurrentDate();
 	const getPractitionerName = usePractitionerName();
 	const appointment = useRecord('appointment', appointmentId);
@@ -47,16 +45,13 @@ export function AppointmentDialog({ appointmentId, canOpenRecord = false, onClos
 	async function cancelAppointment() {
 		onClose();
 		const time = formatTime(appointment.start);
-		const isConfirmed = await confirm({
+		await confirmDeletion(appointment, {
 			title: t('calendar.cancel.title'),
 			message: t('calendar.cancel.message', { patient: patientLabel, date, time }),
 			confirmLabel: t('calendar.cancel.action'),
 			cancelLabel: t('calendar.cancel.keep'),
-			isDestructive: true,
+			doneMessage: t('calendar.cancel.done'),
 		});
-		if (!isConfirmed) return;
-		await deleteRecord('appointment', appointment);
-		showSuccessToast(t('calendar.cancel.done'));
 	}
 
 	return (

@@ -9,32 +9,24 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
 import { useMemberName } from '@/hooks/useMemberName';
 import { usePermissions } from '@/hooks/usePermissions';
-import { useRecordActions } from '@/hooks/useRecordActions';
 import { useServices } from '@/hooks/useServices';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
 import { formatDateTime } from '@/lib/formatDate';
 import { navigateBack } from '@/lib/navigateBack';
-import { showSuccessToast } from '@/lib/toast';
 
 function DeleteNoteRow({ note, hasConflict }) {
 	const { t } = useTranslation();
-	const confirm = useConfirm();
-	const { deleteRecord } = useRecordActions();
+	const confirmDeletion = useConfirmDeletion('note', navigateBack);
 
 	const deletion = useAsyncAction(async () => {
-		const isConfirmed = await confirm({
+		await confirmDeletion(note, {
 			title: t('notes.delete.title'),
 			message: t(hasConflict ? 'notes.delete.conflictMessage' : 'notes.delete.message'),
-			confirmLabel: t('common.delete'),
-			isDestructive: true,
+			doneMessage: t('notes.delete.done'),
 		});
-		if (!isConfirmed) return;
-		await deleteRecord('note', note);
-		navigateBack();
-		showSuccessToast(t('notes.delete.done'));
 	});
 
 	return (

@@ -42,7 +42,7 @@ export function TreatmentForm({ patient, treatment }) {
 							treatment={treatment}
 							onStop={editor.stop}
 							onResume={editor.resume}
-							onDelete={editor.confirmAndDelete}
+							onDelete={editor.deleteTreatment}
 						/>
 					) : null}
 				</View>
