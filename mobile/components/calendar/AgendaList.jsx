@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { AgendaRow } from '@/components/calendar/AgendaRow';
 import { AppointmentDialog } from '@/components/calendar/AppointmentDialog';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useRefresh } from '@/hooks/useRefresh';
 import { formatWeekdayDate } from '@/lib/formatAppointment';
 import { formatIsoDate, formatTime } from '@/lib/formatDate';
@@ -76,7 +76,7 @@ export function AgendaList({ items, overlappingIds, currentTime, header }) {
 
 	return (
 		<>
-			<FlashList
+			<VirtualList
 				ref={listRef}
 				data={items}
 				keyExtractor={(item) => item.key}
@@ -84,8 +84,6 @@ export function AgendaList({ items, overlappingIds, currentTime, header }) {
 				renderItem={renderItem}
 				ListHeaderComponent={header}
 				contentContainerStyle={CONTENT_STYLE}
-				// FlashList would otherwise keep a new first appointment above the visible area.
-				maintainVisibleContentPosition={{ disabled: true }}
 				onLoad={header ? undefined : scrollToCurrentTime}
 				refreshing={refreshing}
 				onRefresh={onRefresh}

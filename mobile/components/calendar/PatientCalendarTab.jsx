@@ -1,5 +1,4 @@
 import { partitionAppointments } from '@curvalis/domain/calendar/selectAppointments';
-import { FlashList } from '@shopify/flash-list';
 import { format, isSameYear } from 'date-fns';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -13,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useAppointmentDetails } from '@/hooks/useAppointmentDetails';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
@@ -97,7 +97,7 @@ export function PatientCalendarTab({ patientId }) {
 
 	return (
 		<>
-			<FlashList
+			<VirtualList
 				data={buildItems(appointments, currentTime)}
 				keyExtractor={(item) => item.headingKey ?? item.id}
 				getItemType={(item) => (item.headingKey ? 'heading' : 'appointment')}
@@ -114,7 +114,6 @@ export function PatientCalendarTab({ patientId }) {
 					) : null
 				}
 				contentContainerStyle={{ paddingBottom: insets.bottom + LIST_PADDING }}
-				maintainVisibleContentPosition={{ disabled: true }}
 				refreshing={refreshing}
 				onRefresh={onRefresh}
 			/>

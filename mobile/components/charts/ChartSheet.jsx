@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PointRow } from '@/components/charts/PointRow';
 import { SeriesCard } from '@/components/charts/SeriesCard';
 import { RecordsGate } from '@/components/records/RecordsGate';
-import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
+import { GroupedList } from '@/components/ui/VirtualList';
 import { useChartSeries } from '@/hooks/useChartSeries';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { dismissToEvaluation } from '@/lib/evaluationNavigation';
@@ -26,7 +25,7 @@ function SeriesHistory({ series }) {
 	const insets = useSafeAreaInsets();
 	const chartHeight = Math.max(MIN_CHART_HEIGHT, height * CHART_HEIGHT_RATIO);
 	return (
-		<FlashList
+		<GroupedList
 			data={[...series.points].reverse()}
 			keyExtractor={(point) => point.evaluationId}
 			contentContainerStyle={{
@@ -38,11 +37,7 @@ function SeriesHistory({ series }) {
 					<SeriesCard series={series} chartHeight={chartHeight} onOpenPoint={openPoint} />
 				</View>
 			}
-			renderItem={({ item: point, index }) => (
-				<GroupedCell isFirst={index === 0} isLast={index === series.points.length - 1}>
-					<PointRow series={series} point={point} onOpenPoint={openPoint} />
-				</GroupedCell>
-			)}
+			renderRow={(point) => <PointRow series={series} point={point} onOpenPoint={openPoint} />}
 		/>
 	);
 }

@@ -1,6 +1,5 @@
 import { isImage } from '@curvalis/domain/attachments/fileTypes';
 import { ATTACHMENT_KINDS } from '@curvalis/domain/schemas/attachment';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
@@ -12,6 +11,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonBody } from '@/components/ui/SkeletonList';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useAttachments } from '@/hooks/useAttachments';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -99,15 +99,13 @@ export function DocumentsTab({ patientId }) {
 
 	return (
 		<View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-			<FlashList
+			<VirtualList
 				data={groups[filter]}
 				numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / COLUMN_WIDTH))}
 				keyExtractor={({ id }) => id}
 				renderItem={renderTile}
 				ListHeaderComponent={header}
 				contentContainerStyle={CONTENT_STYLE}
-				// FlashList would otherwise scroll a new first tile out of view.
-				maintainVisibleContentPosition={{ disabled: true }}
 				{...refreshProps}
 			/>
 		</View>

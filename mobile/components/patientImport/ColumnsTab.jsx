@@ -1,12 +1,12 @@
 import { COLUMN_FIELDS } from '@curvalis/domain/import/columns';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { BottomDialog } from '@/components/ui/BottomDialog';
-import { GroupedCard, GroupedCell } from '@/components/ui/Card';
+import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioRow } from '@/components/ui/RadioRow';
+import { GroupedList } from '@/components/ui/VirtualList';
 import { formatCell, formatColumnField, formatColumnName } from '@/lib/patientImport/formatImport';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 24 };
@@ -32,27 +32,25 @@ export function ColumnsTab({ table, reviewState, header, footer }) {
 		setOpenColumn(null);
 	}
 
-	function renderColumn({ item: column, index }) {
+	function renderColumn(column, index) {
 		const fieldLabel = formatColumnField(column.field);
 		return (
-			<GroupedCell isFirst={index === 0} isLast={index === columns.length - 1}>
-				<ListRow
-					title={column.name}
-					subtitle={formatCell(findSampleCell(table, index)) || '—'}
-					trailing={<Badge label={fieldLabel} tone={column.field ? 'tint' : 'neutral'} />}
-					onPress={() => setOpenColumn(column)}
-				/>
-			</GroupedCell>
+			<ListRow
+				title={column.name}
+				subtitle={formatCell(findSampleCell(table, index)) || '—'}
+				trailing={<Badge label={fieldLabel} tone={column.field ? 'tint' : 'neutral'} />}
+				onPress={() => setOpenColumn(column)}
+			/>
 		);
 	}
 
 	return (
 		<>
 			{header ? <View className="px-4 pt-3">{header}</View> : null}
-			<FlashList
+			<GroupedList
 				data={columns}
 				keyExtractor={({ index }) => `${index}`}
-				renderItem={renderColumn}
+				renderRow={renderColumn}
 				ListFooterComponent={<View className="pt-2.5">{footer}</View>}
 				contentContainerStyle={CONTENT_STYLE}
 			/>

@@ -1,13 +1,12 @@
 import { ROW_STATUSES } from '@curvalis/domain/import/reviewRows';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PreviewRow } from '@/components/patientImport/PreviewRow';
-import { GroupedCell } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { GroupedList } from '@/components/ui/VirtualList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatCell, formatColumnName } from '@/lib/patientImport/formatImport';
 
@@ -92,15 +91,11 @@ export function PreviewTab({ table, reviewState, onOpenColumns }) {
 					onChange={setStatus}
 				/>
 			</View>
-			<FlashList
+			<GroupedList
 				key={status}
 				data={rows}
 				keyExtractor={({ row }) => `${row}`}
-				renderItem={({ item, index }) => (
-					<GroupedCell isFirst={index === 0} isLast={index === rows.length - 1}>
-						<PreviewRow {...item} status={status} currentDate={currentDate} />
-					</GroupedCell>
-				)}
+				renderRow={(item) => <PreviewRow {...item} status={status} currentDate={currentDate} />}
 				ListHeaderComponent={header}
 				contentContainerStyle={CONTENT_STYLE}
 			/>

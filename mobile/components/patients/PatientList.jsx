@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoMatchingPatients } from '@/components/patients/NoMatchingPatients';
 import { PatientFilters } from '@/components/patients/PatientFilters';
 import { PatientRow } from '@/components/patients/PatientRow';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
-import { GroupedCell } from '@/components/ui/Card';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { GroupedList } from '@/components/ui/VirtualList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePatientList } from '@/hooks/usePatientList';
@@ -31,17 +30,15 @@ export function PatientList({ selectedId, onSelect }) {
 	const patients = patientsByFilter[filter];
 	const scrollProps = usePatientListScroll({ patients, selectedId });
 
-	function renderRow({ item: patient, index }) {
+	function renderRow(patient) {
 		return (
-			<GroupedCell isFirst={index === 0} isLast={index === patients.length - 1}>
-				<PatientRow
-					patient={patient}
-					currentDate={currentDate}
-					isSelected={patient.id === selectedId}
-					onSelect={onSelect}
-					{...getIndicators(patient.id)}
-				/>
-			</GroupedCell>
+			<PatientRow
+				patient={patient}
+				currentDate={currentDate}
+				isSelected={patient.id === selectedId}
+				onSelect={onSelect}
+				{...getIndicators(patient.id)}
+			/>
 		);
 	}
 
@@ -69,15 +66,13 @@ export function PatientList({ selectedId, onSelect }) {
 					<PatientFilters patientsByFilter={patientsByFilter} value={filter} onChange={setFilter} />
 				) : null}
 			</View>
-			<FlashList
+			<GroupedList
 				{...scrollProps}
 				data={patients}
 				keyExtractor={(patient) => patient.id}
-				renderItem={renderRow}
+				renderRow={renderRow}
 				ListEmptyComponent={renderEmptyState()}
 				contentContainerStyle={CONTENT_STYLE}
-				// FlashList would otherwise scroll to keep a row in view when the search widens.
-				maintainVisibleContentPosition={{ disabled: true }}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
 				refreshing={refreshing}

@@ -1,17 +1,16 @@
 import { searchPatients } from '@curvalis/domain/patients/searchPatients';
 import { sortPatients } from '@curvalis/domain/patients/sortPatients';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoMatchingPatients } from '@/components/patients/NoMatchingPatients';
 import { PatientAvatar } from '@/components/patients/PatientAvatar';
-import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { GroupedList } from '@/components/ui/VirtualList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -43,17 +42,15 @@ export function PatientPicker({ onSelect, autoFocus = false }) {
 		onSelect(patient);
 	}
 
-	function renderRow({ item: patient, index }) {
+	function renderRow(patient) {
 		return (
-			<GroupedCell isFirst={index === 0} isLast={index === matches.length - 1}>
-				<ListRow
-					title={formatPatientName(patient)}
-					subtitle={formatPatientDetails(patient, currentDate)}
-					leading={<PatientAvatar patient={patient} />}
-					hasChevron={false}
-					onPress={() => selectPatient(patient)}
-				/>
-			</GroupedCell>
+			<ListRow
+				title={formatPatientName(patient)}
+				subtitle={formatPatientDetails(patient, currentDate)}
+				leading={<PatientAvatar patient={patient} />}
+				hasChevron={false}
+				onPress={() => selectPatient(patient)}
+			/>
 		);
 	}
 
@@ -83,18 +80,16 @@ export function PatientPicker({ onSelect, autoFocus = false }) {
 					autoFocus={autoFocus}
 				/>
 			</View>
-			<FlashList
+			<GroupedList
 				ref={listRef}
 				data={matches}
 				keyExtractor={(patient) => patient.id}
-				renderItem={renderRow}
+				renderRow={renderRow}
 				ListEmptyComponent={renderEmptyState()}
 				contentContainerStyle={{
 					paddingHorizontal: LIST_PADDING,
 					paddingBottom: insets.bottom + LIST_PADDING,
 				}}
-				// FlashList would otherwise scroll to keep a row in view when the search widens.
-				maintainVisibleContentPosition={{ disabled: true }}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
 			/>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Spinner } from '@/components/ui/Spinner';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useIsConnected } from '@/hooks/useIsConnected';
 
 function NextPageStatus({ pages }) {
@@ -50,7 +50,7 @@ export function PagedList({ pages, header, footer, emptyState, offlineTitle, ...
 	}
 
 	return (
-		<FlashList
+		<VirtualList
 			data={items ?? []}
 			ListHeaderComponent={
 				<View className="gap-2 pb-2">
@@ -63,8 +63,6 @@ export function PagedList({ pages, header, footer, emptyState, offlineTitle, ...
 			ListFooterComponent={hasNextPage ? <NextPageStatus pages={pages} /> : footer}
 			onEndReached={hasNextPage && !hasNextPageFailed ? pages.loadNextPage : undefined}
 			contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 + insets.bottom }}
-			// FlashList would otherwise insert a new entry above the visible area.
-			maintainVisibleContentPosition={{ disabled: true }}
 			{...pages.refreshProps}
 			{...listProps}
 		/>

@@ -1,6 +1,5 @@
 import { ENTITIES } from '@curvalis/domain/entities';
 import { REPORT_ENTITIES } from '@curvalis/domain/reports/reportItems';
-import { FlashList } from '@shopify/flash-list';
 import difference from 'lodash/difference';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
@@ -13,6 +12,7 @@ import { ReportItemRow } from '@/components/reports/ReportItemRow';
 import { GroupedCell } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { usePermissions } from '@/hooks/usePermissions';
 import { listItemRows } from '@/lib/reports/itemRows';
 
@@ -91,7 +91,7 @@ export function ReportItemList({ items, recordIds, onChange, header }) {
 
 	return (
 		<View className="mt-2 flex-1">
-			<FlashList
+			<VirtualList
 				data={listItemRows(items, { expandedEntities, shownIds })}
 				keyExtractor={({ key }) => key}
 				getItemType={({ type, entity }) => `${type}/${entity}`}
@@ -102,7 +102,6 @@ export function ReportItemList({ items, recordIds, onChange, header }) {
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="on-drag"
 				contentContainerStyle={CONTENT_STYLE}
-				maintainVisibleContentPosition={{ disabled: true }}
 			/>
 		</View>
 	);

@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SpaceScope } from '@/components/providers/SpaceScope';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
-import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { SectionedList } from '@/components/ui/VirtualList';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSyncSections } from '@/hooks/useSyncSections';
 
@@ -24,16 +23,11 @@ function SectionHeading({ section: { key, items, Action } }) {
 	);
 }
 
-function renderCell({ item: { section, item, index } }) {
+function renderRow(item, { Row }) {
 	return (
-		<>
-			{index === 0 ? <SectionHeading section={section} /> : null}
-			<GroupedCell isFirst={index === 0} isLast={index === section.items.length - 1}>
-				<SpaceScope value={item.spaceId}>
-					<section.Row item={item} />
-				</SpaceScope>
-			</GroupedCell>
-		</>
+		<SpaceScope value={item.spaceId}>
+			<Row item={item} />
+		</SpaceScope>
 	);
 }
 
@@ -41,18 +35,16 @@ export function SyncScreen() {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const refreshProps = useRefresh();
-	const cells = useSyncSections().flatMap((section) =>
-		section.items.map((item, index) => ({ section, item, index })),
-	);
+	const sections = useSyncSections();
 
 	return (
 		<Screen>
 			<ScreenHeader title={t('sync.title')} />
-			<FlashList
-				data={cells}
-				keyExtractor={({ section, item }) => `${section.key}/${item.id}`}
+			<SectionedList
+				sections={sections}
 				getItemType={({ section }) => section.key}
-				renderItem={renderCell}
+				Heading={SectionHeading}
+				renderRow={renderRow}
 				ListHeaderComponent={SyncStatusCard}
 				ListEmptyComponent={
 					<EmptyState
@@ -62,7 +54,6 @@ export function SyncScreen() {
 					/>
 				}
 				contentContainerStyle={{ padding: 16, paddingTop: 12, paddingBottom: 24 + insets.bottom }}
-				maintainVisibleContentPosition={{ disabled: true }}
 				{...refreshProps}
 			/>
 		</Screen>

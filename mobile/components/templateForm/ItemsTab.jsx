@@ -1,12 +1,11 @@
 import { getReferencedKeys } from '@curvalis/domain/templates/calculation';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ItemRow } from '@/components/templateForm/ItemRow';
 import { Button } from '@/components/ui/Button';
-import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { GroupedList } from '@/components/ui/VirtualList';
 import { useNewItemStep } from '@/hooks/useNewItemStep';
 
 export function ItemsTab({ editor, notices, onOpenStep }) {
@@ -16,16 +15,14 @@ export function ItemsTab({ editor, notices, onOpenStep }) {
 	const openNewItem = useNewItemStep(items, onOpenStep);
 	const addLabel = t('templateForm.items.add');
 
-	function renderRow({ item, index }) {
+	function renderRow(item, index) {
 		return (
-			<GroupedCell isFirst={index === 0} isLast={index === items.length - 1}>
-				<ItemRow
-					editor={editor}
-					index={index}
-					isReferenced={referencedKeys.has(item.key)}
-					onPress={() => onOpenStep({ name: 'item', index })}
-				/>
-			</GroupedCell>
+			<ItemRow
+				editor={editor}
+				index={index}
+				isReferenced={referencedKeys.has(item.key)}
+				onPress={() => onOpenStep({ name: 'item', index })}
+			/>
 		);
 	}
 
@@ -51,15 +48,14 @@ export function ItemsTab({ editor, notices, onOpenStep }) {
 	);
 
 	return (
-		<FlashList
+		<GroupedList
 			data={items}
 			keyExtractor={({ key }) => key}
-			renderItem={renderRow}
+			renderRow={renderRow}
 			ListHeaderComponent={<View className="gap-2.5 py-2">{notices}</View>}
 			ListEmptyComponent={emptyState}
 			ListFooterComponent={items.length > 0 ? footer : null}
 			contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
-			maintainVisibleContentPosition={{ disabled: true }}
 		/>
 	);
 }

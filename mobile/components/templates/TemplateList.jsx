@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
 import { TemplateDraftRow, TemplateRow } from '@/components/templates/TemplateRows';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
-import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
+import { SectionedList } from '@/components/ui/VirtualList';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useCurrentSpaceId } from '@/hooks/useCurrentSpaceId';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
@@ -15,6 +14,7 @@ import { useSubscription } from '@/hooks/useSubscription';
 import { useTemplateFamilies } from '@/hooks/useTemplateFamilies';
 
 function useSections() {
+	const { t } = useTranslation();
 	const spaceId = useCurrentSpaceId();
 	const drafts = useAccountStore('drafts', ({ items }) => items).filter(
 		(item) => item.entity === 'template' && item.spaceId === spaceId,
@@ -22,10 +22,18 @@ function useSections() {
 	const templates = useTemplateFamilies().map(({ latest }) => latest);
 	const [archived, published] = partition(templates, 'archivedAt');
 	return [
-		{ name: 'drafts', entries: drafts.reverse() },
-		{ name: 'published', entries: published },
-		{ name: 'archived', entries: archived },
+		{ key: 'drafts', title: t('templates.sections.drafts'), items: drafts.reverse() },
+		{ key: 'published', title: t('templates.sections.published'), items: published },
+		{ key: 'archived', title: t('templates.sections.archived'), items: archived },
 	];
+}
+
+function renderRow(item, section) {
+	return section.key === 'drafts' ? (
+		<TemplateDraftRow draft={item} />
+	) : (
+		<TemplateRow template={item} />
+	);
 }
 
 function NoTemplates({ onCreate }) {
@@ -51,41 +59,17 @@ export function TemplateList({ onCreate }) {
 	const { t } = useTranslation();
 	const refreshProps = useRefresh();
 	const isLoaded = useIsLoaded('template');
-	const rows = useSections().flatMap((section) =>
-		section.entries.map((entry) => ({ section, entry })),
-	);
-
-	function renderRow({ item: { section, entry } }) {
-		const isFirst = entry === section.entries[0];
-		return (
-			<>
-				{isFirst ? (
-					<Text variant="label" role="heading" className="px-0.5 pb-2 pt-4">
-						{t(`templates.sections.${section.name}`)}
-					</Text>
-				) : null}
-				<GroupedCell isFirst={isFirst} isLast={entry === section.entries.at(-1)}>
-					{section.name === 'drafts' ? (
-						<TemplateDraftRow draft={entry} />
-					) : (
-						<TemplateRow template={entry} />
-					)}
-				</GroupedCell>
-			</>
-		);
-	}
+	const sections = useSections();
 
 	return (
-		<FlashList
-			data={rows}
-			keyExtractor={({ entry }) => entry.id}
-			getItemType={({ section }) => section.name}
-			renderItem={renderRow}
+		<SectionedList
+			sections={sections}
+			getItemType={({ section }) => section.key}
+			renderRow={renderRow}
 			ListEmptyComponent={
 				isLoaded ? <NoTemplates onCreate={onCreate} /> : <SkeletonList rowCount={3} />
 			}
 			contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: ADD_BUTTON_CLEARANCE }}
-			maintainVisibleContentPosition={{ disabled: true }}
 			{...refreshProps}
 		/>
 	);

@@ -1,5 +1,4 @@
 import { TIMELINE_ENTITIES } from '@curvalis/domain/timeline/buildTimeline';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { TimelineRow } from '@/components/timeline/TimelineRow';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -60,7 +60,7 @@ export function TimelineTab({ patientId }) {
 	);
 
 	return (
-		<FlashList
+		<VirtualList
 			data={entries}
 			keyExtractor={({ record }) => record.id}
 			getItemType={({ entity }) => entity}
@@ -73,8 +73,6 @@ export function TimelineTab({ patientId }) {
 			}
 			ListFooterComponent={<HiddenKinds visibleEntities={visibleEntities} />}
 			contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 + insets.bottom }}
-			// FlashList would otherwise insert a new entry above the visible area.
-			maintainVisibleContentPosition={{ disabled: true }}
 			{...refreshProps}
 		/>
 	);

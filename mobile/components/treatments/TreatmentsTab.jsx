@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { TreatmentRow } from '@/components/treatments/TreatmentRow';
 import { Button } from '@/components/ui/Button';
-import { GroupedCell } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonBody } from '@/components/ui/SkeletonList';
-import { Text } from '@/components/ui/Text';
+import { SectionedList } from '@/components/ui/VirtualList';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -15,44 +13,20 @@ import { openTreatment } from '@/lib/openTreatment';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
 
-function buildRows(heading, treatments) {
-	return treatments.map((treatment, index) => ({
-		treatment,
-		heading,
-		isFirst: index === 0,
-		isLast: index === treatments.length - 1,
-	}));
-}
-
-function renderRow({ item: { treatment, heading, isFirst, isLast } }) {
-	return (
-		<>
-			{isFirst ? (
-				<Text variant="label" role="heading" className="px-0.5 pb-2 pt-4">
-					{heading}
-				</Text>
-			) : null}
-			<GroupedCell isFirst={isFirst} isLast={isLast}>
-				<TreatmentRow treatment={treatment} />
-			</GroupedCell>
-		</>
-	);
-}
-
 export function TreatmentsTab({ patientId }) {
 	const { t } = useTranslation();
 	const canAdd = usePermissions().canEdit('treatments');
 	const isLoaded = useIsLoaded('treatment');
 	const refreshProps = useRefresh();
 	const { active, stopped } = useTreatments(patientId);
-	const rows = [
-		...buildRows(t('treatments.active'), active),
-		...buildRows(t('treatments.stopped'), stopped),
+	const sections = [
+		{ key: 'active', title: t('treatments.active'), items: active },
+		{ key: 'stopped', title: t('treatments.stopped'), items: stopped },
 	];
 	const openForm = () => openTreatment(patientId);
 
 	if (!isLoaded) return <SkeletonBody />;
-	if (rows.length === 0) {
+	if (active.length + stopped.length === 0) {
 		return (
 			<ScrollBody {...refreshProps}>
 				<EmptyState
@@ -66,10 +40,9 @@ export function TreatmentsTab({ patientId }) {
 		);
 	}
 	return (
-		<FlashList
-			data={rows}
-			keyExtractor={({ treatment }) => treatment.id}
-			renderItem={renderRow}
+		<SectionedList
+			sections={sections}
+			renderRow={(treatment) => <TreatmentRow treatment={treatment} />}
 			ListHeaderComponent={
 				canAdd ? (
 					<Button
@@ -82,8 +55,6 @@ export function TreatmentsTab({ patientId }) {
 				) : null
 			}
 			contentContainerStyle={CONTENT_STYLE}
-			// FlashList would otherwise scroll to follow a row that moves to the other group.
-			maintainVisibleContentPosition={{ disabled: true }}
 			{...refreshProps}
 		/>
 	);
