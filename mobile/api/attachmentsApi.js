@@ -1,15 +1,10 @@
-import { ApiError } from './ApiError.js';
+import { checkResponse } from './checkResponse.js';
 
 const BASE_TIMEOUT_MS = 60_000;
 const MIN_BYTES_PER_MS = 20;
 
 function getTransferTimeoutMs(sizeBytes) {
 	return BASE_TIMEOUT_MS + Math.ceil(sizeBytes / MIN_BYTES_PER_MS);
-}
-
-/** A proxy or captive portal may answer 200 with its own page. */
-function checkResponse({ status }, isExpected, message) {
-	if (!isExpected) throw new ApiError({ code: 'unexpected_response', status, message });
 }
 
 /** An error's body arrives as bytes too. One that is not JSON is reported by its status alone. */

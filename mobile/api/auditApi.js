@@ -1,11 +1,8 @@
-import { ApiError } from './ApiError.js';
+import { checkResponse } from './checkResponse.js';
 
 export async function postAuditEvents(api, { spaceId, events }) {
-	const { status } = await api.post(`/spaces/${spaceId}/audit-events`, { events });
-	// A proxy or captive portal may answer 200 with its own page.
-	if (status !== 204) {
-		throw new ApiError({ code: 'unexpected_response', status, message: 'status is not 204' });
-	}
+	const response = await api.post(`/spaces/${spaceId}/audit-events`, { events });
+	checkResponse(response, response.status === 204, 'status is not 204');
 }
 
 /** `params` are the fields of `auditFilterSchema` and `cursor`. */

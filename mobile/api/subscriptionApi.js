@@ -1,12 +1,9 @@
-import { ApiError } from './ApiError.js';
+import { checkResponse } from './checkResponse.js';
 
-/** A captive portal's page must not pass for the server's acceptance of a purchase. */
-function readBody({ data, status }) {
-	if (data?.subscription === undefined) {
-		const message = 'Response body has no subscription';
-		throw new ApiError({ code: 'unexpected_response', status, message });
-	}
-	return data;
+function readBody(response) {
+	const hasSubscription = response.data?.subscription !== undefined;
+	checkResponse(response, hasSubscription, 'Response body has no subscription');
+	return response.data;
 }
 
 /** Returns `{ subscription, storeNames }`. The server can confirm purchases from those stores. */

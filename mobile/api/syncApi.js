@@ -1,13 +1,10 @@
-import { ApiError } from './ApiError.js';
+import { checkResponse } from './checkResponse.js';
 import { REQUEST_TIMEOUT_MS } from './createApi.js';
 
-/** Returns the body of `response`. A proxy or captive portal may answer 200 with its own page. */
-function readBody({ data, status }, arrayField) {
-	if (!Array.isArray(data?.[arrayField])) {
-		const message = `Response body has no ${arrayField} array`;
-		throw new ApiError({ code: 'unexpected_response', status, message });
-	}
-	return data;
+function readBody(response, arrayField) {
+	const hasArray = Array.isArray(response.data?.[arrayField]);
+	checkResponse(response, hasArray, `Response body has no ${arrayField} array`);
+	return response.data;
 }
 
 /** Returns `{ results, lostVersions? }`, with one `{ changeId, status, record?, error? }` a change. */

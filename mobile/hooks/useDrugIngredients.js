@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { listDrugIngredients } from '@/api/drugsApi';
+import { fetchDrugIngredients } from '@/api/drugsApi';
 import { useApi } from '@/hooks/useApi';
 
 /**
@@ -14,7 +14,7 @@ export function useDrugIngredients(drug) {
 	function getQueryOptions({ rxcui, ingredients }) {
 		return {
 			queryKey: ['drugIngredients', rxcui],
-			queryFn: () => listDrugIngredients(api, rxcui),
+			queryFn: () => fetchDrugIngredients(api, rxcui),
 			enabled: rxcui !== null && ingredients.length === 0,
 			staleTime: Infinity,
 		};

@@ -1,7 +1,7 @@
 import { drugSearchTextSchema } from '@curvalis/domain/schemas/treatment';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
-import { listDrugSuggestions } from '@/api/drugsApi';
+import { fetchDrugSuggestions } from '@/api/drugsApi';
 import { useApi } from '@/hooks/useApi';
 
 const DEBOUNCE_MS = 250;
@@ -14,7 +14,7 @@ export function useDrugSuggestions(text) {
 	const [searchText] = useDebounce(text, DEBOUNCE_MS);
 	const query = useQuery({
 		queryKey: ['drugSuggestions', searchText],
-		queryFn: () => (isSearchable(searchText) ? listDrugSuggestions(api, searchText) : []),
+		queryFn: () => (isSearchable(searchText) ? fetchDrugSuggestions(api, searchText) : []),
 		placeholderData: keepPreviousData,
 		staleTime: Infinity,
 	});
