@@ -7,5 +7,5 @@ test('shows markup in a message as text', async () => {
 	const html = await (await fetch(inboxPage.url)).text();
 	await inboxPage.stop();
 
-	expect(html).toContain('&#60;b&#62;Join&#60;/b&#62;');
+	expect(html).toContain('&lt;b&gt;Join&lt;/b&gt;');
 });

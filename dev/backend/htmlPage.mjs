@@ -7,10 +7,6 @@ const STYLES = `
 	pre { margin: 8px 0 0; font: inherit; white-space: pre-wrap; }
 	button { margin-top: 4px; padding: 8px 12px; font: inherit; }`;
 
-export function escapeHtml(text) {
-	return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 export function renderPage(title, content) {
 	return `<!doctype html>
 		<html lang="en">

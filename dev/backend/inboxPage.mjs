@@ -1,4 +1,5 @@
-import { escapeHtml, renderPage } from './htmlPage.mjs';
+import escapeHtml from 'escape-html';
+import { renderPage } from './htmlPage.mjs';
 import { startHttpServer } from './httpServer.mjs';
 
 function renderMessage({ to, subject, text, code, receivedAt }) {

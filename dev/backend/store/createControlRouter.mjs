@@ -1,5 +1,6 @@
+import escapeHtml from 'escape-html';
 import { Router } from 'express';
-import { escapeHtml, renderPage } from '../htmlPage.mjs';
+import { renderPage } from '../htmlPage.mjs';
 import { BEHAVIOURS, STATES } from './createLedger.mjs';
 
 function renderChoices({ action, values, currentValue }) {
