@@ -1,6 +1,6 @@
 import { evaluateExpression } from './evaluateExpression.js';
 import { sumValues } from './expressionOperations.js';
-import { readAnswer } from './readAnswer.js';
+import { isAnswered, readAnswer } from './readAnswer.js';
 import { roundDecimal } from './roundDecimal.js';
 import { hasTotal, listSubscales, listSummedItems, MAX_DECIMAL_PLACES } from './scales.js';
 
@@ -12,15 +12,22 @@ function roundScore(value, decimalPlaces = MAX_DECIMAL_PLACES) {
 	return Number.isFinite(score) ? score : NaN;
 }
 
+/** Ticking nothing in an optional checklist is an answer, unlike skipping another type of item. */
+function isEmptyChecklist({ key, type, required }, answers) {
+	return type === 'multi' && !required && !isAnswered(answers[key]);
+}
+
 /** A plain sum is provisional while answers are missing, whereas a formula has no value. */
 function computeTotal(template, answers, scope) {
 	if (!hasTotal(template)) return null;
 	if (template.formula) return evaluateExpression(template.formula, scope);
-	const values = listSummedItems(template)
+	const items = listSummedItems(template);
+	const values = items
 		.map((item) => readAnswer(item, answers))
 		.filter(({ value, errorCode }) => value !== null && errorCode !== 'required')
 		.map(({ value }) => value);
-	return values.length > 0 ? sumValues(values) : null;
+	const hasAnswer = values.length > 0 || items.some((item) => isEmptyChecklist(item, answers));
+	return hasAnswer ? sumValues(values) : null;
 }
 
 /**

@@ -45,8 +45,9 @@ function findErrorCode(item, answer) {
 function getValue(item, answer) {
 	switch (item.type) {
 		case 'single':
+			return item.options[answer].points;
 		case 'yesno':
-			return item.options[Number(answer)].points;
+			return item.options?.length > 0 ? item.options[Number(answer)].points : 0;
 		case 'multi': {
 			const applicablePoints = answer
 				.map((index) => item.options[index].points)

@@ -55,6 +55,19 @@ describe('a plain sum', () => {
 		});
 	});
 
+	test('is 0, with its band, for an optional checklist in which nothing is ticked', () => {
+		const items = [{ ...ITEMS_BY_TYPE.multi, required: false }];
+		const template = buildTemplate({ items, bands: [buildBand(0, 2)] });
+
+		expect(scoreEvaluation(template, {})).toMatchObject({ total: 0, band: { from: 0 } });
+	});
+
+	test('gets no points from a yesno item without options', () => {
+		const items = [buildChoiceItem('q1', [], { type: 'yesno' }), buildNumberItem('q2')];
+
+		expect(scoreEvaluation(buildTemplate({ items }), { q1: true, q2: 3 }).total).toBe(3);
+	});
+
 	test('is null for a template with hasTotal false', () => {
 		expect(scoreEvaluation(buildTemplate({ hasTotal: false }), { q1: 1, q2: 1 })).toMatchObject({
 			total: null,
