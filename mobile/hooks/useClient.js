@@ -1,7 +1,7 @@
-import { createContext, use } from 'react';
+import { createContext, useContext } from 'react';
 
 export const ClientContext = createContext(null);
 
 export function useClient() {
-	return use(ClientContext);
+	return useContext(ClientContext);
 }

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { useContext } from 'react';
 import { SpaceScope } from '@/components/providers/SpaceScope';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { CURRENT_SPACE_PREFERENCE } from '@/storage/loadPreferences';
@@ -6,5 +6,5 @@ import { CURRENT_SPACE_PREFERENCE } from '@/storage/loadPreferences';
 /** Returns the id of the enclosing SpaceScope, otherwise of the space selected last, or null. */
 export function useCurrentSpaceId() {
 	const selectedId = useAccountStore('preferences', (values) => values[CURRENT_SPACE_PREFERENCE]);
-	return use(SpaceScope) ?? selectedId ?? null;
+	return useContext(SpaceScope) ?? selectedId ?? null;
 }

@@ -9,7 +9,7 @@ import { useSharingRequest } from '@/hooks/useSharingRequest';
 import { useUnsentUploads } from '@/hooks/useUnsentUploads';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
-function useUnsentCount(spaceId) {
+function useUnsentWorkCount(spaceId) {
 	const changeCount = useAccountStore(
 		'queue',
 		({ items }) => items.filter(({ change }) => change.spaceId === spaceId).length,
@@ -27,7 +27,7 @@ export function useLeaveSpace(space) {
 	const confirm = useConfirm();
 	const { user } = useSession();
 	const sendRequest = useSharingRequest();
-	const unsentCount = useUnsentCount(space.id);
+	const unsentCount = useUnsentWorkCount(space.id);
 	const leaveAction = useAsyncAction(leaveSpace, { onError: showErrorToast });
 
 	async function leaveSpace() {

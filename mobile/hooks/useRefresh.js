@@ -1,15 +1,15 @@
 import { useCallback, useState } from 'react';
+import { useClient } from '@/hooks/useClient';
 
-import { useSyncNow } from '@/hooks/useSyncNow';
-
-/** Returns the pull-to-refresh props of a list of synced records. */
-export function useRefresh() {
-	const syncNow = useSyncNow();
+/** Returns pull-to-refresh props that call the stable function `reload`, or else sync. */
+export function useRefresh(reload) {
+	const { syncNow } = useClient();
+	const loadData = reload ?? syncNow;
 	const [refreshing, setRefreshing] = useState(false);
 	const onRefresh = useCallback(async () => {
 		setRefreshing(true);
-		await syncNow();
+		await loadData();
 		setRefreshing(false);
-	}, [syncNow]);
+	}, [loadData]);
 	return { refreshing, onRefresh };
 }

@@ -2,11 +2,11 @@ import { listCurrentTemplates } from '@curvalis/domain/catalogue/customTemplates
 import { getSiteLabel } from '@curvalis/domain/evaluations/site';
 import { router } from 'expo-router';
 import { useCustomTemplates } from '@/hooks/useCustomTemplates';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useTemplate } from '@/hooks/useTemplate';
 
 function useCurrentTemplateVersion(templateId) {
-	const template = useGetTemplate()(templateId);
+	const template = useTemplate(templateId);
 	const customTemplates = useCustomTemplates();
 	if (!template?.familyId) return template;
 	return listCurrentTemplates(customTemplates).find(
@@ -22,7 +22,7 @@ export function useRepeatEvaluation(evaluation) {
 	const { patientId, templateId, templateVersion, side } = evaluation;
 	const { canEdit } = usePermissions();
 	const template = useCurrentTemplateVersion(templateId);
-	const site = getSiteLabel(evaluation, useGetTemplate()(templateId, templateVersion));
+	const site = getSiteLabel(evaluation, useTemplate(templateId, templateVersion));
 
 	function repeatEvaluation() {
 		router.push({

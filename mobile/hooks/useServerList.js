@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '@/hooks/useApi';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useRefresh } from '@/hooks/useRefresh';
 
 /** Loads `fetchItems(api)` under the query key `name`, and again when the device reconnects. */
 export function useServerList(name, fetchItems) {
 	const api = useApi();
 	const isConnected = useIsConnected();
 	const { data, error, refetch } = useQuery({ queryKey: [name], queryFn: () => fetchItems(api) });
-	const refresh = useAsyncAction(() => refetch());
+	const refreshProps = useRefresh(refetch);
 
 	useEffect(() => {
 		if (isConnected) refetch({ cancelRefetch: false });
@@ -19,6 +19,6 @@ export function useServerList(name, fetchItems) {
 		items: data,
 		error,
 		reload: () => refetch(),
-		refreshProps: { refreshing: refresh.isRunning, onRefresh: refresh.run },
+		refreshProps,
 	};
 }

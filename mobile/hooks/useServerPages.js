@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useApi } from '@/hooks/useApi';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentSpace } from '@/hooks/useCurrentSpace';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useRefresh } from '@/hooks/useRefresh';
 
 /**
  * Loads the pages of `fetchPage(api, { spaceId, cursor, ...parameters })`, which resolves to
@@ -23,7 +23,7 @@ export function useServerPages(name, fetchPage, { parameters, refreshKey }) {
 			getNextPageParam: ({ nextCursor }) => nextCursor,
 			gcTime: 0,
 		});
-	const refresh = useAsyncAction(() => refetch());
+	const refreshProps = useRefresh(refetch);
 
 	useEffect(() => {
 		if (isConnected) refetch({ cancelRefetch: false });
@@ -36,6 +36,6 @@ export function useServerPages(name, fetchPage, { parameters, refreshKey }) {
 		hasNextPageFailed: isFetchNextPageError && !isFetching,
 		loadNextPage: () => fetchNextPage(),
 		reload: () => refetch(),
-		refreshProps: { refreshing: refresh.isRunning, onRefresh: refresh.run },
+		refreshProps,
 	};
 }

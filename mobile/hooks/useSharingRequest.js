@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApi } from '@/hooks/useApi';
+import { useClient } from '@/hooks/useClient';
 import { useServices } from '@/hooks/useServices';
 import { SHARING_QUERY_KEY } from '@/hooks/useSharingQuery';
-import { useSyncNow } from '@/hooks/useSyncNow';
 
 /**
  * Returns `sendRequest(apiFunction, parameters)` for a change to a space, a member or an invitation.
@@ -11,7 +11,7 @@ import { useSyncNow } from '@/hooks/useSyncNow';
 export function useSharingRequest() {
 	const api = useApi();
 	const queryClient = useQueryClient();
-	const syncNow = useSyncNow();
+	const { syncNow } = useClient();
 	const { haptics } = useServices();
 
 	return async function sendRequest(apiFunction, parameters) {

@@ -47,7 +47,7 @@ function DayHeading({ date, count, currentDate }) {
 
 /** Lists the `items` of lib/agendaItems. Without a `header`, it opens at the current time. */
 export function AgendaList({ items, overlappingIds, currentTime, header }) {
-	const { refreshing, onRefresh } = useRefresh();
+	const refreshProps = useRefresh();
 	const listRef = useRef(null);
 	const [selectedId, setSelectedId] = useState(null);
 
@@ -85,8 +85,7 @@ export function AgendaList({ items, overlappingIds, currentTime, header }) {
 				ListHeaderComponent={header}
 				contentContainerStyle={CONTENT_STYLE}
 				onLoad={header ? undefined : scrollToCurrentTime}
-				refreshing={refreshing}
-				onRefresh={onRefresh}
+				{...refreshProps}
 			/>
 			<AppointmentDialog
 				appointmentId={selectedId}

@@ -10,7 +10,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 export function EmptyAgenda({ view, onAdd, onClearFilter }) {
 	const { t } = useTranslation();
 	const isLoaded = useIsLoaded('appointment');
-	const { refreshing, onRefresh } = useRefresh();
+	const refreshProps = useRefresh();
 
 	function getMessage() {
 		if (onClearFilter) return t('calendar.empty.mineMessage');
@@ -18,7 +18,7 @@ export function EmptyAgenda({ view, onAdd, onClearFilter }) {
 	}
 
 	return (
-		<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+		<ScrollBody {...refreshProps}>
 			{isLoaded ? (
 				<EmptyState
 					icon="calendar-clear-outline"

@@ -53,7 +53,7 @@ export function PatientCalendarTab({ patientId }) {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const canAdd = usePermissions().canEdit('calendar');
-	const { refreshing, onRefresh } = useRefresh();
+	const refreshProps = useRefresh();
 	const currentTime = useCurrentTime();
 	const isLoaded = useIsLoaded('appointment');
 	const appointments = usePatientRecords('appointment', patientId);
@@ -79,7 +79,7 @@ export function PatientCalendarTab({ patientId }) {
 
 	if (appointments.length === 0) {
 		return (
-			<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+			<ScrollBody {...refreshProps}>
 				{isLoaded ? (
 					<EmptyState
 						icon="calendar-clear-outline"
@@ -114,8 +114,7 @@ export function PatientCalendarTab({ patientId }) {
 					) : null
 				}
 				contentContainerStyle={{ paddingBottom: insets.bottom + LIST_PADDING }}
-				refreshing={refreshing}
-				onRefresh={onRefresh}
+				{...refreshProps}
 			/>
 			<AppointmentDialog appointmentId={selectedId} onClose={() => setSelectedId(null)} />
 		</>

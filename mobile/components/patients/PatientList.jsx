@@ -21,7 +21,7 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: ADD_BUTTON_CLEARAN
 export function PatientList({ selectedId, onSelect }) {
 	const { t } = useTranslation();
 	const { canView } = usePermissions();
-	const { refreshing, onRefresh } = useRefresh();
+	const refreshProps = useRefresh();
 	const currentDate = useCurrentDate();
 	const areEvaluationsLoaded = useIsLoaded('evaluation');
 	const { query, setQuery, filter: selectedFilter, setFilter } = usePatientListState();
@@ -75,8 +75,7 @@ export function PatientList({ selectedId, onSelect }) {
 				contentContainerStyle={CONTENT_STYLE}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
-				refreshing={refreshing}
-				onRefresh={onRefresh}
+				{...refreshProps}
 			/>
 		</>
 	);

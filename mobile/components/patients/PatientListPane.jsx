@@ -22,9 +22,9 @@ function openNewPatientForm() {
 function NoPatients({ canAddPatient }) {
 	const { t } = useTranslation();
 	const isLoaded = useIsLoaded('patient');
-	const { refreshing, onRefresh } = useRefresh();
+	const refreshProps = useRefresh();
 	return (
-		<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+		<ScrollBody {...refreshProps}>
 			{isLoaded ? (
 				<EmptyState
 					icon="people-outline"

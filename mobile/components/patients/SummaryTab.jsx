@@ -12,9 +12,9 @@ import { useRefresh } from '@/hooks/useRefresh';
 export function SummaryTab({ patientId }) {
 	const { t } = useTranslation();
 	const { canView } = usePermissions();
-	const { refreshing, onRefresh } = useRefresh();
+	const refreshProps = useRefresh();
 	return (
-		<ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+		<ScrollBody {...refreshProps}>
 			{canView('treatments') ? <UnacknowledgedTreatments patientId={patientId} /> : null}
 			<EvaluationDrafts patientId={patientId} />
 			{canView('evaluations') ? (

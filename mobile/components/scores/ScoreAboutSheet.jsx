@@ -14,7 +14,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { useTemplate } from '@/hooks/useTemplate';
 import { showErrorToast } from '@/lib/toast';
 
 function ScoreHeading({ template }) {
@@ -89,7 +89,7 @@ function ScoreDetails({ template }) {
 
 export function ScoreAboutSheet({ templateId, version }) {
 	const { t } = useTranslation();
-	const template = useGetTemplate()(templateId, version);
+	const template = useTemplate(templateId, version);
 	return (
 		<Sheet title={t('scores.about.title')} subtitle={template?.abbreviation}>
 			<ScrollBody>

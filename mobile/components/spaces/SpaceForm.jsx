@@ -7,11 +7,11 @@ import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { useApi } from '@/hooks/useApi';
+import { useClient } from '@/hooks/useClient';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
-import { useSyncNow } from '@/hooks/useSyncNow';
 import { showSuccessToast } from '@/lib/toast';
 
 function SpaceFormNotice({ error }) {
@@ -32,7 +32,7 @@ function SpaceFormNotice({ error }) {
 export function SpaceForm() {
 	const { t } = useTranslation();
 	const api = useApi();
-	const syncNow = useSyncNow();
+	const { syncNow } = useClient();
 	const { haptics } = useServices();
 	const { openPaywall } = usePaywall('spaces');
 	const { control, isDirty, submit, isSubmitting, submitError } = useSchemaForm({

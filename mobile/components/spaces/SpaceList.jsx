@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useClient } from '@/hooks/useClient';
 import { useSpaces } from '@/hooks/useSpaces';
-import { useSyncNow } from '@/hooks/useSyncNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { showErrorToast } from '@/lib/toast';
 
@@ -34,7 +34,7 @@ export function SpaceList({ onCreate }) {
 	const { t } = useTranslation();
 	const { spaces, isLoaded, selectSpace } = useSpaces();
 	const { isOnline, error } = useSyncStatus();
-	const syncNow = useSyncNow();
+	const { syncNow } = useClient();
 	const { run: openSpace } = useAsyncAction(
 		async (spaceId) => {
 			await selectSpace(spaceId);

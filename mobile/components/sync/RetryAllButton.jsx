@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRejectedItems } from '@/hooks/useRejectedItems';
+import { useRejectedActions } from '@/hooks/useRejectedActions';
 import { showErrorToast } from '@/lib/toast';
 
 /** Retries the rejected `items` in their original order, so that a patient precedes its notes. */
 export function RetryAllButton({ items }) {
 	const { t } = useTranslation();
-	const { retryItem } = useRejectedItems();
+	const { retryItem } = useRejectedActions();
 	const retryableItems = items.filter(({ canRetry }) => canRetry);
 
 	async function retryAll() {

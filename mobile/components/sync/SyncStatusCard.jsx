@@ -4,8 +4,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useClient } from '@/hooks/useClient';
 import { useServices } from '@/hooks/useServices';
-import { useSyncNow } from '@/hooks/useSyncNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
 import { formatDateTime } from '@/lib/formatDate';
@@ -15,7 +15,7 @@ export function SyncStatusCard() {
 	const { t } = useTranslation();
 	const { clock } = useServices();
 	const { isSyncing, lastSyncedAt } = useSyncStatus();
-	const syncNow = useSyncNow();
+	const { syncNow } = useClient();
 	const summary = useSyncSummary();
 	const summaryText = formatSyncSummary(summary);
 	const isUpToDate = !summaryText && lastSyncedAt !== null;

@@ -9,7 +9,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 import { useRecordActions } from '@/hooks/useRecordActions';
-import { useRejectedItems } from '@/hooks/useRejectedItems';
+import { useRejectedActions } from '@/hooks/useRejectedActions';
 import { useSessionState } from '@/hooks/useSessionState';
 import { navigateBack } from '@/lib/navigateBack';
 
@@ -26,7 +26,7 @@ export function UnsentItemActions({ item, contentText }) {
 	const { t } = useTranslation();
 	const confirm = useConfirm();
 	const { createRecord } = useRecordActions();
-	const { retryItem, discardItem } = useRejectedItems();
+	const { retryItem, discardItem } = useRejectedActions();
 	const drafts = useSessionState(({ account }) => account?.drafts);
 	const canSaveAsNote = useCanSaveAsNote(item);
 	const { run: runAndClose, error } = useAsyncAction(async (action) => {
