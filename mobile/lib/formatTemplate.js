@@ -1,8 +1,14 @@
+import { SPECIALTIES } from '@curvalis/domain/catalogue/specialties';
 import { getScoreLimits } from '@curvalis/domain/scoring/getScoreRange';
 import { hasTotal } from '@curvalis/domain/scoring/scales';
 import { getValidationMessage } from '@/lib/errorMessages';
 import { formatRange } from '@/lib/formatRange';
 import { i18n } from '@/lib/i18n';
+
+/** A specialty that is not in the catalogue is shown as it was written. */
+export function formatSpecialty(specialty) {
+	return SPECIALTIES.includes(specialty) ? i18n.t(`scores.specialties.${specialty}`) : specialty;
+}
 
 /** Returns the reachable totals of `template`, such as "0 to 20". */
 export function formatTotalRange(template) {

@@ -18,6 +18,12 @@ function groupBySpecialty(templates, specialties) {
 	}));
 }
 
+/** A custom template may name a specialty that `specialties` lacks. */
+function groupByEverySpecialty(templates, specialties) {
+	const usedSpecialties = templates.map(({ specialty }) => specialty);
+	return groupBySpecialty(templates, [...new Set([...specialties, ...usedSpecialties])]);
+}
+
 function selectFamilies(templates, familyIds) {
 	return familyIds.flatMap((id) => templates.filter((template) => getFamilyId(template) === id));
 }
@@ -34,12 +40,12 @@ function buildGroups(templates, { filter, profession, favouriteIds, recentIds, p
 			];
 		}
 		case 'recommended':
-			return groupBySpecialty(
+			return groupByEverySpecialty(
 				templates.filter(({ recommended }) => recommended),
 				rankSpecialties(profession),
 			);
 		case 'favourites':
-			return groupBySpecialty(selectFamilies(templates, favouriteIds), SPECIALTIES);
+			return groupByEverySpecialty(selectFamilies(templates, favouriteIds), SPECIALTIES);
 		default:
 			return groupBySpecialty(templates, [filter]);
 	}

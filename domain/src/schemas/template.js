@@ -22,7 +22,7 @@ const definitionShape = {
 	...scaleShape,
 	title: createTextSchema(MAX_TITLE_LENGTH),
 	abbreviation: createTextSchema(30).optional(),
-	specialty: z.enum(SPECIALTIES, 'required'),
+	specialty: createTextSchema(60),
 	keywords: createListSchema(createTextSchema(60), 30).optional(),
 	description: createTextSchema(2000).optional(),
 	population: createTextSchema(500).optional(),
@@ -64,5 +64,6 @@ export const builtInTemplateSchema = z
 		id: z.string().regex(/^[a-z0-9-]+$/),
 		version: z.int().min(1),
 		...definitionShape,
+		specialty: z.enum(SPECIALTIES),
 	})
 	.superRefine(checkDefinition);

@@ -28,14 +28,20 @@ function isAscending(lowerLimit, upperLimit) {
 
 function hasValidOptionCount({ type, options = [] }) {
 	if (type === 'yesno') return options.length === 2;
-	return type === 'single' || type === 'multi' ? options.length >= 2 : options.length === 0;
+	return type === 'single' || type === 'multi' ? options.length > 0 : options.length === 0;
+}
+
+/** Only chosen options score, so a yesno item that lists none is worth no points. */
+function addDefaultOptions(item) {
+	if (item.type !== 'yesno' || item.options?.length > 0) return item;
+	return { ...item, options: ['No', 'Yes'].map((label) => ({ label, points: 0 })) };
 }
 
 const numberSchema = z
 	.number('invalid_number')
 	.min(-MAX_MAGNITUDE, 'invalid_number')
 	.max(MAX_MAGNITUDE, 'invalid_number');
-const keySchema = z.string('required').regex(/^[a-zA-Z][a-zA-Z0-9_]{0,39}$/, 'invalid_key');
+const keySchema = z.string('required').regex(/^[a-zA-Z][a-zA-Z0-9_-]{0,39}$/, 'invalid_key');
 const expressionSchema = createTextSchema(2000);
 const unitSchema = createTextSchema(30);
 
@@ -65,6 +71,7 @@ export const itemSchema = z
 		unit: unitSchema.optional(),
 		alternateUnits: createListSchema(alternateUnitSchema, 4).optional(),
 	})
+	.overwrite(addDefaultOptions)
 	.refine(hasValidOptionCount, { path: ['options'], error: 'invalid_option_count' })
 	.refine(({ min, max }) => isAscending(min, max), { path: ['max'], error: 'max_below_min' })
 	.refine(({ unit, alternateUnits }) => unit || !alternateUnits, {

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScoreRow } from '@/components/scores/ScoreRow';
 import { GroupedCell } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { formatSpecialty } from '@/lib/formatTemplate';
 
 function GroupHeading({ group }) {
 	const { t } = useTranslation();
 	return (
 		<Text variant="label" role="heading" className="px-0.5 pb-2 pt-4">
 			{group.specialty
-				? t(`scores.specialties.${group.specialty}`)
+				? formatSpecialty(group.specialty)
 				: t(`scores.groups.${group.key}`, { count: group.templates.length })}
 		</Text>
 	);

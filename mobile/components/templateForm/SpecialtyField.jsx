@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { PickerField } from '@/components/ui/PickerField';
 import { useSession } from '@/hooks/useSession';
+import { formatSpecialty } from '@/lib/formatTemplate';
 
 export function SpecialtyField({ value, onChange, ...fieldProps }) {
 	const { t } = useTranslation();
@@ -11,7 +12,7 @@ export function SpecialtyField({ value, onChange, ...fieldProps }) {
 	const [isOpen, setIsOpen] = useState(false);
 	const label = t('templateForm.details.specialty');
 	const actions = rankSpecialties(user?.profession).map((specialty) => ({
-		label: t(`scores.specialties.${specialty}`),
+		label: formatSpecialty(specialty),
 		icon: specialty === value ? 'checkmark-circle' : 'ellipse-outline',
 		onPress: () => onChange(specialty),
 	}));
@@ -20,7 +21,7 @@ export function SpecialtyField({ value, onChange, ...fieldProps }) {
 		<>
 			<PickerField
 				label={label}
-				valueLabel={t(`scores.specialties.${value}`)}
+				valueLabel={formatSpecialty(value)}
 				onPress={() => setIsOpen(true)}
 				{...fieldProps}
 			/>

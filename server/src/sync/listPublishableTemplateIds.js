@@ -3,15 +3,20 @@ import { findSubscription, hasPremium } from '../subscriptions/subscriptionQueri
 /**
  * Returns the ids of the templates that `changes` create and that the user may publish. A
  * subscription can expire while a device is offline, so a former subscriber's template is accepted
- * together with an evaluation that uses it: refusing it would refuse a clinical record over billing.
+ * if it dates from before the expiry, or comes with an evaluation that uses it: refusing it would
+ * refuse a clinical record over billing.
  */
 export async function listPublishableTemplateIds(database, userId, changes) {
 	const listCreates = (entity) =>
 		changes.filter((change) => change.entity === entity && change.op === 'create');
 	const templateIds = listCreates('template').map(({ entityId }) => entityId);
 	if (templateIds.length === 0 || (await hasPremium(database, userId))) return templateIds;
-	if (!(await findSubscription(database, userId))) return [];
+	const subscription = await findSubscription(database, userId);
+	if (!subscription) return [];
 
 	const usedIds = new Set(listCreates('evaluation').map(({ payload }) => payload.templateId));
-	return templateIds.filter((id) => usedIds.has(id));
+	const predatesExpiry = ({ createdAt }) => new Date(createdAt) < new Date(subscription.expiresAt);
+	return listCreates('template')
+		.filter((change) => predatesExpiry(change) || usedIds.has(change.entityId))
+		.map(({ entityId }) => entityId);
 }

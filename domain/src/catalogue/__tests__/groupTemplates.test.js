@@ -38,6 +38,14 @@ test('keeps a custom template among the favourites after a new version', () => {
 	).toEqual(['pain: second']);
 });
 
+test('keeps a favourite whose specialty is not in the catalogue', () => {
+	const template = { id: 'own', title: 'Own', specialty: 'Podiatry' };
+
+	const groups = describeGroups({ filter: 'favourites', favouriteIds: ['own'] }, [template]);
+
+	expect(groups).toEqual(['Podiatry: own']);
+});
+
 test('shows one specialty when it is the filter', () => {
 	expect(describeGroups({ filter: 'rehabilitation' })).toEqual(['rehabilitation: tug']);
 });

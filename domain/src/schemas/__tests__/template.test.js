@@ -37,7 +37,7 @@ test.each([
 	],
 	['the item key total', 'invalid_key', { items: [buildNumberItem('total')] }],
 	['the item key constructor', 'invalid_key', { items: [buildNumberItem('constructor')] }],
-	['a choice of one option', 'invalid_option_count', { items: [buildChoiceItem('q1', [0])] }],
+	['a choice without options', 'invalid_option_count', { items: [buildChoiceItem('q1', [])] }],
 	[
 		'a yesno item with three options',
 		'invalid_option_count',

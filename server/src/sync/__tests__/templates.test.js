@@ -53,6 +53,15 @@ test('accepts a former subscriber’s template together with an evaluation that 
 	expect(await pushTemplateWithEvaluation()).toEqual(['applied', 'applied']);
 });
 
+test('accepts a template that was published offline before the subscription expired', async () => {
+	await setSubscription(server, owner, { status: 'expired', expiresAt: new Date('2026-01-10') });
+	const change = buildCreate(space, 'template', buildTemplate());
+
+	const [result] = await pushChanges(owner, [{ ...change, createdAt: '2026-01-09T09:00:00Z' }]);
+
+	expect(result.status).toBe('applied');
+});
+
 test('rejects a former subscriber’s template that no evaluation uses', async () => {
 	await setSubscription(server, owner, { status: 'expired' });
 
@@ -63,4 +72,32 @@ test('rejects a former subscriber’s template that no evaluation uses', async (
 
 test('rejects the template of a user who never subscribed, even with an evaluation', async () => {
 	expect(await pushTemplateWithEvaluation()).toEqual(['rejected', 'rejected']);
+});
+
+describe('a template from another client', () => {
+	const ITEM = { key: 'q1', label: 'Pain', options: [], min: null, max: null, required: true };
+
+	beforeEach(() => setSubscription(server, owner, { status: 'active' }));
+
+	test.each([
+		['a specialty of its own', { specialty: 'Podiatry' }],
+		['a number item without limits', { items: [{ ...ITEM, type: 'number' }] }],
+		['a hyphen in an item key', { items: [{ ...ITEM, type: 'number', key: 'pain-at-rest' }] }],
+		['one option', { items: [{ ...ITEM, type: 'multi', options: [{ label: 'A', points: 1 }] }] }],
+	])('is stored unchanged with %s', async (_description, fields) => {
+		const template = await pushRecord(owner, space, 'template', buildTemplate(fields));
+
+		expect(template).toMatchObject(fields);
+	});
+
+	test('gets a No and a Yes without points for a yesno item that has no options', async () => {
+		const items = [{ ...ITEM, type: 'yesno' }];
+
+		const template = await pushRecord(owner, space, 'template', buildTemplate({ items }));
+
+		expect(template.items[0].options).toEqual([
+			{ label: 'No', points: 0 },
+			{ label: 'Yes', points: 0 },
+		]);
+	});
 });
