@@ -19,12 +19,13 @@ export function useSaveEvaluation({ target, form, leaveForm }) {
 	const { createRecord, updateRecord } = useRecordActions();
 	const linkRecord = useConsultationLink(consultationId);
 	// If linking or clearing the draft fails, the retry updates this record instead of adding another.
-	const savedRecordRef = useRef(form.openedEvaluation);
+	const savedRecordRef = useRef(null);
 
 	async function writeRecord() {
-		if (savedRecordRef.current) {
-			await updateRecord('evaluation', savedRecordRef.current, form.values);
-			savedRecordRef.current = { ...savedRecordRef.current, ...form.values };
+		const baseRecord = savedRecordRef.current ?? form.openedEvaluation;
+		if (baseRecord) {
+			await updateRecord('evaluation', baseRecord, form.values);
+			savedRecordRef.current = { ...baseRecord, ...form.values };
 		} else {
 			savedRecordRef.current = await createRecord('evaluation', form.values);
 		}

@@ -57,7 +57,8 @@ describe('result', () => {
 		await expectServerEvaluations(owner, [{ id: evaluation.id, date: evaluation.date, total: 11 }]);
 	});
 
-	test('a correction conflicts with a change that arrived after it began', async () => {
+	/** Leaves a correction of a total of 9 as a draft, and reopens it once the total is 3. */
+	async function reopenOutdatedCorrection() {
 		const evaluation = await pushPhq9(9);
 		const location = `/evaluation-form?evaluationId=${evaluation.id}`;
 		const { services, unmount } = await renderApp({ server, user: owner, space, location });
@@ -67,10 +68,25 @@ describe('result', () => {
 		await pushChanges(owner, [otherChange]);
 		await (await createDevice(services, space).relaunch()).sync();
 		await renderApp({ server, services, location });
+	}
+
+	test('a correction conflicts with a change that arrived after it began', async () => {
+		await reopenOutdatedCorrection();
 
 		await pressButton('Save');
 
 		await waitFor(async () => expect((await pullAll(owner)).records.conflict).toHaveLength(1));
+	});
+
+	test('a correction starts from the current answers once its draft is discarded', async () => {
+		await reopenOutdatedCorrection();
+		await pressButton('Discard draft');
+		await pressButton('Discard');
+
+		await chooseOptions(buildPhq9Answers(9));
+		await pressButton('Save');
+
+		await expectServerEvaluations(owner, [{ total: 9 }]);
 	});
 
 	test('a confirmed deletion reaches the server', async () => {

@@ -23,6 +23,10 @@ export function hasCurve(series) {
  * Without a match, returns the first series with a curve, or else the first of all.
  */
 export function selectSeries(seriesList, key) {
-	const matchesKey = (series) => series.key === key || series.key.startsWith(`${key}.`);
-	return seriesList.find(matchesKey) ?? seriesList.find(hasCurve) ?? seriesList[0];
+	return (
+		seriesList.find((series) => series.key === key) ??
+		seriesList.find((series) => series.key.startsWith(`${key}.`)) ??
+		seriesList.find(hasCurve) ??
+		seriesList[0]
+	);
 }

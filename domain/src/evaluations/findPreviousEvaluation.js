@@ -7,6 +7,7 @@ import { getGroupKey } from './groupEvaluations.js';
  */
 export function findPreviousEvaluation(evaluations, evaluation) {
 	const isComparable = (other) =>
+		other.id !== evaluation.id &&
 		other.templateVersion === evaluation.templateVersion &&
 		getGroupKey(other) === getGroupKey(evaluation);
 	return findLatestRecord(

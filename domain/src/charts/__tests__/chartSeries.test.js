@@ -158,6 +158,12 @@ describe('selectSeries', () => {
 		expect(selectSeries(listSeries(evaluationFields), 'body').key).toBe('body');
 	});
 
+	test('returns the requested series, not a later one that adds a site to its key', () => {
+		const seriesList = [{ key: 'oedema.left.ankle' }, { key: 'oedema.left' }];
+
+		expect(selectSeries(seriesList, 'oedema.left').key).toBe('oedema.left');
+	});
+
 	test('returns the first series with a curve for an unknown key', () => {
 		expect(selectSeries(listSeries(evaluationFields), 'unknown').key).toBe('pain');
 	});

@@ -22,3 +22,10 @@ test.each([{ side: 'right' }, { templateVersion: 1 }, { templateId: 'pinch' }])(
 		expect(findPreviousEvaluation(evaluations, buildEvaluation('2026-10-08'))).toBeNull();
 	},
 );
+
+test('ignores the saved copy of an evaluation that is being moved to a later date', () => {
+	const evaluations = [buildEvaluation('2026-07-02'), buildEvaluation('2026-08-27')];
+	const correction = { ...evaluations[1], date: '2026-08-28T12:00:00.000Z' };
+
+	expect(findPreviousEvaluation(evaluations, correction)).toBe(evaluations[0]);
+});

@@ -9,7 +9,7 @@ const MUSCLE_TEMPLATE = {
 
 function buildEvaluation(site, dayOfMonth) {
 	const date = new Date(Date.UTC(2026, 0, dayOfMonth)).toISOString();
-	return { templateId: 'wound', templateVersion: 1, side: null, date, answers: { site } };
+	return { id: date, templateId: 'wound', templateVersion: 1, side: null, date, answers: { site } };
 }
 
 function listGroupSites(evaluations) {
