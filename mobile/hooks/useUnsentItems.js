@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useAccountStore } from '@/hooks/useAccountStore';
+import { useSessionState } from '@/hooks/useSessionState';
 import {
 	readDraftItem,
 	readPendingItem,
@@ -14,10 +15,17 @@ function useStoredItems(storeName, readItem) {
 
 /** Returns the work that only this device has, in any space, oldest first. */
 export function useUnsentItems() {
+	const userId = useSessionState(({ user }) => user?.id);
+	const spaces = useAccountStore('sync', (state) => state.spaces);
+	const readVisibleItem = useCallback(
+		(item) => readRejectedItem(item, { userId, spaces }),
+		[userId, spaces],
+	);
+
 	return {
 		pendingItems: useStoredItems('queue', readPendingItem),
 		uploadItems: useStoredItems('uploads', readUploadItem),
-		rejectedItems: useStoredItems('rejected', readRejectedItem),
+		rejectedItems: useStoredItems('rejected', readVisibleItem),
 		draftItems: useStoredItems('drafts', readDraftItem),
 	};
 }

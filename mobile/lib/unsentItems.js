@@ -1,3 +1,6 @@
+import { ENTITIES } from '@curvalis/domain/entities';
+import { getSourceSections } from '@curvalis/domain/permissions/filterRecord';
+import { canView } from '@curvalis/domain/permissions/permissions';
 import { isPatientRestore } from '@curvalis/domain/sync/patientRestore';
 import { getUnsentAttachment } from '@/storage/attachmentFileNames';
 import { canRetryItem } from '@/sync/createRejectedActions';
@@ -32,6 +35,14 @@ function isRejectionFinal({ reason, entity }) {
 	return reason === 'record_changed' || reason === 'restore_expired';
 }
 
+/** Returns the sections from which a rejected item holds content that `userId` did not write. */
+function listCopiedSections({ reason, entity, change, record }, userId) {
+	const reportSections = getSourceSections(entity, record ?? change?.payload);
+	const isOwnRecord = record?.authorId === userId && record.updatedBy === userId;
+	const isColleagueRecord = reason === 'server_restored' && !isOwnRecord;
+	return isColleagueRecord ? [ENTITIES[entity].section, ...reportSections] : reportSections;
+}
+
 export function readPendingItem({ id, patientId, change }) {
 	return { id, status: 'pending', patientId, ...readChange(change) };
 }
@@ -41,11 +52,17 @@ export function readUploadItem(item) {
 	return { ...readPendingItem(item), attachment };
 }
 
-export function readRejectedItem(item) {
+/** Hidden content is not shown. It stays in storage, because it may be the only copy. */
+export function readRejectedItem(item, { userId, spaces }) {
 	const { id, spaceId, entity, patientId, reason } = item;
 	const canRetry = canRetryItem(item) && !isRejectionFinal(item);
 	const content = { ...readRejectedContent(item), attachment: getUnsentAttachment(item) };
-	return { id, status: 'rejected', spaceId, entity, patientId, reason, canRetry, ...content };
+	const unsentItem = { id, status: 'rejected', spaceId, entity, patientId, ...content };
+	const space = spaces?.find((candidate) => candidate.id === spaceId);
+	const isVisible = (section) => space && canView(space, section);
+	return listCopiedSections(item, userId).every(isVisible)
+		? { ...unsentItem, reason, canRetry }
+		: { ...unsentItem, reason: 'hidden', canRetry: false, values: {}, attachment: null };
 }
 
 export function readDraftItem(draft) {

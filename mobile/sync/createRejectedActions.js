@@ -1,4 +1,4 @@
-import { buildRecoveryChange } from '@curvalis/domain/sync/buildChange';
+import { buildRecoveryChange, buildResentChange } from '@curvalis/domain/sync/buildChange';
 
 import { createMutex } from '../storage/createMutex.js';
 import { isUpload } from './attachments/uploadItems.js';
@@ -25,7 +25,7 @@ export function createRejectedActions({
 	function buildRetryChange({ kind, change, spaceId, entity, record }) {
 		// The server replays its answer to a known change id, so a retry needs a new one.
 		const id = services.createId();
-		if (kind === 'change') return { ...change, id };
+		if (kind === 'change') return buildResentChange({ id, change });
 		const currentRecord = cache.getCollection(spaceId, entity).getRecord(record.id);
 		return buildRecoveryChange({ id, entity, lostRecord: record, currentRecord });
 	}

@@ -1,6 +1,8 @@
 import { ENTITIES } from '@curvalis/domain/entities';
 import { filterRecord } from '@curvalis/domain/permissions/filterRecord';
 import { canView } from '@curvalis/domain/permissions/permissions';
+import difference from 'lodash/difference.js';
+import mapValues from 'lodash/mapValues.js';
 
 import { buildRejectedChange, buildRejectedDraft } from './rejectedItems.js';
 
@@ -36,9 +38,13 @@ export function purgeRecords({ cache, checkpoint }, spaces) {
 	}
 }
 
-/** Base values are other members' content, unlike the payload. */
+/** Base values are other members' content, and so are the elements that a set already had. */
 function omitBaseValues(item) {
-	return { ...item, change: { ...item.change, baseValues: undefined } };
+	const { entity, baseValues } = item.change;
+	const payload = mapValues(item.change.payload, (value, field) =>
+		ENTITIES[entity].setFields.includes(field) ? difference(value, baseValues?.[field]) : value,
+	);
+	return { ...item, change: { ...item.change, payload, baseValues: undefined } };
 }
 
 /** Moves the pending changes and drafts of sections hidden in `spaces` to the rejected list. */

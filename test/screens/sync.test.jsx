@@ -22,6 +22,7 @@ import {
 	pullNoteTexts,
 } from '../support/noteScreens.js';
 import { renderApp } from '../support/renderApp.jsx';
+import { buildPdfBytes } from '../support/sampleFiles.js';
 import { fillField, pressButton } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import {
@@ -119,6 +120,21 @@ describe('Not sent', () => {
 
 		await screen.findByText('Up to date');
 		expect(await pullNoteTexts(owner)).toEqual(['Edited']);
+	});
+
+	test('does not open an unsent report for a member who has been removed', async () => {
+		const user = await createColleague(server, space, space.permissions);
+		const colleagueDevice = await createTestDevice({ server, user, space });
+		const report = { patientId: patient.id, kind: 'report', title: 'A', mime: 'application/pdf' };
+		await colleagueDevice.getActions().createAttachment(report, buildPdfBytes());
+		await owner.delete(getMemberPath(user)).expect(204);
+		await colleagueDevice.sync();
+		await launchApp(server, colleagueDevice, '/sync');
+
+		await pressButton(/no longer/i);
+
+		await screen.findByRole('button', { name: 'Discard' });
+		expect(screen.queryByRole('button', { name: /^Share/ })).not.toBeOnTheScreen();
 	});
 
 	test('lets a member who loses their only space copy the text that they were typing', async () => {

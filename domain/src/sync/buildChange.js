@@ -56,6 +56,17 @@ export function buildRestoreChange({ id, openedRecord, createdAt }) {
 	};
 }
 
+/** Against these base values, an update adds to each set and removes nothing. */
+function buildEmptySets(entity) {
+	return Object.fromEntries(ENTITIES[entity].setFields.map((field) => [field, []]));
+}
+
+/** Returns a rejected `change` under the new `id`. A purge may have removed its base values. */
+export function buildResentChange({ id, change }) {
+	if (change.op !== 'update' || change.baseValues) return { ...change, id };
+	return { ...change, id, baseValues: buildEmptySets(change.entity) };
+}
+
 /**
  * Returns the change that writes `lostRecord` back after a database restore, or null when
  * `currentRecord`, the server's copy if it has one, holds the same values.
@@ -74,6 +85,5 @@ export function buildRecoveryChange({ id, entity, lostRecord, currentRecord }) {
 
 	// The record was edited after the restore, so the two copies are concurrent and their common
 	// base is unknown: each field conflicts, and each set becomes the union.
-	const emptySets = ENTITIES[entity].setFields.map((field) => [field, []]);
-	return { ...change, baseVersion: 0, baseValues: Object.fromEntries(emptySets) };
+	return { ...change, baseVersion: 0, baseValues: buildEmptySets(entity) };
 }
