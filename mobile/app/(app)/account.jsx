@@ -1,5 +1,1 @@
-import { AccountScreen } from '@/components/account/AccountScreen';
-
-export default function AccountRoute() {
-	return <AccountScreen />;
-}
+export { AccountScreen as default } from '@/components/account/AccountScreen';

@@ -1,5 +1,1 @@
-import { InvitationsScreen } from '@/components/invitations/InvitationsScreen';
-
-export default function InvitationsRoute() {
-	return <InvitationsScreen />;
-}
+export { InvitationsScreen as default } from '@/components/invitations/InvitationsScreen';

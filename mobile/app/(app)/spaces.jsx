@@ -1,5 +1,1 @@
-import { SpacesScreen } from '@/components/spaces/SpacesScreen';
-
-export default function SpacesRoute() {
-	return <SpacesScreen />;
-}
+export { SpacesScreen as default } from '@/components/spaces/SpacesScreen';

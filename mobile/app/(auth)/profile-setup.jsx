@@ -1,5 +1,1 @@
-import { ProfileSetupScreen } from '@/components/account/ProfileSetupScreen';
-
-export default function ProfileSetupRoute() {
-	return <ProfileSetupScreen />;
-}
+export { ProfileSetupScreen as default } from '@/components/account/ProfileSetupScreen';

@@ -1,5 +1,1 @@
-import { SignInScreen } from '@/components/auth/SignInScreen';
-
-export default function SignInRoute() {
-	return <SignInScreen />;
-}
+export { SignInScreen as default } from '@/components/auth/SignInScreen';

@@ -1,5 +1,1 @@
-import { ProfileForm } from '@/components/account/ProfileForm';
-
-export default function ProfileFormRoute() {
-	return <ProfileForm />;
-}
+export { ProfileForm as default } from '@/components/account/ProfileForm';

@@ -1,5 +1,1 @@
-import { SpaceForm } from '@/components/spaces/SpaceForm';
-
-export default function SpaceFormRoute() {
-	return <SpaceForm />;
-}
+export { SpaceForm as default } from '@/components/spaces/SpaceForm';

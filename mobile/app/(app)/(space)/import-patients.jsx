@@ -1,5 +1,1 @@
-import { ImportScreen } from '@/components/patientImport/ImportScreen';
-
-export default function ImportPatientsRoute() {
-	return <ImportScreen />;
-}
+export { ImportScreen as default } from '@/components/patientImport/ImportScreen';

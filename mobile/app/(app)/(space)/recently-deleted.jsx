@@ -1,5 +1,1 @@
-import { RecentlyDeletedScreen } from '@/components/deletion/RecentlyDeletedScreen';
-
-export default function RecentlyDeletedRoute() {
-	return <RecentlyDeletedScreen />;
-}
+export { RecentlyDeletedScreen as default } from '@/components/deletion/RecentlyDeletedScreen';

@@ -1,5 +1,1 @@
-import { SpaceSettingsScreen } from '@/components/sharing/SpaceSettingsScreen';
-
-export default function SpaceSettingsRoute() {
-	return <SpaceSettingsScreen />;
-}
+export { SpaceSettingsScreen as default } from '@/components/sharing/SpaceSettingsScreen';

@@ -1,5 +1,1 @@
-import { TemplatesScreen } from '@/components/templates/TemplatesScreen';
-
-export default function TemplatesRoute() {
-	return <TemplatesScreen />;
-}
+export { TemplatesScreen as default } from '@/components/templates/TemplatesScreen';

@@ -1,5 +1,1 @@
-import { TemplateSourceSheet } from '@/components/templates/TemplateSourceSheet';
-
-export default function TemplateSourceRoute() {
-	return <TemplateSourceSheet />;
-}
+export { TemplateSourceSheet as default } from '@/components/templates/TemplateSourceSheet';
