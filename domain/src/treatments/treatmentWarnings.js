@@ -11,6 +11,10 @@ export function getTreatmentWarnings({ drugName, ingredients, allergyAcknowledge
 	}));
 }
 
+export function hasUnacknowledgedWarning(treatment, allergies) {
+	return getTreatmentWarnings(treatment, allergies).some(({ isAcknowledged }) => !isAcknowledged);
+}
+
 /**
  * Prepares the save of `values` over `previous`, which is undefined for a new treatment. Returns
  * the `allergyAcknowledgement` that still applies, the `warnings`, and `mustAcknowledge`.

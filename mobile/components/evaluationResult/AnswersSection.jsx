@@ -1,6 +1,5 @@
-import { hasSummedPoints } from '@curvalis/domain/evaluations/hasSummedPoints';
+import { getSummedPoints } from '@curvalis/domain/evaluations/getSummedPoints';
 import { formatAnswer, formatDecimal } from '@curvalis/domain/scoring/formatAnswer';
-import { readAnswer } from '@curvalis/domain/scoring/readAnswer';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GroupedCard } from '@/components/ui/Card';
@@ -36,7 +35,7 @@ export function AnswersSection({ template, answers }) {
 						key={item.key}
 						label={item.label}
 						text={formatAnswer(item, answers[item.key])}
-						points={hasSummedPoints(template, item) ? readAnswer(item, answers).value : null}
+						points={getSummedPoints(template, item, answers)}
 					/>
 				))}
 			</GroupedCard>

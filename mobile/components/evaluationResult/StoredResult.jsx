@@ -1,3 +1,4 @@
+import { getStoredBand } from '@curvalis/domain/evaluations/getStoredBand';
 import { formatDecimal } from '@curvalis/domain/scoring/formatAnswer';
 import { useTranslation } from 'react-i18next';
 import { ReviewStatus } from '@/components/evaluationResult/ReviewStatus';
@@ -9,13 +10,13 @@ import { Text } from '@/components/ui/Text';
 /** The total and band saved with `evaluation`, for a template that this device lacks. */
 export function StoredResult({ evaluation }) {
 	const { t } = useTranslation();
-	const { total, bandLabel, bandPriority } = evaluation;
+	const { total } = evaluation;
 	return (
 		<>
 			{Number.isFinite(total) ? (
 				<Card className="flex-row flex-wrap items-center justify-between gap-x-3 px-3.5 py-3">
 					<Text variant="title">{formatDecimal(total)}</Text>
-					{bandLabel ? <BandBadge band={{ label: bandLabel, priority: bandPriority }} /> : null}
+					<BandBadge band={getStoredBand(evaluation)} />
 				</Card>
 			) : null}
 			<ReviewStatus evaluation={evaluation} />

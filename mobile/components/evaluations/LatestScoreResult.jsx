@@ -1,4 +1,5 @@
 import { hasCurve } from '@curvalis/domain/charts/chartSeries';
+import { getStoredBand } from '@curvalis/domain/evaluations/getStoredBand';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -11,11 +12,6 @@ import { useServices } from '@/hooks/useServices';
 import { openEvaluation } from '@/lib/evaluationNavigation';
 import { formatRelativeDate } from '@/lib/formatDate';
 import { formatSeriesTitle } from '@/lib/formatSeries';
-
-/** Returns the band saved with `evaluation`, for a template that this device lacks. */
-function getStoredBand({ bandLabel, bandPriority }) {
-	return bandLabel ? { label: bandLabel, priority: bandPriority } : null;
-}
 
 function AlertLine({ label }) {
 	return (

@@ -1,4 +1,4 @@
-import { getTreatmentWarnings } from '@curvalis/domain/treatments/treatmentWarnings';
+import { hasUnacknowledgedWarning } from '@curvalis/domain/treatments/treatmentWarnings';
 import upperFirst from 'lodash/upperFirst.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +13,7 @@ export function UnacknowledgedTreatments({ patientId }) {
 	const allergies = useRecord('patient', patientId)?.allergies;
 	const { active } = useTreatments(patientId);
 	const treatments = useMemo(
-		() =>
-			active.filter((treatment) =>
-				getTreatmentWarnings(treatment, allergies ?? []).some(
-					({ isAcknowledged }) => !isAcknowledged,
-				),
-			),
+		() => active.filter((treatment) => hasUnacknowledgedWarning(treatment, allergies ?? [])),
 		[active, allergies],
 	);
 	return treatments.map(({ id, drugName }) => (

@@ -1,6 +1,5 @@
-import { hasSummedPoints } from '@curvalis/domain/evaluations/hasSummedPoints';
+import { getSummedPoints } from '@curvalis/domain/evaluations/getSummedPoints';
 import { formatAnswer, formatDecimal } from '@curvalis/domain/scoring/formatAnswer';
-import { readAnswer } from '@curvalis/domain/scoring/readAnswer';
 import { listSummedItems } from '@curvalis/domain/scoring/scales';
 import clamp from 'lodash/clamp.js';
 import meanBy from 'lodash/meanBy.js';
@@ -18,7 +17,7 @@ function listPrintedItems({ template, evaluation: { answers }, scores }) {
 
 function formatRow(item, { template, evaluation: { answers } }) {
 	const answer = formatAnswer(item, answers[item.key]);
-	const points = hasSummedPoints(template, item) ? readAnswer(item, answers).value : null;
+	const points = getSummedPoints(template, item, answers);
 	return [
 		{ text: item.label },
 		answer === null

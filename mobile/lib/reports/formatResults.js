@@ -1,4 +1,5 @@
 import { getScoreChange } from '@curvalis/domain/evaluations/getScoreChange';
+import { getStoredBand } from '@curvalis/domain/evaluations/getStoredBand';
 import { formatDecimal } from '@curvalis/domain/scoring/formatAnswer';
 import { formatTotal, formatTotalSuffix } from '@curvalis/domain/scoring/formatTotal';
 import { PRIORITY_TONES } from '@/constants/tones';
@@ -57,9 +58,10 @@ function formatScore(score, { curves, hasAlerts }) {
 	};
 }
 
-function formatStoredResults({ total, bandLabel, bandPriority }) {
+function formatStoredResults(evaluation) {
+	const { total } = evaluation;
 	if (!Number.isFinite(total)) return [];
-	const band = bandLabel ? addTone({ label: bandLabel, priority: bandPriority }) : null;
+	const band = addTone(getStoredBand(evaluation));
 	return [{ label: i18n.t('reports.letter.result'), value: formatDecimal(total), band }];
 }
 
