@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ConflictNotice } from '@/components/conflicts/ConflictMarks';
 import { HistoryRow } from '@/components/history/HistoryRow';
-import { PendingBadge } from '@/components/sync/PendingBadge';
-import { Avatar } from '@/components/ui/Avatar';
+import { AuthoredCard } from '@/components/records/AuthoredCard';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
-import { useMemberName } from '@/hooks/useMemberName';
 import { usePermissions } from '@/hooks/usePermissions';
-import { useServices } from '@/hooks/useServices';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
-import { formatDateTime } from '@/lib/formatDate';
 import { navigateBack } from '@/lib/navigateBack';
 
 function DeleteNoteRow({ note, hasConflict }) {
@@ -46,38 +41,22 @@ function DeleteNoteRow({ note, hasConflict }) {
 
 export function NoteDetails({ note }) {
 	const { t } = useTranslation();
-	const now = useServices().clock.now();
 	const { canEdit } = usePermissions();
-	const getMemberName = useMemberName();
 	const getSyncMarks = useSyncMarks(note.patientId);
-	const { isPending, conflict } = getSyncMarks(note.id);
-	const authorName = getMemberName(note.authorId);
+	const { conflict } = getSyncMarks(note.id);
 
 	return (
 		<>
 			{conflict ? <ConflictNotice conflict={conflict} /> : null}
-			<GroupedCard>
-				<ListRow
-					leading={<Avatar name={authorName} />}
-					title={authorName}
-					subtitle={formatDateTime(note.createdAt, now)}
-					trailing={isPending ? <PendingBadge /> : null}
-				/>
-				<View className="gap-3 p-3.5">
-					<Text selectable className="text-lg leading-6">
-						{note.text}
-					</Text>
-					{note.updatedAt === note.createdAt ? null : (
-						<Text variant="secondary">
-							{t('notes.edited', {
-								name: getMemberName(note.updatedBy),
-								time: formatDateTime(note.updatedAt, now),
-							})}
-						</Text>
-					)}
-				</View>
-				<HistoryRow entity="note" record={note} />
-			</GroupedCard>
+			<AuthoredCard
+				record={note}
+				date={note.createdAt}
+				footer={<HistoryRow entity="note" record={note} />}
+			>
+				<Text selectable className="text-lg leading-6">
+					{note.text}
+				</Text>
+			</AuthoredCard>
 			{canEdit('notes') ? (
 				<DeleteNoteRow note={note} hasConflict={Boolean(conflict)} />
 			) : (
