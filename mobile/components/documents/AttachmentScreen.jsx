@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AttachmentContent } from '@/components/documents/AttachmentContent';
 import { MissingAttachment } from '@/components/documents/MissingAttachment';
 import { UploadNotice } from '@/components/documents/UploadNotice';
+import { RecordHeading } from '@/components/records/RecordHeading';
 import { ReportShareCount } from '@/components/subscriptions/ReportShareCount';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +21,6 @@ import { useRecord } from '@/hooks/useRecord';
 import { useShareAttachment } from '@/hooks/useShareAttachment';
 import { formatTime } from '@/lib/formatDate';
 import { formatAttachmentDetails } from '@/lib/formatFile';
-import { formatPatientLabel } from '@/lib/formatPatient';
 
 function ViewerActionBar({ attachment }) {
 	const { t } = useTranslation();
@@ -51,7 +51,7 @@ function ViewerActionBar({ attachment }) {
 	);
 }
 
-function AttachmentViewer({ attachment, patient }) {
+function AttachmentViewer({ attachment }) {
 	const getMemberName = useMemberName();
 	const menuActions = useAttachmentMenu(attachment);
 	const { id, title, createdAt, authorId } = attachment;
@@ -60,10 +60,7 @@ function AttachmentViewer({ attachment, patient }) {
 		<Screen isFullWidth>
 			<ScreenHeader action={<MenuButton title={title} actions={menuActions} />} />
 			<View className="px-4 pb-3">
-				<Text variant="heading" role="heading" numberOfLines={2}>
-					{title}
-				</Text>
-				<Text className="font-medium">{formatPatientLabel(patient)}</Text>
+				<RecordHeading title={title} patientId={attachment.patientId} />
 				<Text variant="secondary">
 					{`${formatAttachmentDetails(attachment)}, ${formatTime(createdAt)} · ${getMemberName(authorId)}`}
 				</Text>
@@ -89,5 +86,5 @@ export function AttachmentScreen({ attachmentId }) {
 			</Screen>
 		);
 	}
-	return <AttachmentViewer key={attachmentId} attachment={attachment} patient={patient} />;
+	return <AttachmentViewer key={attachmentId} attachment={attachment} />;
 }

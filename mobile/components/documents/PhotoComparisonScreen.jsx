@@ -8,12 +8,12 @@ import { twMerge } from 'tailwind-merge';
 import { MissingAttachment } from '@/components/documents/MissingAttachment';
 import { PhotoPane } from '@/components/documents/PhotoPane';
 import { MissingPatient } from '@/components/patients/MissingPatient';
+import { RecordHeading } from '@/components/records/RecordHeading';
 import { Badge } from '@/components/ui/Badge';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
 import { useAttachments } from '@/hooks/useAttachments';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 
@@ -74,10 +74,7 @@ export function PhotoComparisonScreen({ patientId, attachmentId }) {
 		<Screen isFullWidth>
 			<ScreenHeader />
 			<View className="px-4">
-				<Text variant="heading" role="heading">
-					{t('documents.compare.title')}
-				</Text>
-				<Text className="font-medium">{patientLabel}</Text>
+				<RecordHeading title={t('documents.compare.title')} patientId={patientId} />
 			</View>
 			{renderBody()}
 		</Screen>

@@ -7,6 +7,7 @@ import { EvaluationResult } from '@/components/evaluationResult/EvaluationResult
 import { StoredResult } from '@/components/evaluationResult/StoredResult';
 import { AlertNotices } from '@/components/evaluations/AlertNotices';
 import { MissingEvaluation } from '@/components/evaluations/MissingEvaluation';
+import { RecordHeading } from '@/components/records/RecordHeading';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +21,6 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
 import { useTemplate } from '@/hooks/useTemplate';
 import { formatDate, formatTime } from '@/lib/formatDate';
-import { formatPatientLabel } from '@/lib/formatPatient';
 import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { navigateBack } from '@/lib/navigateBack';
 
@@ -72,10 +72,7 @@ function LoadedEvaluation({ evaluation, patient }) {
 				}
 			/>
 			<View className="px-4 pb-2">
-				<Text role="heading" numberOfLines={2} className="text-2xl font-bold">
-					{title}
-				</Text>
-				<Text className="font-medium">{formatPatientLabel(patient)}</Text>
+				<RecordHeading title={title} patientId={patient.id} titleClassName="text-2xl" />
 				<Text variant="secondary">
 					{`${formatDate(date)}, ${formatTime(date)} · ${getMemberName(authorId)}`}
 					{template?.familyId
