@@ -6,7 +6,7 @@ import { getOriginalName } from '@/storage/attachmentFileNames';
 
 /**
  * Returns `{ base64, error, retry, isOnDevice, isUnavailable }` for the file of `attachment`,
- * which is downloaded if need be. `isUnavailable` means that this awaits a connection.
+ * which is downloaded if it is not cached. `isUnavailable` means that this awaits a connection.
  */
 export function useAttachmentContent(attachment) {
 	const attachmentFiles = useAttachmentFiles();

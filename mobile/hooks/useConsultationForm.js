@@ -15,7 +15,7 @@ const PREFILLED_FIELDS = ['date', 'time', 'reason'];
 
 /**
  * The editor's `draftForm`, the stored `consultation` (undefined before the first save), and
- * `save(onSaved)`, which calls `onSaved(consultationId)` unless validation or storage fails.
+ * `saveConsultation(onSaved)`, which calls `onSaved(consultationId)` unless validation or storage fails.
  * The form stays usable after a save.
  */
 export function useConsultationForm({ patientId, initialConsultationId, appointmentId }) {
@@ -54,11 +54,11 @@ export function useConsultationForm({ patientId, initialConsultationId, appointm
 		},
 	});
 
-	function save(onSaved) {
+	function saveConsultation(onSaved) {
 		Keyboard.dismiss();
 		onSavedRef.current = onSaved;
 		return draftForm.submit();
 	}
 
-	return { draftForm, consultation, save };
+	return { draftForm, consultation, saveConsultation };
 }

@@ -1,4 +1,4 @@
-// Android may kill the app while the camera or the gallery is open, and hand it the photo at launch.
+// Android may kill the app while the camera or the gallery is open, and deliver the photo at launch.
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { usePreference } from '@/hooks/usePreference';

@@ -2,7 +2,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAttachmentFiles } from '@/hooks/useAttachmentFiles';
 import { showErrorToast } from '@/lib/toast';
 
-/** Returns `retryUploads(attachmentIds)`, which gives each failed upload its retries back. */
+/** Returns `retryUploads(attachmentIds)`, which resets the attempt count of each upload. */
 export function useRetryUpload() {
 	const attachmentFiles = useAttachmentFiles();
 	const retryUploads = (ids) => Promise.all(ids.map(attachmentFiles.retryUpload));

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const ServicesContext = createContext(null);
 
-/** Returns the device adapters that the entry point handed to `App`. */
+/** Returns the device adapters that the entry point passed to `App`. */
 export function useServices() {
 	return useContext(ServicesContext);
 }

@@ -4,7 +4,7 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useUnsentUploads } from '@/hooks/useUnsentUploads';
 import { hasFailed } from '@/sync/attachments/uploadItems';
 
-/** A save normally reaches the server sooner, and the banner must not flash for each one. */
+/** A save normally reaches the server sooner, and the banner must not appear for each one. */
 const SLOW_PUSH_DELAY_MS = 2000;
 
 function useIsPushSlow(hasPendingWork) {

@@ -1,7 +1,7 @@
 /** Short enough that a press or a frame is not delayed noticeably. */
 const SLICE_DURATION_MS = 16;
 
-/** Resolves once pending events and rendering have had their turn. */
+/** Resolves once pending events and rendering have been processed. */
 export function yieldToEventLoop() {
 	return new Promise((resolve) => setTimeout(resolve));
 }

@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/useBackButton';
 
-// Keeps the focused field above the buttons, which ride on the keyboard.
+// Keeps the focused field above the buttons, which move with the keyboard.
 const KEYBOARD_OFFSET = 150;
 
 function QuestionHeading({ template, form }) {

@@ -26,7 +26,7 @@ export function ConsultationEditor({ patientId, consultationId, appointmentId, o
 	const { haptics } = useServices();
 	const { canEdit } = usePermissions();
 	const patient = useRecord('patient', patientId);
-	const { draftForm, consultation, save } = useConsultationForm({
+	const { draftForm, consultation, saveConsultation } = useConsultationForm({
 		patientId,
 		initialConsultationId: consultationId,
 		appointmentId,
@@ -51,7 +51,7 @@ export function ConsultationEditor({ patientId, consultationId, appointmentId, o
 		<ConsultationLayout
 			patientId={patientId}
 			consultation={consultation}
-			saveFirst={save}
+			saveFirst={saveConsultation}
 			error={draftForm.submitError}
 			// With the opened texts as its base, the server refuses to delete a change that was not read.
 			onDelete={() => deleteConsultation({ ...consultation, ...pick(openedRecord, EDITOR_FIELDS) })}
@@ -61,7 +61,7 @@ export function ConsultationEditor({ patientId, consultationId, appointmentId, o
 						variant="plain"
 						label={t('common.save')}
 						isLoading={draftForm.isSubmitting}
-						onPress={() => save(finishEditing)}
+						onPress={() => saveConsultation(finishEditing)}
 					/>
 				) : null
 			}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-/** What an error boundary shows. `children` are further ways out. */
+/** What an error boundary shows. `children` are further recovery actions. */
 export function CrashState({ onRetry, children }) {
 	const { t } = useTranslation();
 	return (

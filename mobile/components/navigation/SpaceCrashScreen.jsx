@@ -8,7 +8,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 
 /**
  * Replaces a space's screens after a render error, while syncing continues. A relaunch returns to
- * the same space, so retrying cannot be the only way out.
+ * the same space, so retrying cannot be the only action.
  */
 export function SpaceCrashScreen({ retry }) {
 	const { t } = useTranslation();

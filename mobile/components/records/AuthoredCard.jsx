@@ -10,7 +10,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
 import { formatDateTime } from '@/lib/formatDate';
 
-/** The text of `record`, as `children`, between its author and `date` and its last edit. */
+/** The text of `record`, as `children`, under its author and `date`, above its last edit. */
 export function AuthoredCard({ record, date, footer, children }) {
 	const { t } = useTranslation();
 	const now = useServices().clock.now();
