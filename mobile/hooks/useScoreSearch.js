@@ -2,6 +2,7 @@ import { rankSpecialties } from '@curvalis/domain/catalogue/specialties';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/hooks/useSession';
+import { formatSpecialty } from '@/lib/formatTemplate';
 
 const FILTERS = ['all', 'recommended', 'favourites'];
 
@@ -15,7 +16,7 @@ export function useScoreSearch() {
 		...FILTERS.map((value) => ({ value, label: t(`scores.filters.${value}`) })),
 		...rankSpecialties(user?.profession).map((value) => ({
 			value,
-			label: t(`scores.specialties.${value}`),
+			label: formatSpecialty(value),
 		})),
 	];
 

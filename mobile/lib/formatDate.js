@@ -28,6 +28,11 @@ export function formatTime(value) {
 	return format(parseValue(value), 'HH:mm');
 }
 
+/** Returns "8 Jan 2027, 09:42". */
+export function formatFullDateTime(value) {
+	return `${formatDate(value)}, ${formatTime(value)}`;
+}
+
 /** Returns "Today", "Yesterday" or the short date. */
 export function formatRelativeDate(value, now) {
 	const dayCount = differenceInCalendarDays(now, parseValue(value));

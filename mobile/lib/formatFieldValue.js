@@ -1,9 +1,8 @@
 import { ENTITIES } from '@curvalis/domain/entities';
 import { dateSchema } from '@curvalis/domain/schemas/fields';
-import { formatDate, formatTime } from '@/lib/formatDate';
+import { formatDate, formatFullDateTime } from '@/lib/formatDate';
 import { i18n } from '@/lib/i18n';
 
-const formatInstant = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
 const formatCount = (ids) => (ids.length > 0 ? String(ids.length) : '');
 
 function formatItem({ label, options }) {
@@ -14,7 +13,7 @@ function formatItem({ label, options }) {
 /** For the fields whose stored value is not what a user would read. */
 const FORMATTERS = {
 	allergyAcknowledgement: ({ allergies }) => allergies.join(', '),
-	archivedAt: formatInstant,
+	archivedAt: formatFullDateTime,
 	attachmentIds: formatCount,
 	bands: (bands) =>
 		bands
@@ -23,7 +22,7 @@ const FORMATTERS = {
 			)
 			.join('\n'),
 	birthDate: formatDate,
-	date: formatInstant,
+	date: formatFullDateTime,
 	durationMin: (count) => i18n.t('fields.minutes', { count }),
 	endDate: formatDate,
 	evaluationIds: formatCount,
@@ -31,10 +30,10 @@ const FORMATTERS = {
 	items: (items) => items.map(formatItem).join('\n'),
 	kind: (kind) => i18n.t(`fields.kind.${kind}`),
 	practitionerId: (userId, { getMemberName }) => getMemberName(userId),
-	reviewedAt: formatInstant,
+	reviewedAt: formatFullDateTime,
 	sex: (sex) => i18n.t(`patients.sex.${sex}`),
 	side: (side) => i18n.t(`fields.side.${side}`),
-	start: formatInstant,
+	start: formatFullDateTime,
 	startDate: formatDate,
 	status: (status) => i18n.t(`fields.status.${status}`),
 };
@@ -55,6 +54,7 @@ export function formatFieldValue(entity, field, value, context) {
 	const formatValue = isValid && value !== null && FORMATTERS[field];
 	if (formatValue) return formatValue(value, context);
 	// A form's draft holds an instant as a calendar date and a separate time.
-	const isDraftDate = FORMATTERS[field] === formatInstant && dateSchema.safeParse(value).success;
+	const isDraftDate =
+		FORMATTERS[field] === formatFullDateTime && dateSchema.safeParse(value).success;
 	return isDraftDate ? formatDate(value) : formatPlainValue(value);
 }

@@ -1,7 +1,7 @@
 import { getSiteLabel } from '@curvalis/domain/evaluations/site';
 import { formatTotal } from '@curvalis/domain/scoring/formatTotal';
 import { differenceInYears, format, isSameDay } from 'date-fns';
-import { formatDate, formatTime } from '@/lib/formatDate';
+import { formatDate, formatFullDateTime } from '@/lib/formatDate';
 import { formatMeasuredValue } from '@/lib/formatScoreChange';
 import { i18n } from '@/lib/i18n';
 
@@ -26,9 +26,7 @@ export function formatEvaluationTitle(evaluation, template) {
 /** Returns the date of `entry`, with its time if another of `entries` is on the same day. */
 export function formatDistinctDate(entry, entries) {
 	const sharesDay = entries.some((other) => other !== entry && isSameDay(other.date, entry.date));
-	return sharesDay
-		? `${formatDate(entry.date)}, ${formatTime(entry.date)}`
-		: formatDate(entry.date);
+	return sharesDay ? formatFullDateTime(entry.date) : formatDate(entry.date);
 }
 
 /** Returns what a screen reader says for a point: "6 Jan 2027, 16, Moderately severe". */

@@ -34,3 +34,7 @@ export function formatFormError(check, path) {
 	const code = check.getErrorCode(path);
 	return code && getValidationMessage(code);
 }
+
+export function formatItemHelp({ help, type }) {
+	return help ?? (type === 'multi' ? i18n.t('evaluations.item.chooseAll') : null);
+}

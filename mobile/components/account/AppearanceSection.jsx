@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useTheme } from '@/hooks/useTheme';
-
-const APPEARANCES = ['system', 'light', 'dark'];
+import { APPEARANCES, useTheme } from '@/hooks/useTheme';
 
 export function AppearanceSection() {
 	const { t } = useTranslation();

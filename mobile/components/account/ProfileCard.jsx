@@ -6,6 +6,7 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/useSession';
+import { formatProfession } from '@/lib/formatMember';
 
 export function ProfileCard() {
 	const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function ProfileCard() {
 				<Avatar name={user.displayName} size="huge" />
 				<View className="flex-1 gap-0.5">
 					<Text variant="heading">{user.displayName}</Text>
-					{user.profession ? <Text>{t(`accounts.professions.${user.profession}`)}</Text> : null}
+					{user.profession ? <Text>{formatProfession(user)}</Text> : null}
 					<Text variant="secondary">{user.email}</Text>
 				</View>
 			</View>

@@ -7,12 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { useScrollIntoView } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/constants/tones';
+import { formatItemHelp } from '@/lib/formatTemplate';
 
 const NOTE_ICONS = { tint: 'document-text-outline', warning: 'alert-circle' };
 
 function ItemHeading({ item, position, hasError }) {
 	const { t } = useTranslation();
-	const help = item.help ?? (item.type === 'multi' ? t('evaluations.item.chooseAll') : null);
+	const help = formatItemHelp(item);
 	return (
 		<View className="flex-row items-baseline gap-2">
 			{position ? (

@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/useBackButton';
+import { formatItemHelp } from '@/lib/formatTemplate';
 
 // Keeps the focused field above the buttons, which move with the keyboard.
 const KEYBOARD_OFFSET = 150;
@@ -24,7 +25,7 @@ function QuestionHeading({ template, form }) {
 	]
 		.filter(Boolean)
 		.join(' · ');
-	const help = item.help ?? (item.type === 'multi' ? t('evaluations.item.chooseAll') : null);
+	const help = formatItemHelp(item);
 
 	useEffect(() => {
 		AccessibilityInfo.announceForAccessibility(`${position}. ${item.label}`);

@@ -20,7 +20,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
 import { useTemplate } from '@/hooks/useTemplate';
-import { formatDate, formatTime } from '@/lib/formatDate';
+import { formatFullDateTime } from '@/lib/formatDate';
 import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { navigateBack } from '@/lib/navigateBack';
 
@@ -74,7 +74,7 @@ function LoadedEvaluation({ evaluation, patient }) {
 			<View className="px-4 pb-2">
 				<RecordHeading title={title} patientId={patient.id} titleClassName="text-2xl" />
 				<Text variant="secondary">
-					{`${formatDate(date)}, ${formatTime(date)} · ${getMemberName(authorId)}`}
+					{`${formatFullDateTime(date)} · ${getMemberName(authorId)}`}
 					{template?.familyId
 						? ` · ${t('templates.version', { version: template.version })}`
 						: null}

@@ -7,7 +7,7 @@ import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useIsOnDevice } from '@/hooks/useIsOnDevice';
 import { useMemberName } from '@/hooks/useMemberName';
 import { useTemplate } from '@/hooks/useTemplate';
-import { formatDate, formatTime } from '@/lib/formatDate';
+import { formatDate, formatFullDateTime } from '@/lib/formatDate';
 import { formatExcerpt } from '@/lib/formatExcerpt';
 import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { formatTreatmentDetails, formatTreatmentTitle } from '@/lib/formatTreatment';
@@ -44,7 +44,7 @@ function EvaluationSummary({ record }) {
 	return (
 		<Summary
 			title={formatEvaluationTitle(record, template)}
-			details={[`${formatDate(date)}, ${formatTime(date)}`]}
+			details={[formatFullDateTime(date)]}
 			trailing={hasValue ? <ScoreValue size="small" template={template} total={total} /> : null}
 		/>
 	);

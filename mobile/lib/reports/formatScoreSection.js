@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from '@/lib/formatDate';
+import { formatFullDateTime } from '@/lib/formatDate';
 import { formatEvaluationTitle } from '@/lib/formatSeries';
 import { i18n } from '@/lib/i18n';
 import { formatAnswerTable } from '@/lib/reports/formatAnswerTable';
@@ -67,7 +67,7 @@ function formatFootnote({ results, curves }) {
 function formatByline({ evaluation }, { hasVersions, getMemberName }) {
 	const { date, authorId, templateVersion } = evaluation;
 	const parts = [
-		`${formatDate(date)}, ${formatTime(date)}`,
+		formatFullDateTime(date),
 		getMemberName(authorId),
 		hasVersions && i18n.t('reports.letter.version', { version: templateVersion }),
 	];
