@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createSpace, signInUser } from '../support/apiUsers.js';
+import { pullAll, pushRecord } from '../support/changes.js';
 import { buildPatient } from '../support/factories.js';
 import { createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
+import { buildPdfBytes } from '../support/sampleFiles.js';
 import { fillField, pressButton, pressControl } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createUniqueEmail } from '../support/apiUsers.js';
-import { buildNote } from '../support/factories.js';
+import { createUniqueEmail, signInUser } from '../support/apiUsers.js';
+import { pushRecord } from '../support/changes.js';
+import { buildNote, buildTreatment } from '../support/factories.js';
 import { createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../support/screenActions.js';
