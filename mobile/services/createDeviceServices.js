@@ -25,7 +25,7 @@ import { temporaryFiles } from '@/services/temporaryFiles';
 import { transferAdapter } from '@/services/transferAdapter';
 
 /** Returns the adapters through which the app reaches the device and the server at `apiUrl`. */
-export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}) {
+export function createDeviceServices({ apiUrl }) {
 	if (!apiUrl) {
 		throw new Error('apiUrl is missing: set EXPO_PUBLIC_API_URL when building the app');
 	}
