@@ -17,7 +17,8 @@ function openOutcome({ patientId, consultationId, evaluationId, ...checkIn }) {
 	}
 	router.replace(`/patient/${patientId}`, { withAnchor: true });
 	if (consultationId) {
-		router.push({ pathname: '/consultation', params: { patientId, consultationId } });
+		const params = { patientId, consultationId, mode: 'edit' };
+		router.push({ pathname: '/consultation', params });
 	}
 	if (evaluationId) {
 		openEvaluation(evaluationId);

@@ -1,4 +1,4 @@
-import { ENTITIES } from '@curvalis/domain/entities';
+import { ENTITIES, FREE_TEXT_FIELDS } from '@curvalis/domain/entities';
 import { formatAnswer } from '@curvalis/domain/scoring/formatAnswer';
 import { formatTotal, formatTotalSuffix } from '@curvalis/domain/scoring/formatTotal';
 import { readAnswer } from '@curvalis/domain/scoring/readAnswer';
@@ -11,6 +11,7 @@ import { en } from '@/locales/en';
 
 /** In display order. A field without a label, such as an id, is never shown. */
 const DISPLAYED_FIELDS = Object.keys(en.fields.labels);
+const UNLABELLED_FIELDS = [...FREE_TEXT_FIELDS, 'message'];
 
 /** Returns the user's name for a field or a field group, such as "Birth date" or "Prescription". */
 export function getFieldLabel(field) {
@@ -77,9 +78,10 @@ export function listFieldRows(entity, values, context) {
 	);
 }
 
-/** Returns the filled `rows` as plain text. A single row needs no label. */
+/** Returns the filled `rows` as plain text. A single free text needs no label. */
 export function formatFieldRows(rows, separator = '\n') {
 	const filledRows = rows.filter(({ text }) => text !== '');
-	if (filledRows.length === 1) return filledRows[0].text;
+	if (filledRows.length === 1 && UNLABELLED_FIELDS.includes(filledRows[0].key))
+		return filledRows[0].text;
 	return filledRows.map(({ label, text }) => `${label}: ${text}`).join(separator);
 }

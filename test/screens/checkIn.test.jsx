@@ -199,7 +199,7 @@ describe('leaving', () => {
 		expect(await screen.findByText('1 of 2 answered')).toBeOnTheScreen();
 	});
 
-	test('returns from the result to the consultation, which links it', async () => {
+	test('returns from the result to the consultation’s editor, which links it', async () => {
 		const values = buildConsultation({ patientId: patient.id });
 		const consultation = await pushRecord(owner, space, 'consultation', values);
 		await startCheckIn({ consultationId: consultation.id });
@@ -209,7 +209,7 @@ describe('leaving', () => {
 		await screen.findByTestId('score-total');
 		await pressButton('Back');
 
-		expect(await screen.findByText('Follow-up')).toBeOnTheScreen();
+		expect(await screen.findByDisplayValue('Follow-up')).toBeOnTheScreen();
 		await waitFor(async () => {
 			expect((await pullAll(owner)).records.consultation[0].evaluationIds).toHaveLength(1);
 		});

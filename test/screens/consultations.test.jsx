@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { formatDate, formatTime } from '@/lib/formatDate';
 import { buildDelete, buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
 import { buildConsultation, buildEvaluation } from '../support/factories.js';
@@ -63,6 +63,18 @@ describe('a new consultation', () => {
 		await pressControl('tab', 'Timeline');
 
 		expect(await screen.findByText('Consultation · Knee pain')).toBeOnTheScreen();
+	});
+
+	test('keeps its text while a treatment is added, and then lists that treatment', async () => {
+		const { services } = await typeNewConsultation();
+		await act(async () => services.network.setOnline(false));
+
+		await pressButton('Add a treatment');
+		await fillField('Drug', 'Paracetamol');
+		await pressButton('Save');
+
+		expect(await screen.findByDisplayValue('No swelling.')).toBeOnTheScreen();
+		expect(screen.getByRole('button', { name: /Paracetamol/ })).toBeOnTheScreen();
 	});
 
 	test('becomes the last consultation date in the patient list', async () => {

@@ -3,7 +3,8 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { changeAccess } from '../support/apiUsers.js';
 import { savePhoto, uploadPhoto } from '../support/attachments.js';
 import { readAuditEvents } from '../support/audit.js';
-import { pullAll } from '../support/changes.js';
+import { pullAll, pushRecord } from '../support/changes.js';
+import { buildTreatment } from '../support/factories.js';
 import { createMember } from '../support/practice.js';
 import { readReportText } from '../support/readReportText.js';
 import { renderApp } from '../support/renderApp.jsx';
@@ -210,19 +211,33 @@ test('leaving with a covering message asks first', async () => {
 	expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('a covering message continues from Sync after a restart', async () => {
-	const { services, unmount } = await renderApp({
-		server,
-		user: owner,
-		space,
-		location: getReportLocation(),
+describe('the draft of a report', () => {
+	async function typeMessageAndQuit() {
+		const location = getReportLocation();
+		const { services, unmount } = await renderApp({ server, user: owner, space, location });
+		await fillField('Covering message (optional)', 'Dear Dr Okafor,');
+		await unmount();
+		return services;
+	}
+
+	test('continues from Sync after a restart', async () => {
+		const services = await typeMessageAndQuit();
+		await renderApp({ server, services, location: '/sync' });
+
+		await pressButton(/Dear Dr Okafor/);
+		await pressButton('Continue editing');
+
+		expect(await screen.findByDisplayValue('Dear Dr Okafor,')).toBeOnTheScreen();
 	});
-	await fillField('Covering message (optional)', 'Dear Dr Okafor,');
-	await unmount();
-	await renderApp({ server, services, location: '/sync' });
 
-	await pressButton(/Dear Dr Okafor/);
-	await pressButton('Continue editing');
+	test('selects a treatment that was started after it', async () => {
+		const services = await typeMessageAndQuit();
+		const values = buildTreatment({ patientId: patient.id, drugName: 'Naproxen' });
+		await pushRecord(owner, space, 'treatment', values);
 
-	expect(await screen.findByDisplayValue('Dear Dr Okafor,')).toBeOnTheScreen();
+		await renderApp({ server, user: owner, space, services, location: getReportLocation() });
+
+		await screen.findByText('Draft restored');
+		expect(screen.getByRole('checkbox', { name: /Naproxen/ })).toBeChecked();
+	});
 });

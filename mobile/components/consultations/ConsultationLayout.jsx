@@ -5,6 +5,7 @@ import { ConflictNotice } from '@/components/conflicts/ConflictMarks';
 import { ConsultationScores } from '@/components/consultations/ConsultationScores';
 import { ConsultationAttachments } from '@/components/documents/ConsultationAttachments';
 import { AllergyBanner } from '@/components/patients/AllergyBanner';
+import { ActiveTreatments } from '@/components/treatments/ActiveTreatments';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -12,10 +13,12 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { formatIsoDate } from '@/lib/formatDate';
 import { openHistory } from '@/lib/openHistory';
 
 /**
@@ -38,6 +41,9 @@ export function ConsultationLayout({
 	const patientLabel = usePatientLabel(patientId);
 	const getSyncMarks = useSyncMarks(patientId);
 	const { conflict } = getSyncMarks(consultation?.id);
+	const currentDate = useCurrentDate();
+	// Under an earlier consultation, today's treatments would read as those of that day.
+	const isToday = !consultation || formatIsoDate(consultation.date) === currentDate;
 
 	/** Opens `pathname` with the ids of the patient and of the saved consultation. */
 	function saveAndOpen(pathname) {
@@ -89,6 +95,7 @@ export function ConsultationLayout({
 							attachmentIds={consultation?.attachmentIds}
 							onAdd={() => saveAndOpen('/attachment-form')}
 						/>
+						{isToday ? <ActiveTreatments patientId={patientId} hasAddRow /> : null}
 					</>
 				) : null}
 			</ScrollBody>

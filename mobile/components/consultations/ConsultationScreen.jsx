@@ -6,11 +6,11 @@ import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { useRecord } from '@/hooks/useRecord';
 
 /** Starts a consultation, or shows `consultationId`. An edit that has a draft resumes at once. */
-export function ConsultationScreen({ patientId, consultationId, appointmentId }) {
+export function ConsultationScreen({ patientId, consultationId, appointmentId, opensEditor }) {
 	const isLoaded = useIsLoaded('consultation');
 	const consultation = useRecord('consultation', consultationId);
 	const { draft } = useDraft({ entity: 'consultation', patientId, key: consultationId });
-	const [isEditing, setIsEditing] = useState(!consultationId || draft !== null);
+	const [isEditing, setIsEditing] = useState(opensEditor || !consultationId || draft !== null);
 	// The editor would treat a record that has not loaded yet as deleted.
 	const isLoading = Boolean(consultationId) && !consultation && !isLoaded;
 

@@ -11,30 +11,17 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useTreatments } from '@/hooks/useTreatments';
 import { openTreatment } from '@/lib/openTreatment';
 
-function EmptyRow({ patientId }) {
+/** The row that adds a treatment shows while there is none, or always with `hasAddRow`. */
+export function ActiveTreatments({ patientId, hasAddRow = false }) {
 	const { t } = useTranslation();
-	const { canEdit } = usePermissions();
-	if (!canEdit('treatments'))
-		return <Text className="px-3.5 py-3">{t('treatments.summary.none')}</Text>;
-	return (
-		<ListRow
-			icon="add"
-			tone="tint"
-			title={t('treatments.summary.add')}
-			onPress={() => openTreatment(patientId)}
-		/>
-	);
-}
-
-/** The Summary's section. */
-export function ActiveTreatments({ patientId }) {
-	const { t } = useTranslation();
-	const { canView } = usePermissions();
+	const { canView, canEdit } = usePermissions();
 	const isLoaded = useIsLoaded('treatment');
 	const { active } = useTreatments(patientId);
 	const title = t('treatments.summary.title');
 	if (!canView('treatments')) return <NotSharedSection title={title} />;
 
+	const canAdd = canEdit('treatments');
+	const isEmpty = active.length === 0;
 	return (
 		<Section title={title}>
 			{isLoaded ? (
@@ -42,7 +29,17 @@ export function ActiveTreatments({ patientId }) {
 					{active.map((treatment) => (
 						<TreatmentRow key={treatment.id} treatment={treatment} />
 					))}
-					{active.length === 0 ? <EmptyRow patientId={patientId} /> : null}
+					{canAdd && (isEmpty || hasAddRow) ? (
+						<ListRow
+							icon="add-circle-outline"
+							tone="tint"
+							title={t('treatments.summary.add')}
+							onPress={() => openTreatment(patientId)}
+						/>
+					) : null}
+					{!canAdd && isEmpty ? (
+						<Text className="px-3.5 py-3">{t('treatments.summary.none')}</Text>
+					) : null}
 				</GroupedCard>
 			) : (
 				<SkeletonList rowCount={2} />

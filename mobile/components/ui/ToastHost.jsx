@@ -8,8 +8,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCheckIn } from '@/hooks/useCheckIn';
 import { useLockState } from '@/hooks/useLockState';
 
-function ToastContent({ icon, message }) {
-	useAnnouncement(message);
+function ToastContent({ icon, message, isVisible }) {
+	useAnnouncement(isVisible && message);
 	return (
 		<View
 			role="alert"
@@ -24,8 +24,11 @@ function ToastContent({ icon, message }) {
 }
 
 const TOAST_RENDERERS = {
-	success: ({ text1 }) => (text1 ? <ToastContent icon="checkmark-circle" message={text1} /> : null),
-	error: ({ text1 }) => <ToastContent icon="alert-circle" message={text1} />,
+	success: ({ text1, isVisible }) =>
+		text1 ? <ToastContent icon="checkmark-circle" message={text1} isVisible={isVisible} /> : null,
+	error: ({ text1, isVisible }) => (
+		<ToastContent icon="alert-circle" message={text1} isVisible={isVisible} />
+	),
 };
 
 export function ToastHost() {

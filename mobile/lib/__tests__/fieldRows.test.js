@@ -56,5 +56,5 @@ test('incomplete answers give no result', () => {
 });
 
 test('an invalid value is shown as it was entered', () => {
-	expect(listLines('patient', { birthDate: '14/03/19' })).toEqual(['14/03/19']);
+	expect(listLines('patient', { birthDate: '14/03/19' })).toEqual(['Birth date: 14/03/19']);
 });
