@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { InvitationCard } from '@/components/invitations/InvitationCard';
 import { OwnershipOfferCard } from '@/components/invitations/OwnershipOfferCard';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, UnloadedState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useReceivedInvitations } from '@/hooks/useReceivedInvitations';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSession } from '@/hooks/useSession';
@@ -18,7 +17,7 @@ function InvitationList() {
 		useReceivedInvitations();
 
 	if (!isLoaded) {
-		return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList rowCount={2} />;
+		return <UnloadedState error={error} onRetry={refetch} rowCount={2} />;
 	}
 
 	return (

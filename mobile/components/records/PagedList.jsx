@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, UnloadedState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Spinner } from '@/components/ui/Spinner';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useIsConnected } from '@/hooks/useIsConnected';
@@ -46,7 +45,7 @@ export function PagedList({ pages, header, footer, emptyState, offlineTitle, ...
 				/>
 			);
 		}
-		return error ? <ErrorState error={error} onRetry={pages.reload} /> : <SkeletonList />;
+		return <UnloadedState error={error} onRetry={pages.reload} />;
 	}
 
 	return (

@@ -1,16 +1,16 @@
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
-import { ErrorState } from '@/components/ui/EmptyState';
+import { UnloadedState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useIsConnected } from '@/hooks/useIsConnected';
 
 function ListBody({ list, offlineTitle, children }) {
 	const isConnected = useIsConnected();
-	if (!list.items && list.error) return <ErrorState error={list.error} onRetry={list.reload} />;
-	if (!list.items) return <SkeletonList rowCount={2} />;
+	if (!list.items) {
+		return <UnloadedState error={list.error} onRetry={list.reload} rowCount={2} />;
+	}
 	return (
 		<>
 			{isConnected ? <ErrorNotice error={list.error} /> : <OfflineNotice title={offlineTitle} />}

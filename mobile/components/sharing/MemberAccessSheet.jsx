@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { MemberAccessForm } from '@/components/sharing/MemberAccessForm';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, UnloadedState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useMembers } from '@/hooks/useMembers';
 
 export function MemberAccessSheet({ space, userId }) {
@@ -28,7 +27,7 @@ export function MemberAccessSheet({ space, userId }) {
 				/>
 			);
 		}
-		return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList rowCount={7} />;
+		return <UnloadedState error={error} onRetry={refetch} rowCount={7} />;
 	}
 
 	return (

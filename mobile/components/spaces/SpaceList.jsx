@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { RoleBadge } from '@/components/spaces/RoleBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { GroupedCard } from '@/components/ui/Card';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, UnloadedState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useClient } from '@/hooks/useClient';
 import { useSpaces } from '@/hooks/useSpaces';
@@ -45,11 +44,7 @@ export function SpaceList({ onCreate }) {
 
 	if (!isLoaded) {
 		const loadError = isOnline ? error : { code: 'network_error' };
-		return loadError ? (
-			<ErrorState error={loadError} onRetry={syncNow} />
-		) : (
-			<SkeletonList rowCount={2} />
-		);
+		return <UnloadedState error={loadError} onRetry={syncNow} rowCount={2} />;
 	}
 	if (spaces.length === 0) {
 		return (

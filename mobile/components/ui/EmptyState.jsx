@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { getErrorMessage } from '@/lib/errorMessages';
 
@@ -33,6 +34,15 @@ export function ErrorState({ error, onRetry }) {
 			actionLabel={t('common.retry')}
 			onAction={onRetry}
 		/>
+	);
+}
+
+/** Replaces data that has not loaded: a skeleton, or the `error` of the last attempt. */
+export function UnloadedState({ error, onRetry, rowCount }) {
+	return error ? (
+		<ErrorState error={error} onRetry={onRetry} />
+	) : (
+		<SkeletonList rowCount={rowCount} />
 	);
 }
 
