@@ -36,7 +36,7 @@ function buildGroups(templates, { filter, profession, favouriteIds, recentIds, p
 				{ key: 'patient', templates: selectFamilies(templates, patientScoreIds) },
 				{ key: 'recent', templates: selectFamilies(templates, otherRecentIds) },
 				{ key: 'custom', templates: sortTemplates(templates.filter(({ spaceId }) => spaceId)) },
-				...groupBySpecialty(templates, SPECIALTIES),
+				...groupBySpecialty(templates, rankSpecialties(profession)),
 			];
 		}
 		case 'recommended':

@@ -23,6 +23,13 @@ test("puts the patient's scores first, then the other recent ones", () => {
 	expect(groups.slice(0, 2)).toEqual(['patient: phq', 'recent: tug dass']);
 });
 
+test("starts the whole catalogue with the profession's specialties", () => {
+	expect(describeGroups({ profession: 'physiotherapist' })).toEqual([
+		'rehabilitation: tug',
+		'psychiatry: dass phq',
+	]);
+});
+
 test("starts the recommended templates with the profession's specialties", () => {
 	expect(describeGroups({ filter: 'recommended', profession: 'physiotherapist' })).toEqual([
 		'rehabilitation: tug',
