@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { navigateBack } from '@/lib/navigateBack';
 import { showErrorToast } from '@/lib/toast';
 
@@ -14,16 +14,11 @@ import { showErrorToast } from '@/lib/toast';
 export function useDiscardGuard(isDirty, { onDiscard, canKeepDraft = false } = {}) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const confirm = useConfirm();
+	const confirmDiscard = useConfirmDiscard();
 	const isExitAllowedRef = useRef(false);
 
-	async function confirmDiscard(action) {
-		const isConfirmed = await confirm({
-			title: t('common.discard.title'),
-			message: t('common.discard.message'),
-			confirmLabel: t('common.discard.confirm'),
-			cancelLabel: t('common.discard.cancel'),
-			isDestructive: true,
+	async function confirmExit(action) {
+		const isConfirmed = await confirmDiscard({
 			alternativeLabel: t('common.discard.keepDraft'),
 			onAlternative: canKeepDraft ? () => navigation.dispatch(action) : undefined,
 		});
@@ -34,7 +29,7 @@ export function useDiscardGuard(isDirty, { onDiscard, canKeepDraft = false } = {
 
 	usePreventRemove(isDirty, ({ data }) => {
 		if (isExitAllowedRef.current) navigation.dispatch(data.action);
-		else confirmDiscard(data.action).catch(showErrorToast);
+		else confirmExit(data.action).catch(showErrorToast);
 	});
 
 	return function leaveForm(navigate = navigateBack) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { NoteDetails } from '@/components/notes/NoteDetails';
 import { MissingPatient } from '@/components/patients/MissingPatient';
-import { EmptyState, NotSharedState } from '@/components/ui/EmptyState';
+import { MissingRecord } from '@/components/records/MissingRecord';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
@@ -10,13 +10,12 @@ import { usePermissions } from '@/hooks/usePermissions';
 
 function MissingNote({ noteId }) {
 	const { t } = useTranslation();
-	const { canView } = usePermissions();
-	if (!canView('notes')) return <NotSharedState />;
 	const textKey = noteId ? 'notFound' : 'cannotAdd';
+
 	return (
-		<EmptyState
+		<MissingRecord
+			entity="note"
 			icon={noteId ? 'reader-outline' : 'lock-closed-outline'}
-			tone="neutral"
 			title={t(`notes.${textKey}.title`)}
 			message={t(`notes.${textKey}.message`)}
 		/>
@@ -30,6 +29,16 @@ export function NoteReader({ patientId, noteId, onEdit }) {
 	const patientLabel = usePatientLabel(patientId);
 	const note = usePatientRecords('note', patientId).find(({ id }) => id === noteId);
 
+	function renderBody() {
+		if (!patientLabel) return <MissingPatient />;
+		if (!note) return <MissingNote noteId={noteId} />;
+		return (
+			<ScrollBody className="pt-1">
+				<NoteDetails note={note} />
+			</ScrollBody>
+		);
+	}
+
 	return (
 		<Sheet
 			title={t('notes.title')}
@@ -37,13 +46,7 @@ export function NoteReader({ patientId, noteId, onEdit }) {
 			saveLabel={t('common.edit')}
 			onSave={note && canEdit('notes') ? onEdit : undefined}
 		>
-			{patientLabel ? (
-				<ScrollBody className="pt-1">
-					{note ? <NoteDetails note={note} /> : <MissingNote noteId={noteId} />}
-				</ScrollBody>
-			) : (
-				<MissingPatient />
-			)}
+			{renderBody()}
 		</Sheet>
 	);
 }

@@ -1,8 +1,8 @@
-import { MAX_SPACE_NAME_LENGTH, spaceSchema } from '@curvalis/domain/schemas/space';
+import { spaceSchema } from '@curvalis/domain/schemas/space';
 import { useTranslation } from 'react-i18next';
 import { renameSpace } from '@/api/spacesApi';
+import { SpaceNameField } from '@/components/spaces/SpaceNameField';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
-import { FormField } from '@/components/ui/FormField';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -35,16 +35,7 @@ export function RenameSpaceForm({ space }) {
 		>
 			<ScrollBody>
 				{submitError ? null : <OfflineNotice title={t('sharing.connectionNeeded')} />}
-				<FormField
-					autoFocus
-					control={control}
-					name="name"
-					label={t('spaces.form.name')}
-					maxLength={MAX_SPACE_NAME_LENGTH}
-					autoCapitalize="words"
-					returnKeyType="done"
-					onSubmitEditing={submit}
-				/>
+				<SpaceNameField control={control} onSubmitEditing={submit} />
 			</ScrollBody>
 		</Sheet>
 	);

@@ -1,8 +1,8 @@
-import { MAX_SPACE_NAME_LENGTH, spaceSchema } from '@curvalis/domain/schemas/space';
+import { spaceSchema } from '@curvalis/domain/schemas/space';
 import { useTranslation } from 'react-i18next';
 import { createSpace } from '@/api/spacesApi';
+import { SpaceNameField } from '@/components/spaces/SpaceNameField';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
-import { FormField } from '@/components/ui/FormField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
@@ -64,16 +64,10 @@ export function SpaceForm() {
 		>
 			<ScrollBody>
 				<SpaceFormNotice error={submitError} />
-				<FormField
-					autoFocus
+				<SpaceNameField
 					control={control}
-					name="name"
-					label={t('spaces.form.name')}
 					placeholder={t('spaces.form.namePlaceholder')}
 					hint={t('spaces.form.nameHint')}
-					maxLength={MAX_SPACE_NAME_LENGTH}
-					autoCapitalize="words"
-					returnKeyType="done"
 					onSubmitEditing={submit}
 				/>
 			</ScrollBody>

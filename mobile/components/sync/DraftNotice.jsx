@@ -4,23 +4,16 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 
 /** Says that the draft of `draftForm` (from `useDraftForm`) was restored or cannot be stored. */
 export function DraftNotice({ draftForm }) {
 	const { t } = useTranslation();
-	const confirm = useConfirm();
+	const confirmDiscard = useConfirmDiscard();
 	const { draftError, isRestored, isDirty, resetForm } = draftForm;
 
 	async function confirmReset() {
-		const isConfirmed = await confirm({
-			title: t('common.discard.title'),
-			message: t('common.discard.message'),
-			confirmLabel: t('common.discard.confirm'),
-			cancelLabel: t('common.discard.cancel'),
-			isDestructive: true,
-		});
-		if (isConfirmed) resetForm();
+		if (await confirmDiscard()) resetForm();
 	}
 
 	if (draftError) return <Notice role="alert" tone="warning" title={t('common.draft.failed')} />;
