@@ -29,7 +29,7 @@ export function useFileSelection({ patientId, consultationId, interruptedSource,
 		const shouldOpenSettings = await confirm({
 			title: t('documents.cameraDenied.title'),
 			message: t('documents.cameraDenied.message'),
-			confirmLabel: t('documents.cameraDenied.action'),
+			confirmLabel: t('common.openSettings'),
 		});
 		if (shouldOpenSettings) await services.openAppSettings();
 		return null;

@@ -15,7 +15,7 @@ export function useStartCheckIn({ template, side, site, consultationId }, patien
 		const isConfirmed = await confirm({
 			title: t('checkIn.needsPasscode.title'),
 			message: t('checkIn.needsPasscode.message'),
-			confirmLabel: t('checkIn.needsPasscode.action'),
+			confirmLabel: t('common.openSettings'),
 		});
 		if (isConfirmed) await openAppSettings();
 	}

@@ -17,7 +17,7 @@ export function formatSeriesTitle({ template, label, side, site }) {
 export function formatEvaluationTitle(evaluation, template) {
 	return formatSeriesTitle({
 		template,
-		label: !template && i18n.t('evaluations.title'),
+		label: !template && i18n.t('fields.entities.evaluation'),
 		side: evaluation.side,
 		site: getSiteLabel(evaluation, template),
 	});

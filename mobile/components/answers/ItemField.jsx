@@ -30,7 +30,7 @@ function ItemHeading({ item, position, hasError }) {
 				</Text>
 				{help ? <Text variant="secondary">{help}</Text> : null}
 			</View>
-			{item.required ? null : <Text variant="secondary">{t('evaluations.item.optional')}</Text>}
+			{item.required ? null : <Text variant="secondary">{t('common.optional')}</Text>}
 		</View>
 	);
 }

@@ -87,7 +87,7 @@ export function AppointmentDialog({ appointmentId, canOpenRecord = false, onClos
 				{canEdit('calendar') ? (
 					<ListRow
 						icon="create-outline"
-						title={t('calendar.actions.edit')}
+						title={t('calendar.form.editTitle')}
 						onPress={() => openRoute('/appointment-form', { appointmentId })}
 					/>
 				) : null}

@@ -50,7 +50,7 @@ export function AppointmentFields({ form, freeTimes, overlapWarning }) {
 		<>
 			<DateTimeFields
 				control={control}
-				dateLabel={t('calendar.form.date')}
+				dateLabel={t('fields.labels.date')}
 				timeLabel={t('calendar.form.time')}
 			/>
 			{overlapWarning ? (
@@ -61,19 +61,19 @@ export function AppointmentFields({ form, freeTimes, overlapWarning }) {
 				control={control}
 				name="durationMin"
 				as={DurationField}
-				label={t('calendar.form.duration')}
+				label={t('fields.labels.durationMin')}
 			/>
 			<FormField
 				control={control}
 				name="practitionerId"
 				as={PractitionerField}
-				label={t('calendar.form.practitioner')}
+				label={t('fields.labels.practitionerId')}
 			/>
 			<FormField
 				control={control}
 				name="note"
 				multiline
-				label={t('calendar.form.note')}
+				label={t('fields.labels.note')}
 				placeholder={t('calendar.form.notePlaceholder')}
 				hint={t('calendar.form.noteHint')}
 				inputClassName="min-h-20"

@@ -129,7 +129,7 @@ export function AppointmentForm({ openedAppointment, initialPatientId, calendarD
 				) : null}
 				{initialPatientId ? null : (
 					<PickerField
-						label={t('calendar.form.patient')}
+						label={t('common.patient')}
 						valueLabel={formatPatientName(patient)}
 						icon="search"
 						onPress={() => setIsPickerOpen(true)}

@@ -16,7 +16,7 @@ export function DurationField({ label, value, onChange, ...inputProps }) {
 			value: minutes,
 			label: formatDuration(Number(minutes)),
 		})),
-		{ value: OTHER, label: t('calendar.form.otherDuration') },
+		{ value: OTHER, label: t('common.otherOption') },
 	];
 
 	function selectOption(option) {

@@ -25,7 +25,7 @@ function NoSeriesState({ patientId }) {
 			icon="analytics-outline"
 			title={t('charts.empty.title')}
 			message={t(canRunScore ? 'charts.empty.message' : 'charts.empty.readOnlyMessage')}
-			actionLabel={t('charts.runScore')}
+			actionLabel={t('scores.pickerTitle')}
 			onAction={canRunScore ? openScorePicker : undefined}
 		/>
 	);

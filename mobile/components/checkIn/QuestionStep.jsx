@@ -21,7 +21,7 @@ function QuestionHeading({ template, form }) {
 	const position = [
 		t('checkIn.position', { position: index + 1, itemCount }),
 		side && t(`checkIn.side.${side}`),
-		!item.required && t('evaluations.item.optional'),
+		!item.required && t('common.optional'),
 	]
 		.filter(Boolean)
 		.join(' · ');

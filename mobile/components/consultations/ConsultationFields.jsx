@@ -13,7 +13,7 @@ export function ConsultationFields({ form, isReadOnly }) {
 			{isReadOnly ? null : (
 				<DateTimeFields
 					control={control}
-					dateLabel={t('consultations.date')}
+					dateLabel={t('fields.labels.date')}
 					timeLabel={t('consultations.time')}
 					maxDate={currentDate}
 				/>
@@ -21,7 +21,7 @@ export function ConsultationFields({ form, isReadOnly }) {
 			<FormField
 				control={control}
 				name="reason"
-				label={t('consultations.reason')}
+				label={t('fields.labels.reason')}
 				placeholder={t('consultations.reasonPlaceholder')}
 				readOnly={isReadOnly}
 				returnKeyType="next"
@@ -31,7 +31,7 @@ export function ConsultationFields({ form, isReadOnly }) {
 			<FormField
 				control={control}
 				name="note"
-				label={t('consultations.note')}
+				label={t('fields.labels.note')}
 				placeholder={t('consultations.notePlaceholder')}
 				readOnly={isReadOnly}
 				multiline

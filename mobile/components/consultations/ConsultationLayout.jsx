@@ -69,7 +69,7 @@ export function ConsultationLayout({
 	return (
 		<Screen>
 			<ScreenHeader
-				title={t('consultations.title')}
+				title={t('fields.entities.consultation')}
 				subtitle={patientLabel}
 				action={
 					<View className="flex-row items-center gap-2 pr-2">

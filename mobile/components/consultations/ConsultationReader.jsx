@@ -65,7 +65,7 @@ export function ConsultationReader({ patientId, consultationId, onEdit }) {
 	if (!patientLabel || !consultation) {
 		return (
 			<Screen>
-				<ScreenHeader title={t('consultations.title')} subtitle={patientLabel} />
+				<ScreenHeader title={t('fields.entities.consultation')} subtitle={patientLabel} />
 				{patientLabel ? (
 					<MissingConsultation consultationId={consultationId} />
 				) : (

@@ -6,7 +6,7 @@ export function TitleField(props) {
 	return (
 		<FormField
 			name="title"
-			label={t('documents.form.titleLabel')}
+			label={t('fields.labels.title')}
 			placeholder={t('documents.form.titlePlaceholder')}
 			autoComplete="off"
 			returnKeyType="done"

@@ -29,11 +29,15 @@ function DateRow({ day, minDate, onChange }) {
 		<>
 			<ListRow
 				icon="calendar-outline"
-				title={t('evaluations.date')}
+				title={t('fields.labels.date')}
 				value={formatRelativeDate(day, parseISO(currentDate))}
 				onPress={openCalendar}
 			/>
-			<BottomDialog title={t('evaluations.date')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+			<BottomDialog
+				title={t('fields.labels.date')}
+				isOpen={isOpen}
+				onClose={() => setIsOpen(false)}
+			>
 				<MonthCalendar value={day} minDate={minDate} maxDate={currentDate} onChange={selectDay} />
 			</BottomDialog>
 		</>
@@ -49,7 +53,7 @@ export function DetailFields({ patient, day, onChangeDay, onChoosePatient, onSta
 			{onChoosePatient ? (
 				<ListRow
 					icon="person-outline"
-					title={t('evaluations.form.patient')}
+					title={t('common.patient')}
 					value={patient ? formatPatientName(patient) : t('evaluations.form.choosePatient')}
 					onPress={onChoosePatient}
 				/>

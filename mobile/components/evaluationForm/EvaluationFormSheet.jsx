@@ -45,7 +45,7 @@ export function EvaluationFormSheet({ evaluationId, side, site, consultationId, 
 			return (
 				<ReadOnlyState
 					title={t('evaluations.form.readOnlyTitle')}
-					message={t('evaluations.form.readOnlyMessage')}
+					message={t('common.readOnlyMessage')}
 				/>
 			);
 		}
@@ -62,7 +62,7 @@ export function EvaluationFormSheet({ evaluationId, side, site, consultationId, 
 	if (unavailableState) {
 		return (
 			<Sheet
-				title={template ? formatSeriesTitle({ template }) : t('evaluations.title')}
+				title={template ? formatSeriesTitle({ template }) : t('fields.entities.evaluation')}
 				subtitle={patient && formatPatientLabel(patient)}
 			>
 				{unavailableState}

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
 export function SideField({ ref, side, hasError, onChange }) {
 	const { t } = useTranslation();
-	const label = t('evaluations.side.label');
+	const label = t('fields.labels.side');
 	return (
 		<Field ref={ref} error={hasError ? t('evaluations.errors.side') : undefined} className="mt-0">
 			<Card className={hasError ? 'border border-destructive' : undefined}>
@@ -17,7 +17,7 @@ export function SideField({ ref, side, hasError, onChange }) {
 					trailing={
 						<SegmentedControl
 							label={label}
-							options={SIDES.map((value) => ({ value, label: t(`evaluations.side.${value}`) }))}
+							options={SIDES.map((value) => ({ value, label: t(`fields.side.${value}`) }))}
 							value={side}
 							onChange={onChange}
 							className="-my-2 min-w-36"

@@ -28,7 +28,7 @@ function AnswerRow({ label, text, points }) {
 export function AnswersSection({ template, answers }) {
 	const { t } = useTranslation();
 	return (
-		<Section title={t('evaluations.result.answers')}>
+		<Section title={t('fields.labels.answers')}>
 			<GroupedCard>
 				{template.items.map((item) => (
 					<AnswerRow

@@ -63,7 +63,7 @@ function LoadedEvaluation({ evaluation, patient }) {
 						<Button
 							variant="plain"
 							icon="document-text-outline"
-							label={t('reports.title')}
+							label={t('fields.entities.report')}
 							onPress={openReport}
 							className="gap-1"
 						/>

@@ -28,7 +28,12 @@ function NoScoresSection({ patientId }) {
 					subtitle={t('charts.latest.emptyMessage')}
 				/>
 				{canEdit('evaluations') ? (
-					<ListRow title={t('charts.runScore')} tone="tint" hasChevron onPress={openScorePicker} />
+					<ListRow
+						title={t('scores.pickerTitle')}
+						tone="tint"
+						hasChevron
+						onPress={openScorePicker}
+					/>
 				) : null}
 			</GroupedCard>
 		</Section>

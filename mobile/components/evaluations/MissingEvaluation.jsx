@@ -10,7 +10,7 @@ export function MissingEvaluation() {
 			entity="evaluation"
 			icon="clipboard-outline"
 			title={t('evaluations.result.notFoundTitle')}
-			message={t('evaluations.result.notFoundMessage')}
+			message={t('common.notFoundMessage')}
 			actionLabel={t('common.back')}
 			onAction={navigateBack}
 		/>

@@ -24,7 +24,7 @@ export function MoreMenu() {
 				<ReadOnlySpaceNotice />
 				<GroupedCard>
 					<ListRow
-						accessibilityHint={t('navigation.more.account')}
+						accessibilityHint={t('accounts.title')}
 						leading={<Avatar name={user.displayName} size="large" />}
 						title={user.displayName}
 						subtitle={user.email}
@@ -69,7 +69,7 @@ export function MoreMenu() {
 				<GroupedCard>
 					<ListRow
 						icon="albums-outline"
-						title={t('navigation.more.spaces')}
+						title={t('spaces.title')}
 						onPress={() => router.dismissTo('/spaces')}
 					/>
 					<InvitationsRow />

@@ -37,7 +37,7 @@ export function ChangedNoteText({ openedNote, note }) {
 	const { t } = useTranslation();
 	if (!note || note.text === openedNote.text) return null;
 	return (
-		<Section title={t('notes.changedElsewhere.currentText')}>
+		<Section title={t('conflicts.choice.current')}>
 			<Card className="px-3.5 py-3">
 				<DiffText text={note.text} comparedText={openedNote.text} />
 			</Card>

@@ -78,7 +78,7 @@ export function NoteEditor({ patientId, noteId }) {
 				<FormField
 					control={draftForm.control}
 					name="text"
-					aria-label={t('notes.title')}
+					aria-label={t('fields.entities.note')}
 					placeholder={t('notes.placeholder')}
 					multiline
 					scrollEnabled={false}

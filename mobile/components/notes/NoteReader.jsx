@@ -41,7 +41,7 @@ export function NoteReader({ patientId, noteId, onEdit }) {
 
 	return (
 		<Sheet
-			title={t('notes.title')}
+			title={t('fields.entities.note')}
 			subtitle={patientLabel}
 			saveLabel={t('common.edit')}
 			onSave={note && canEdit('notes') ? onEdit : undefined}

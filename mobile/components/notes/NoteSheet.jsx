@@ -19,7 +19,7 @@ export function NoteSheet({ patientId, noteId }) {
 
 	if (!isPatientKnown || !isNoteKnown) {
 		return (
-			<Sheet title={t('notes.title')} subtitle={patientLabel}>
+			<Sheet title={t('fields.entities.note')} subtitle={patientLabel}>
 				<SkeletonBody rowCount={2} />
 			</Sheet>
 		);

@@ -43,7 +43,7 @@ export function ImportScreen() {
 			return (
 				<ReadOnlyState
 					title={t('patients.form.readOnlyTitle')}
-					message={t('patients.form.readOnlyMessage')}
+					message={t('common.readOnlyMessage')}
 				/>
 			);
 		}

@@ -54,13 +54,13 @@ export function AllergyField({ control }) {
 
 	return (
 		<Field
-			label={t('patients.form.allergies')}
+			label={t('fields.labels.allergies')}
 			error={error && getValidationMessage(error.message)}
 		>
 			<View className="flex-row items-center gap-2.5">
 				<Input
 					ref={ref}
-					aria-label={t('patients.form.allergies')}
+					aria-label={t('fields.labels.allergies')}
 					placeholder={t('patients.form.allergyPlaceholder')}
 					value={text}
 					onChangeText={setText}
@@ -90,7 +90,7 @@ export function AllergyField({ control }) {
 				<ChipGroup
 					label={t('patients.form.allergyStatus')}
 					options={[
-						{ value: false, label: t('patients.form.allergiesNotRecorded') },
+						{ value: false, label: t('fields.notRecorded') },
 						{ value: true, label: t('patients.allergies.noneKnown') },
 					]}
 					value={hasNoKnownAllergies}

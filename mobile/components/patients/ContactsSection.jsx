@@ -13,7 +13,7 @@ export function ContactsSection({ patientId }) {
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();
 	const patient = useRecord('patient', patientId);
-	const title = t('patients.record.contacts');
+	const title = t('fields.labels.contacts');
 	if (isPatientStub(patient)) return <NotSharedSection title={title} />;
 
 	return (
@@ -28,7 +28,7 @@ export function ContactsSection({ patientId }) {
 					/>
 				) : (
 					<Text selectable className="px-3.5 py-3">
-						{patient.contacts || t('patients.record.noContacts')}
+						{patient.contacts || t('fields.notRecorded')}
 					</Text>
 				)}
 			</Card>

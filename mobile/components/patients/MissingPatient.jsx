@@ -16,7 +16,7 @@ export function MissingPatient() {
 					icon="person-outline"
 					tone="neutral"
 					title={t('patients.record.notFoundTitle')}
-					message={t('patients.record.notFoundMessage')}
+					message={t('common.notFoundMessage')}
 					actionLabel={t('patients.record.backToList')}
 					onAction={() => router.dismissTo('/patients')}
 				/>

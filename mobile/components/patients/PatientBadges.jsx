@@ -11,7 +11,7 @@ export function PatientBadges({ priority = 'none', needsReview = false }) {
 		<View className="items-end gap-1">
 			<PriorityBadge priority={priority} />
 			{needsReview && priority !== 'high' ? (
-				<View accessible aria-label={t('patients.reviewLabel')}>
+				<View accessible aria-label={t('charts.review.needed')}>
 					<Badge label={t('patients.review')} icon="alert-circle" tone="destructive" />
 				</View>
 			) : null}

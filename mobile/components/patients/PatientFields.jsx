@@ -22,7 +22,7 @@ export function PatientFields({ form, autoFocus }) {
 			<FormField
 				control={control}
 				name="lastName"
-				label={t('patients.form.lastName')}
+				label={t('fields.labels.lastName')}
 				autoFocus={autoFocus}
 				onSubmitEditing={() => form.setFocus('firstName')}
 				{...NAME_INPUT_PROPS}
@@ -30,7 +30,7 @@ export function PatientFields({ form, autoFocus }) {
 			<FormField
 				control={control}
 				name="firstName"
-				label={t('patients.form.firstName')}
+				label={t('fields.labels.firstName')}
 				onSubmitEditing={() => form.setFocus('birthDate')}
 				{...NAME_INPUT_PROPS}
 			/>
@@ -38,7 +38,7 @@ export function PatientFields({ form, autoFocus }) {
 				control={control}
 				name="birthDate"
 				as={TypedDateField}
-				label={t('patients.form.birthDate')}
+				label={t('fields.labels.birthDate')}
 				returnKeyType="next"
 				submitBehavior="submit"
 				onSubmitEditing={() => form.setFocus('recordNumber')}
@@ -48,14 +48,14 @@ export function PatientFields({ form, autoFocus }) {
 				name="sex"
 				as={ChoiceField}
 				isSegmented
-				label={t('patients.form.sex')}
+				label={t('fields.labels.sex')}
 				options={SEXES.map((sex) => ({ value: sex, label: t(`patients.sex.${sex}`) }))}
 			/>
 			<FormField
 				control={control}
 				name="recordNumber"
-				label={t('patients.form.recordNumber')}
-				placeholder={t('patients.form.optional')}
+				label={t('fields.labels.recordNumber')}
+				placeholder={t('common.optional')}
 				autoCapitalize="characters"
 				autoCorrect={false}
 				returnKeyType="next"
@@ -66,7 +66,7 @@ export function PatientFields({ form, autoFocus }) {
 			<FormField
 				control={control}
 				name="contacts"
-				label={t('patients.form.contacts')}
+				label={t('fields.labels.contacts')}
 				placeholder={t('patients.form.contactsPlaceholder')}
 				multiline
 			/>

@@ -19,7 +19,7 @@ export function PatientFormSheet({ patientId }) {
 			<Sheet title={title}>
 				<ReadOnlyState
 					title={t('patients.form.readOnlyTitle')}
-					message={t('patients.form.readOnlyMessage')}
+					message={t('common.readOnlyMessage')}
 				/>
 			</Sheet>
 		);

@@ -31,7 +31,7 @@ function ConsultationSummary({ record: { reason, date, authorId } }) {
 	const getMemberName = useMemberName();
 	return (
 		<Summary
-			title={formatExcerpt(reason) || t('consultations.title')}
+			title={formatExcerpt(reason) || t('fields.entities.consultation')}
 			details={[formatDate(date), getMemberName(authorId)]}
 		/>
 	);

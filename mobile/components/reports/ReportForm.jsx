@@ -32,7 +32,7 @@ export function ReportForm({ patientId, items, selection, notice, onChange, onSu
 
 	return (
 		<Screen>
-			<ScreenHeader title={t('reports.title')} subtitle={patientLabel} />
+			<ScreenHeader title={t('fields.entities.report')} subtitle={patientLabel} />
 			<ErrorNotice error={isSubmitted && error} className="mx-4 mt-2" />
 			<ReportItemList
 				items={items}

@@ -56,7 +56,7 @@ export function ReportPreview({ report, consultationId, onEdit, onSaved }) {
 	return (
 		<Screen>
 			<ScreenHeader
-				title={t('reports.title')}
+				title={t('fields.entities.report')}
 				subtitle={patientLabel}
 				action={
 					<Button variant="plain" label={t('common.edit')} onPress={onEdit} className="mr-2" />

@@ -51,7 +51,7 @@ export function ReportScreen({ patientId, consultationId, evaluationId }) {
 	if (fallback) {
 		return (
 			<Screen>
-				<ScreenHeader title={t('reports.title')} subtitle={patientLabel} />
+				<ScreenHeader title={t('fields.entities.report')} subtitle={patientLabel} />
 				{fallback}
 			</Screen>
 		);

@@ -21,7 +21,7 @@ function BandRow({ scale, band }) {
 /** The bands of a total or subscale, with one section per condition. */
 export function BandTable({ scale }) {
 	const { t } = useTranslation();
-	const name = scale.key ? scale.label : t('scores.about.bands');
+	const name = scale.key ? scale.label : t('fields.labels.bands');
 	const title = scale.unit ? `${name} (${scale.unit})` : name;
 	const conditionLabels = [...new Set(scale.bands.map((band) => band.conditionLabel))];
 

@@ -47,7 +47,7 @@ export function DeleteSpaceForm({ space }) {
 				<Section footnote={t('sharing.delete.retention')}>
 					<GroupedCard>
 						<ListRow
-							title={t('sharing.delete.patients')}
+							title={t('patients.title')}
 							value={arePatientsLoaded ? String(patientCount) : t('common.loading')}
 						/>
 						<ListRow title={t('sharing.members.title')} value={String(space.memberCount)} />

@@ -67,8 +67,8 @@ export function InvitationForm({ space }) {
 					autoFocus
 					control={control}
 					name="email"
-					label={t('sharing.invite.email')}
-					placeholder={t('sharing.invite.emailPlaceholder')}
+					label={t('accounts.signIn.email')}
+					placeholder={t('accounts.signIn.emailPlaceholder')}
 					hint={t('sharing.invite.emailHint', { count: INVITATION_LIFETIME_DAYS })}
 					inputMode="email"
 					autoCapitalize="none"

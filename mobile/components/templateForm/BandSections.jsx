@@ -45,7 +45,7 @@ function BandSection({ editor: { check }, group, onOpenStep }) {
 
 	return (
 		<Section
-			title={[t('scores.about.bands'), group.conditionLabel].filter(Boolean).join(' · ')}
+			title={[t('fields.labels.bands'), group.conditionLabel].filter(Boolean).join(' · ')}
 			footnote={bands.length === 0 ? t('templateForm.bands.hint') : undefined}
 		>
 			<BandProblems problems={problems} onFillGap={canAddBand ? openNewBand : undefined} />

@@ -18,7 +18,7 @@ export function DetailsTab({ editor: { control, values }, notices }) {
 			<FormField
 				control={control}
 				name="title"
-				label={t('templateForm.details.title')}
+				label={t('fields.labels.title')}
 				placeholder={t('templateForm.details.titlePlaceholder')}
 				returnKeyType="done"
 			/>

@@ -17,7 +17,7 @@ function ItemSummary({ editor: { values, check }, index }) {
 	const parts = [
 		t(`templateForm.types.${item.type}`),
 		isSummed(item, values.scoring) && formatTotalRange({ items: [{ ...item, required: true }] }),
-		!item.required && t('evaluations.item.optional'),
+		!item.required && t('common.optional'),
 	];
 	return <Text variant="secondary">{parts.filter(Boolean).join(' · ')}</Text>;
 }

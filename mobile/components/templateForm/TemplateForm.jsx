@@ -72,7 +72,7 @@ export function TemplateForm({ baseTemplate, sourceTemplate, draftKey }) {
 		<View className="flex-1">
 			<View className="flex-1" aria-hidden={step !== null}>
 				<Sheet
-					title={values.title.trim() || t('templateForm.newTitle')}
+					title={values.title.trim() || t('templates.new.title')}
 					subtitle={t('templateForm.subtitle', { version: (latest?.version ?? 0) + 1 })}
 					saveLabel={t('templateForm.publish.action')}
 					onSave={form.handleSubmit(confirmPublish, showErrors)}

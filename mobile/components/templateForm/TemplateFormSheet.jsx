@@ -17,10 +17,7 @@ export function TemplateFormSheet({ templateId, sourceId, draftKey }) {
 	if (!canEdit('evaluations')) {
 		return (
 			<Sheet title={t('fields.entities.template')}>
-				<ReadOnlyState
-					title={t('templates.readOnly')}
-					message={t('evaluations.form.readOnlyMessage')}
-				/>
+				<ReadOnlyState title={t('templates.readOnly')} message={t('common.readOnlyMessage')} />
 			</Sheet>
 		);
 	}

@@ -18,7 +18,7 @@ export function DosingFields({ control }) {
 				<FormField
 					control={control}
 					name="dose"
-					label={t('treatments.form.dose')}
+					label={t('fields.labels.dose')}
 					placeholder={t('treatments.form.dosePlaceholder')}
 					autoCapitalize="none"
 					autoCorrect={false}
@@ -29,7 +29,7 @@ export function DosingFields({ control }) {
 					control={control}
 					name="route"
 					as={RouteField}
-					label={t('treatments.form.route')}
+					label={t('fields.labels.route')}
 					className={fieldClasses}
 				/>
 			</View>
@@ -37,14 +37,14 @@ export function DosingFields({ control }) {
 				control={control}
 				name="frequency"
 				as={FrequencyField}
-				label={t('treatments.form.frequency')}
+				label={t('fields.labels.frequency')}
 			/>
 			<View className={ROW_CLASSES}>
 				<FormField
 					control={control}
 					name="startDate"
 					as={DateField}
-					label={t('treatments.form.startDate')}
+					label={t('fields.labels.startDate')}
 					className={fieldClasses}
 				/>
 				<FormField
@@ -52,7 +52,7 @@ export function DosingFields({ control }) {
 					name="endDate"
 					as={DateField}
 					isClearable
-					label={t('treatments.form.endDate')}
+					label={t('fields.labels.endDate')}
 					placeholder={t('treatments.form.noEndDate')}
 					className={fieldClasses}
 				/>

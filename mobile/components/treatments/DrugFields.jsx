@@ -52,7 +52,7 @@ export function DrugFields({ form, autoFocus, ...checkProps }) {
 		<>
 			<TextField
 				ref={ref}
-				label={t('treatments.form.drug')}
+				label={t('fields.labels.drugName')}
 				placeholder={t('treatments.form.drugPlaceholder')}
 				hint={getHint()}
 				error={error && getValidationMessage(error.message)}

@@ -14,7 +14,7 @@ export function FrequencyField({ label, value, onChange, ...fieldProps }) {
 	const [isOther, setIsOther] = useState(value !== '' && !frequencies.includes(value));
 	const options = [
 		...frequencies.map((frequency) => ({ value: frequency, label: upperFirst(frequency) })),
-		{ value: OTHER, label: t('treatments.form.other') },
+		{ value: OTHER, label: t('common.otherOption') },
 	];
 	const selectedOption = isOther ? OTHER : value;
 

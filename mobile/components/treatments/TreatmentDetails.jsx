@@ -35,8 +35,8 @@ export function TreatmentDetails({ patient, treatment }) {
 					{Object.entries(valuesByField).map(([field, value]) => (
 						<ListRow
 							key={field}
-							title={t(`treatments.form.${field}`)}
-							value={value || t('treatments.details.notRecorded')}
+							title={t(`fields.labels.${field}`)}
+							value={value || t('fields.notRecorded')}
 						/>
 					))}
 					<HistoryRow entity="treatment" record={treatment} />

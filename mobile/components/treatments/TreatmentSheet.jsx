@@ -54,7 +54,7 @@ export function TreatmentSheet({ patientId, treatmentId }) {
 	}
 
 	return (
-		<Sheet title={t('treatments.details.title')} subtitle={patientLabel}>
+		<Sheet title={t('fields.entities.treatment')} subtitle={patientLabel}>
 			{renderBody()}
 		</Sheet>
 	);

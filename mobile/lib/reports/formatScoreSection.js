@@ -69,7 +69,7 @@ function formatByline({ evaluation }, { hasVersions, getMemberName }) {
 	const parts = [
 		formatFullDateTime(date),
 		getMemberName(authorId),
-		hasVersions && i18n.t('reports.letter.version', { version: templateVersion }),
+		hasVersions && i18n.t('templates.version', { version: templateVersion }),
 	];
 	return parts.filter(Boolean).join(' · ');
 }
