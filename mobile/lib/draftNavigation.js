@@ -1,5 +1,5 @@
 import pickBy from 'lodash/pickBy';
-import { getConflictRoute } from '@/lib/openRecord';
+import { getConflictRoute } from '@/lib/recordNavigation';
 import { getTemplateFormRoute } from '@/lib/templateNavigation';
 
 /** The key of a merge's draft is this prefix and the id of its conflict. */

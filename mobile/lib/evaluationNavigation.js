@@ -14,3 +14,15 @@ export function dismissToEvaluation(evaluationId) {
 export function openScoreAbout({ id, version }) {
 	router.push({ pathname: '/score-about', params: { templateId: id, version } });
 }
+
+export function openScorePicker(patientId) {
+	router.push({ pathname: '/score-picker', params: { patientId } });
+}
+
+export function openChart(patientId, series) {
+	router.push({ pathname: '/chart', params: { patientId, series: series.key } });
+}
+
+export function openComparison(evaluationId) {
+	router.push({ pathname: '/compare-evaluations', params: { evaluationId } });
+}

@@ -10,7 +10,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { useRecordTitle } from '@/hooks/useRecordTitle';
 import { formatDate } from '@/lib/formatDate';
 import { formatPatientName } from '@/lib/formatPatient';
-import { openHistory } from '@/lib/openHistory';
+import { openHistory } from '@/lib/recordNavigation';
 
 // An event holds only ids, so these rows take their text from the device's own records.
 

@@ -15,7 +15,7 @@ import { usePractitionerName } from '@/hooks/usePractitionerName';
 import { useRecord } from '@/hooks/useRecord';
 import { formatTimeRange, formatWeekdayDate } from '@/lib/formatAppointment';
 import { formatTime } from '@/lib/formatDate';
-import { openConflict } from '@/lib/openRecord';
+import { openConflict } from '@/lib/recordNavigation';
 import { showErrorToast } from '@/lib/toast';
 
 /** The details and permitted actions of an appointment; open while `appointmentId` names one. */

@@ -10,15 +10,12 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useChartSeries } from '@/hooks/useChartSeries';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRefresh } from '@/hooks/useRefresh';
+import { openScorePicker } from '@/lib/evaluationNavigation';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
 function NoSeriesState({ patientId }) {
 	const { t } = useTranslation();
 	const canRunScore = usePermissions().canEdit('evaluations');
-
-	function openScorePicker() {
-		router.push({ pathname: '/score-picker', params: { patientId } });
-	}
 
 	return (
 		<EmptyState
@@ -26,7 +23,7 @@ function NoSeriesState({ patientId }) {
 			title={t('charts.empty.title')}
 			message={t(canRunScore ? 'charts.empty.message' : 'charts.empty.readOnlyMessage')}
 			actionLabel={t('scores.pickerTitle')}
-			onAction={canRunScore ? openScorePicker : undefined}
+			onAction={canRunScore ? () => openScorePicker(patientId) : undefined}
 		/>
 	);
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { PointRow } from '@/components/charts/PointRow';
 import { SeriesCard } from '@/components/charts/SeriesCard';
@@ -6,7 +5,7 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEvaluationGroup } from '@/hooks/useEvaluationGroup';
 import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
-import { openEvaluation } from '@/lib/evaluationNavigation';
+import { openChart, openComparison, openEvaluation } from '@/lib/evaluationNavigation';
 
 const RECENT_POINT_COUNT = 2;
 
@@ -22,20 +21,12 @@ export function SeriesDetail({ patientId, series }) {
 	const repeatEvaluation = useRepeatEvaluation(group.evaluations.at(-1));
 	const recentPoints = series.points.slice(-RECENT_POINT_COUNT).reverse();
 
-	function openChartSheet() {
-		router.push({ pathname: '/chart', params: { patientId, series: series.key } });
-	}
-
-	function openComparison() {
-		router.push({ pathname: '/compare-evaluations', params: { evaluationId } });
-	}
-
 	return (
 		<>
 			<SeriesCard
 				series={series}
 				onOpenPoint={openPoint}
-				onExpand={openChartSheet}
+				onExpand={() => openChart(patientId, series)}
 				onRepeat={repeatEvaluation}
 			/>
 			<GroupedCard>
@@ -52,7 +43,7 @@ export function SeriesDetail({ patientId, series }) {
 						title={t('charts.compare.title')}
 						tone="tint"
 						hasChevron
-						onPress={openComparison}
+						onPress={() => openComparison(evaluationId)}
 					/>
 				) : null}
 				{series.points.length > RECENT_POINT_COUNT ? (
@@ -60,7 +51,7 @@ export function SeriesDetail({ patientId, series }) {
 						title={t('charts.showAll', { count: series.points.length })}
 						tone="tint"
 						hasChevron
-						onPress={openChartSheet}
+						onPress={() => openChart(patientId, series)}
 					/>
 				) : null}
 			</GroupedCard>

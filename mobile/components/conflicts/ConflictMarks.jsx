@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useRecordConflicts } from '@/hooks/useRecordConflicts';
 import { getFieldLabel } from '@/lib/fieldRows';
-import { openConflict } from '@/lib/openRecord';
+import { openConflict } from '@/lib/recordNavigation';
 
 /** Opens `conflict`. Other props go to the Notice. */
 export function ConflictNotice({ conflict, ...props }) {

@@ -19,7 +19,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
 import { formatIsoDate } from '@/lib/formatDate';
-import { openHistory } from '@/lib/openHistory';
+import { openHistory } from '@/lib/recordNavigation';
 
 /**
  * What the editor and the reader share: the header, the menu and the sections below `children`.

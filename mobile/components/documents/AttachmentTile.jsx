@@ -11,7 +11,7 @@ import { useIsOnDevice } from '@/hooks/useIsOnDevice';
 import { useRetryUpload } from '@/hooks/useRetryUpload';
 import { useUploadStatus } from '@/hooks/useUploadStatus';
 import { formatAttachmentDetails, formatFileDetails } from '@/lib/formatFile';
-import { openRecord } from '@/lib/openRecord';
+import { openRecord } from '@/lib/recordNavigation';
 
 export const AttachmentTile = memo(function AttachmentTile({ attachment }) {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { LinkedRecordsSection } from '@/components/consultations/LinkedRecordsSe
 import { AttachmentRow } from '@/components/documents/AttachmentRow';
 import { useAttachmentPrefetch } from '@/hooks/useAttachmentPrefetch';
 import { useAttachments } from '@/hooks/useAttachments';
-import { openRecord } from '@/lib/openRecord';
+import { openRecord } from '@/lib/recordNavigation';
 
 /** The attachments linked to a consultation, without those deleted, hidden or not uploaded yet. */
 export function ConsultationAttachments({ patientId, attachmentIds = [], onAdd }) {

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { SyncRow } from '@/components/sync/SyncRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { useUploadStatus } from '@/hooks/useUploadStatus';
 import { formatFileSize } from '@/lib/formatFile';
+import { openUnsentItem } from '@/lib/recordNavigation';
 
 /** An item of the upload queue on the Sync screen. */
 export function UploadRow({ item }) {
@@ -20,7 +20,7 @@ export function UploadRow({ item }) {
 				title={title}
 				patientLabel={patientLabel}
 				status={`${label} · ${formatFileSize(sizeBytes)}`}
-				onPress={() => router.navigate({ pathname: '/unsent-item', params: { itemId: item.id } })}
+				onPress={() => openUnsentItem(item)}
 			/>
 			{state === 'uploading' ? <ProgressBar label={label} progress={percent / 100} /> : null}
 		</>

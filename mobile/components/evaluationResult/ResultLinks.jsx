@@ -1,12 +1,11 @@
 import { hasCurve } from '@curvalis/domain/charts/chartSeries';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useChartSeries } from '@/hooks/useChartSeries';
 import { useEvaluationGroup } from '@/hooks/useEvaluationGroup';
-import { openScoreAbout } from '@/lib/evaluationNavigation';
+import { openChart, openComparison, openScoreAbout } from '@/lib/evaluationNavigation';
 
 export function ResultLinks({ evaluation: { id: evaluationId, patientId }, template }) {
 	const { t } = useTranslation();
@@ -15,14 +14,6 @@ export function ResultLinks({ evaluation: { id: evaluationId, patientId }, templ
 		.filter(hasCurve)
 		.find(({ points }) => points.some((point) => point.evaluationId === evaluationId));
 
-	function openCurve() {
-		router.push({ pathname: '/chart', params: { patientId, series: series.key } });
-	}
-
-	function openComparison() {
-		router.push({ pathname: '/compare-evaluations', params: { evaluationId } });
-	}
-
 	return (
 		<GroupedCard>
 			{series ? (
@@ -30,14 +21,14 @@ export function ResultLinks({ evaluation: { id: evaluationId, patientId }, templ
 					icon="analytics-outline"
 					title={t('evaluations.result.showCurve')}
 					trailing={<Sparkline series={series} />}
-					onPress={openCurve}
+					onPress={() => openChart(patientId, series)}
 				/>
 			) : null}
 			{group?.evaluations.length > 1 ? (
 				<ListRow
 					icon="git-compare-outline"
 					title={t('charts.compare.title')}
-					onPress={openComparison}
+					onPress={() => openComparison(evaluationId)}
 				/>
 			) : null}
 			<ListRow

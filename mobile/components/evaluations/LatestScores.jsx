@@ -1,5 +1,4 @@
 import { getEvaluationsNeedingReview } from '@curvalis/domain/patients/getEvaluationsNeedingReview';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LatestScoreCard } from '@/components/evaluations/LatestScoreCard';
 import { GroupedCard } from '@/components/ui/Card';
@@ -10,14 +9,11 @@ import { useEvaluationGroups } from '@/hooks/useEvaluationGroups';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
+import { openScorePicker } from '@/lib/evaluationNavigation';
 
 function NoScoresSection({ patientId }) {
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();
-
-	function openScorePicker() {
-		router.push({ pathname: '/score-picker', params: { patientId } });
-	}
 
 	return (
 		<Section title={t('charts.latest.title')}>
@@ -32,7 +28,7 @@ function NoScoresSection({ patientId }) {
 						title={t('scores.pickerTitle')}
 						tone="tint"
 						hasChevron
-						onPress={openScorePicker}
+						onPress={() => openScorePicker(patientId)}
 					/>
 				) : null}
 			</GroupedCard>

@@ -37,7 +37,7 @@ export function PatientForm({ patient }) {
 	});
 	const leaveForm = useDiscardGuard(isDirty);
 
-	function openRecord(patientId) {
+	function openPatient(patientId) {
 		leaveForm(() => router.dismissTo(`/patient/${patientId}`));
 	}
 
@@ -49,7 +49,7 @@ export function PatientForm({ patient }) {
 			showSuccessToast(t('patients.form.saved'));
 		} else {
 			const createdPatient = await createRecord('patient', values);
-			openRecord(createdPatient.id);
+			openPatient(createdPatient.id);
 		}
 		haptics.notifySuccess();
 	}
@@ -76,7 +76,7 @@ export function PatientForm({ patient }) {
 				<DuplicatePatientDialog
 					duplicates={duplicateWarning.duplicates}
 					saveLabel={t(openedPatient ? 'patients.duplicate.update' : 'patients.duplicate.create')}
-					onOpenRecord={openRecord}
+					onOpenRecord={openPatient}
 					onSave={() => save.run(duplicateWarning.values)}
 					onCancel={() => setDuplicateWarning(null)}
 				/>

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SplitView } from '@/components/ui/SplitView';
 
-function openRecord(patientId) {
+function openPatient(patientId) {
 	Keyboard.dismiss();
 	router.navigate(`/patient/${patientId}`);
 }
@@ -15,7 +15,7 @@ function openRecord(patientId) {
 export function PatientsScreen() {
 	const { t } = useTranslation();
 	return (
-		<SplitView mainPane="sidebar" sidebar={<PatientListPane onSelect={openRecord} />}>
+		<SplitView mainPane="sidebar" sidebar={<PatientListPane onSelect={openPatient} />}>
 			<Screen>
 				<ScrollBody className="justify-center">
 					<EmptyState

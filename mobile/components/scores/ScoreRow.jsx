@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { FavouriteButton } from '@/components/scores/FavouriteButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { openScoreAbout } from '@/lib/evaluationNavigation';
 
 export function ScoreRow({ template, onSelect }) {
 	const { t } = useTranslation();
-	const { id, title, abbreviation = title, items } = template;
+	const { title, abbreviation = title, items } = template;
 	return (
 		<View className="flex-row items-center pr-1">
 			<Pressable
@@ -25,7 +25,7 @@ export function ScoreRow({ template, onSelect }) {
 				icon="information-circle-outline"
 				size={22}
 				label={t('scores.about.open', { title })}
-				onPress={() => router.push({ pathname: '/score-about', params: { templateId: id } })}
+				onPress={() => openScoreAbout(template)}
 			/>
 		</View>
 	);

@@ -6,7 +6,7 @@ import { usePatientLabel } from '@/hooks/usePatientLabel';
 import { useRecord } from '@/hooks/useRecord';
 import { useRecordTitle } from '@/hooks/useRecordTitle';
 import { getFieldLabel } from '@/lib/fieldRows';
-import { openConflict } from '@/lib/openRecord';
+import { openConflict } from '@/lib/recordNavigation';
 
 export function ConflictRow({ item: conflict }) {
 	const { t } = useTranslation();

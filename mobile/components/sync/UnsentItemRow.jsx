@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SyncRow } from '@/components/sync/SyncRow';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useUnsentItemText } from '@/hooks/useUnsentItemText';
 import { formatFieldRows } from '@/lib/fieldRows';
+import { openUnsentItem } from '@/lib/recordNavigation';
 
 export function UnsentItemRow({ item }) {
 	const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function UnsentItemRow({ item }) {
 					? t([`sync.reasons.${item.reason}.title`, 'sync.reasons.unknown.title'])
 					: actionText
 			}
-			onPress={() => router.navigate({ pathname: '/unsent-item', params: { itemId: item.id } })}
+			onPress={() => openUnsentItem(item)}
 		/>
 	);
 }

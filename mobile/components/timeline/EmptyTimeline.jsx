@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { usePermissions } from '@/hooks/usePermissions';
-import { openRecord } from '@/lib/openRecord';
+import { openRecord } from '@/lib/recordNavigation';
 
 /** `filter` is 'all' or an entity. */
 export function EmptyTimeline({ patientId, filter }) {

@@ -3,7 +3,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useDraft } from '@/hooks/useDraft';
 import { NEW_RECORD_DRAFT_KEY } from '@/hooks/useDraftForm';
-import { openRecord } from '@/lib/openRecord';
+import { openRecord } from '@/lib/recordNavigation';
 
 function NewRecordDraft({ entity, patientId }) {
 	const { t } = useTranslation();

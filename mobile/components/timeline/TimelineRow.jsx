@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useMemberName } from '@/hooks/useMemberName';
 import { formatRelativeDate, formatTime } from '@/lib/formatDate';
-import { openRecord } from '@/lib/openRecord';
+import { openRecord } from '@/lib/recordNavigation';
 
 /** An entry of `buildTimeline` with its marks from `useSyncMarks`, under its day's heading. */
 export const TimelineRow = memo(function TimelineRow({

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useTreatments } from '@/hooks/useTreatments';
-import { openTreatment } from '@/lib/openTreatment';
+import { openTreatment } from '@/lib/recordNavigation';
 
 /** The row that adds a treatment shows while there is none, or always with `hasAddRow`. */
 export function ActiveTreatments({ patientId, hasAddRow = false }) {

@@ -14,7 +14,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { useSyncMarks } from '@/hooks/useSyncMarks';
 import { formatAcknowledgement, formatWarningTitle } from '@/lib/formatAllergyWarning';
 import { formatTreatmentDetails, formatTreatmentTitle } from '@/lib/formatTreatment';
-import { openTreatment } from '@/lib/openTreatment';
+import { openTreatment } from '@/lib/recordNavigation';
 
 /** Uses the patient's current allergies, so that one added later flags the treatment too. */
 function AllergyFlag({ treatment }) {

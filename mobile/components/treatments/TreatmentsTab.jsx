@@ -9,7 +9,7 @@ import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTreatments } from '@/hooks/useTreatments';
-import { openTreatment } from '@/lib/openTreatment';
+import { openTreatment } from '@/lib/recordNavigation';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useRecord } from '@/hooks/useRecord';
 import { useTreatments } from '@/hooks/useTreatments';
-import { openTreatment } from '@/lib/openTreatment';
+import { openTreatment } from '@/lib/recordNavigation';
 
 /** Opens the Summary with each unacknowledged allergy match, which the scores would push off screen. */
 export function UnacknowledgedTreatments({ patientId }) {

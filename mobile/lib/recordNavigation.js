@@ -25,3 +25,16 @@ export function getConflictRoute({ spaceId, id }) {
 export function openConflict(conflict) {
 	router.navigate(getConflictRoute(conflict));
 }
+
+/** Opens the treatment `treatmentId`, or a new one without it. */
+export function openTreatment(patientId, treatmentId) {
+	openRoute('/treatment-form', { patientId, ...(treatmentId && { treatmentId }) });
+}
+
+export function openHistory(entity, record) {
+	openRoute('/history', { [`${entity}Id`]: record.id });
+}
+
+export function openUnsentItem({ id }) {
+	openRoute('/unsent-item', { itemId: id });
+}
