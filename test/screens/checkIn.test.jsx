@@ -4,12 +4,16 @@ import { BackHandler, Platform } from 'react-native';
 import { showSuccessToast } from '@/lib/toast';
 import { setSubscription } from '../support/apiUsers.js';
 import { pullAll, pushRecord } from '../support/changes.js';
-import { expectServerEvaluations } from '../support/evaluationActions.js';
 import { buildConsultation, buildPatient } from '../support/factories.js';
 import { createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { buildAllTypesTemplate } from '../support/sampleTemplates.js';
-import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	waitForServerRecords,
+} from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
 const GREETING = 'Hello, Hélène';
@@ -85,7 +89,7 @@ describe('answering', () => {
 			walking: 15,
 			comment: 'Worse at night',
 		};
-		await expectServerEvaluations(owner, [{ answers, total: 6 }]);
+		await waitForServerRecords(owner, 'evaluation', [{ answers, total: 6 }]);
 	});
 
 	test('stays on a required question that has no answer', async () => {
@@ -108,7 +112,7 @@ describe('answering', () => {
 		await pressButton('Continue');
 		await answerQuestions(['On several days']);
 
-		await expectServerEvaluations(owner, [{ answers: { q1: 3, q2: 1 } }]);
+		await waitForServerRecords(owner, 'evaluation', [{ answers: { q1: 3, q2: 1 } }]);
 	});
 });
 

@@ -2,12 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_RETRY_COUNT } from '@/sync/attachments/uploadItems';
 import { changeAccess } from '../support/apiUsers.js';
 import { savePhoto, uploadAttachment, uploadPhoto } from '../support/attachments.js';
-import { pullAll, pushRecord } from '../support/changes.js';
+import { pushRecord } from '../support/changes.js';
 import { buildConsultation } from '../support/factories.js';
 import { createMember, createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { buildJpegBytes, buildPdfBytes } from '../support/sampleFiles.js';
-import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	waitForServerRecords,
+} from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createTestDevice } from '../support/testDevice.js';
 
@@ -39,14 +44,6 @@ async function takePhoto(buttonName, text) {
 	await pressButton(buttonName);
 }
 
-function waitForServerRecords(entity, expected) {
-	return waitFor(async () => {
-		const records = (await pullAll(owner)).records[entity];
-		expect(records).toMatchObject(expected);
-		return records;
-	});
-}
-
 describe('adding', () => {
 	test('a photo offline shows it as waiting, and sends it on reconnect', async () => {
 		device.services.network.setOnline(false);
@@ -59,7 +56,7 @@ describe('adding', () => {
 
 		device.services.network.setOnline(true);
 
-		await waitForServerRecords('attachment', [{ title: 'Left heel', kind: 'photo' }]);
+		await waitForServerRecords(owner, 'attachment', [{ title: 'Left heel', kind: 'photo' }]);
 	});
 
 	test('two scanned pages stores one PDF and leaves no temporary file', async () => {
@@ -69,7 +66,7 @@ describe('adding', () => {
 
 		await pressButton('Save');
 
-		const [scan] = await waitForServerRecords('attachment', [
+		const [scan] = await waitForServerRecords(owner, 'attachment', [
 			{ kind: 'scan', mime: 'application/pdf' },
 		]);
 		const { body } = await owner.get(`/attachments/${scan.id}`).responseType('blob');
@@ -86,8 +83,8 @@ describe('adding', () => {
 		await takePhoto(/Choose a photo/);
 		await pressButton('Save');
 
-		const [photo] = await waitForServerRecords('attachment', [{ kind: 'photo' }]);
-		await waitForServerRecords('consultation', [{ attachmentIds: [photo.id] }]);
+		const [photo] = await waitForServerRecords(owner, 'attachment', [{ kind: 'photo' }]);
+		await waitForServerRecords(owner, 'consultation', [{ attachmentIds: [photo.id] }]);
 	});
 
 	test.each([
@@ -138,7 +135,7 @@ describe('the Documents tab', () => {
 
 		await pressButton('Try again: Left heel');
 
-		await waitForServerRecords('attachment', [{ id: photo.id }]);
+		await waitForServerRecords(owner, 'attachment', [{ id: photo.id }]);
 	});
 });
 
@@ -170,7 +167,7 @@ describe('the viewer', () => {
 		await fillField('Title', 'Cardiology letter');
 		await pressButton('Save');
 
-		await waitForServerRecords('attachment', [{ title: 'Cardiology letter' }]);
+		await waitForServerRecords(owner, 'attachment', [{ title: 'Cardiology letter' }]);
 	});
 
 	test('deletes the attachment after a confirmation', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { pullAll, pushRecord } from '../support/changes.js';
-import { chooseOptions, expectServerEvaluations } from '../support/evaluationActions.js';
+import { chooseOptions } from '../support/evaluationActions.js';
 import {
 	buildConsultation,
 	buildEvaluation,
@@ -9,7 +9,12 @@ import {
 } from '../support/factories.js';
 import { createMember, createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
-import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	waitForServerRecords,
+} from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
 let server;
@@ -64,7 +69,7 @@ describe('answers', () => {
 
 		await pressButton('Save');
 
-		await expectServerEvaluations(owner, [{ answers: { weight: 37.8 }, total: 16.8 }]);
+		await waitForServerRecords(owner, 'evaluation', [{ answers: { weight: 37.8 }, total: 16.8 }]);
 	});
 
 	test('a number followed by letters is an error', async () => {
@@ -85,7 +90,7 @@ describe('answers', () => {
 		await pressButton('Save');
 
 		const answers = { creatinine: 106.08, sex: 0, age: expect.any(Number) };
-		await expectServerEvaluations(owner, [{ answers }]);
+		await waitForServerRecords(owner, 'evaluation', [{ answers }]);
 	});
 
 	test('a member with identity=none gets the measured weight but not the age', async () => {
@@ -109,7 +114,7 @@ describe('answers', () => {
 		await pressControl('radio', 'Left');
 		await pressButton('Save');
 
-		await expectServerEvaluations(owner, [{ side: 'left' }]);
+		await waitForServerRecords(owner, 'evaluation', [{ side: 'left' }]);
 	});
 
 	test('PHQ-9 with only item 9 above zero is minimal, raises an alert and needs review', async () => {
@@ -140,7 +145,7 @@ describe('drafts', () => {
 		await pressButton('Continue your PHQ-9 draft');
 
 		expect(await screen.findByTestId('live-result')).toHaveTextContent(/^9 \/ 276 of 9 answered/);
-		await expectServerEvaluations(owner, []);
+		await waitForServerRecords(owner, 'evaluation', []);
 	});
 
 	test('the draft of one patient does not open for another', async () => {
@@ -164,7 +169,7 @@ describe('saving', () => {
 
 		await pressButton('Save');
 
-		await expectServerEvaluations(owner, [{ total: 6 }]);
+		await waitForServerRecords(owner, 'evaluation', [{ total: 6 }]);
 	});
 
 	test('an evaluation started from a consultation is linked to it', async () => {
@@ -193,7 +198,7 @@ describe('saving', () => {
 		await pressButton('Use the record’s values');
 		await pressButton('Save');
 
-		await expectServerEvaluations(owner, [
+		await waitForServerRecords(owner, 'evaluation', [
 			{ patientId: patient.id, answers: { sex: 0, creatinine: 90 } },
 		]);
 	});

@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
-import { chooseOptions, expectServerEvaluations } from '../support/evaluationActions.js';
+import { chooseOptions } from '../support/evaluationActions.js';
 import { buildEvaluation, buildPhq9Answers } from '../support/factories.js';
 import { createMember, createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
-import { pressButton } from '../support/screenActions.js';
+import { pressButton, waitForServerRecords } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createDevice } from '../support/testDevice.js';
 import { createTestServices } from '../support/testServices.js';
@@ -54,7 +54,9 @@ describe('result', () => {
 		await chooseOptions({ q4: 2 });
 		await pressButton('Save');
 
-		await expectServerEvaluations(owner, [{ id: evaluation.id, date: evaluation.date, total: 11 }]);
+		await waitForServerRecords(owner, 'evaluation', [
+			{ id: evaluation.id, date: evaluation.date, total: 11 },
+		]);
 	});
 
 	/** Leaves a correction of a total of 9 as a draft, and reopens it once the total is 3. */
@@ -86,7 +88,7 @@ describe('result', () => {
 		await chooseOptions(buildPhq9Answers(9));
 		await pressButton('Save');
 
-		await expectServerEvaluations(owner, [{ total: 9 }]);
+		await waitForServerRecords(owner, 'evaluation', [{ total: 9 }]);
 	});
 
 	test('a confirmed deletion reaches the server', async () => {

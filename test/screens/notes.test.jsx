@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildDelete, buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
 import { buildConsultation, buildEvaluation, buildPatient } from '../support/factories.js';
@@ -7,8 +7,8 @@ import {
 	getNewNoteLocation,
 	getTimelineLocation,
 	launchApp,
-	pullNoteTexts,
 	typeNoteEdit,
+	waitForServerNotes,
 } from '../support/noteScreens.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../support/screenActions.js';
@@ -32,10 +32,6 @@ beforeEach(async () => {
 
 function launchTimeline() {
 	return launchApp(server, device, getTimelineLocation(patient));
-}
-
-function waitForServerNotes(expectedTexts) {
-	return waitFor(async () => expect(await pullNoteTexts(owner)).toEqual(expectedTexts));
 }
 
 describe('Timeline', () => {
@@ -89,7 +85,7 @@ describe('note sheet', () => {
 		await pressButton('Delete note');
 		await pressButton('Delete');
 
-		await waitForServerNotes([]);
+		await waitForServerNotes(owner, []);
 	});
 
 	test('refuses a 2 MB note and keeps its text', async () => {
@@ -136,7 +132,7 @@ describe('while a note is being typed', () => {
 
 		await pressButton('Save');
 
-		await waitForServerNotes(['Typed text']);
+		await waitForServerNotes(owner, ['Typed text']);
 	});
 
 	test('deleting the patient elsewhere leaves the text to copy', async () => {
@@ -188,7 +184,7 @@ describe('drafts', () => {
 		await pressButton(/Their text/);
 		await pressButton('Save');
 
-		await waitForServerNotes(['Typed text']);
+		await waitForServerNotes(owner, ['Typed text']);
 		expect((await pullAll(owner)).records.conflict).toMatchObject([
 			{ replacedValue: 'Their text' },
 		]);

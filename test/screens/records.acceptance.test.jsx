@@ -1,11 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSpace, signInUser } from '../support/apiUsers.js';
 import { pullAll, pushRecord } from '../support/changes.js';
 import { buildPatient } from '../support/factories.js';
 import { createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { buildPdfBytes } from '../support/sampleFiles.js';
-import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	waitForServerRecords,
+} from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
 let server;
@@ -47,16 +52,14 @@ test('check 8: amoxicillin for a patient allergic to penicillin is saved once th
 	await pressButton('Acknowledge and save');
 
 	expect(await screen.findByText(/^Acknowledged by Dr Alex Martin/)).toBeOnTheScreen();
-	await waitFor(async () =>
-		expect((await pullAll(owner)).records.treatment).toMatchObject([
-			{
-				rxcui: '308191',
-				ingredients: ['amoxicillin'],
-				allergyAcknowledgement: { allergies: ['penicillin'] },
-				acknowledgedBy: owner.user.id,
-			},
-		]),
-	);
+	await waitForServerRecords(owner, 'treatment', [
+		{
+			rxcui: '308191',
+			ingredients: ['amoxicillin'],
+			allergyAcknowledgement: { allergies: ['penicillin'] },
+			acknowledgedBy: owner.user.id,
+		},
+	]);
 });
 
 test('check 11: importing a 30 MB PDF is rejected with a size message, before the file is read', async () => {

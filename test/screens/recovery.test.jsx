@@ -3,7 +3,7 @@ import { Questionnaire } from '@/components/checkIn/Questionnaire';
 import { PatientList } from '@/components/patients/PatientList';
 import { CHECKPOINT_ENTRY_NAME } from '@/storage/loadCheckpoint';
 import { pullAll } from '../support/changes.js';
-import { launchApp, pullNoteTexts } from '../support/noteScreens.js';
+import { launchApp, waitForServerNotes } from '../support/noteScreens.js';
 import { createPractice } from '../support/practice.js';
 import { buildJpegBytes } from '../support/sampleFiles.js';
 import { pressButton } from '../support/screenActions.js';
@@ -37,10 +37,6 @@ function throwRenderError() {
 	throw new Error('Rendering failed');
 }
 
-function waitForServerNotes(expectedTexts) {
-	return waitFor(async () => expect(await pullNoteTexts(owner)).toEqual(expectedTexts));
-}
-
 describe('after an error', () => {
 	// React logs each error that a boundary catches.
 	beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
@@ -52,7 +48,7 @@ describe('after an error', () => {
 
 		await pressButton('Try again');
 
-		await waitForServerNotes(['Queued']);
+		await waitForServerNotes(owner, ['Queued']);
 	});
 
 	test('on the first screen, the queued note is sent without a retry', async () => {
@@ -64,7 +60,7 @@ describe('after an error', () => {
 
 		device.services.network.setOnline(true);
 
-		await waitForServerNotes(['Queued']);
+		await waitForServerNotes(owner, ['Queued']);
 	});
 
 	test('on the first screen, the user can leave for Spaces', async () => {

@@ -10,7 +10,12 @@ import { readReportText } from '../support/readReportText.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { createReportPractice } from '../support/reportPractice.js';
 import { buildPdfBytes } from '../support/sampleFiles.js';
-import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	waitForServerRecords,
+} from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createTestDevice } from '../support/testDevice.js';
 
@@ -57,12 +62,9 @@ async function shareReport({ sharing }) {
 	return sharing.sharedFiles[0];
 }
 
-function waitForStoredReport() {
-	return waitFor(async () => {
-		const { records } = await pullAll(owner);
-		expect(records.attachment).toMatchObject([{ kind: 'report' }]);
-		return records.attachment[0];
-	});
+async function waitForStoredReport() {
+	const [report] = await waitForServerRecords(owner, 'attachment', [{ kind: 'report' }]);
+	return report;
 }
 
 describe('the report of a consultation', () => {

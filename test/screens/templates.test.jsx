@@ -1,13 +1,18 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { setSubscription } from '../support/apiUsers.js';
-import { pullAll, pushRecord } from '../support/changes.js';
-import { chooseOptions, expectServerEvaluations } from '../support/evaluationActions.js';
+import { pushRecord } from '../support/changes.js';
+import { chooseOptions } from '../support/evaluationActions.js';
 import { buildEvaluation, buildTemplate } from '../support/factories.js';
 import { createMember, createPractice } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
 import { buildAllTypesTemplate } from '../support/sampleTemplates.js';
-import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	waitForServerRecords,
+} from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createTestDevice } from '../support/testDevice.js';
 
@@ -25,7 +30,7 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-const renderLocation = (location, user = owner) => renderApp({ server, user, space, location });
+const renderAt = (location, user = owner) => renderApp({ server, user, space, location });
 const pushTemplate = (values) => pushRecord(owner, space, 'template', buildTemplate(values));
 
 async function publishForm() {
@@ -34,16 +39,10 @@ async function publishForm() {
 	await screen.findByText('Template published');
 }
 
-function expectServerTemplates(expected) {
-	return waitFor(async () => {
-		expect((await pullAll(owner)).records.template).toMatchObject(expected);
-	});
-}
-
 describe('the builder', () => {
 	test('refuses to publish overlapping bands', async () => {
 		const { id } = await pushTemplate();
-		await renderLocation(`/template-form?templateId=${id}`);
+		await renderAt(`/template-form?templateId=${id}`);
 		await pressControl('tab', 'Scoring');
 		await pressButton(/^Severe/);
 		await fillField('From', '8');
@@ -56,7 +55,7 @@ describe('the builder', () => {
 	});
 
 	test('previews a copy with the alert of its original', async () => {
-		await renderLocation('/template-form?sourceId=check-in-before-visit');
+		await renderAt('/template-form?sourceId=check-in-before-visit');
 		await pressButton('Preview');
 
 		await chooseOptions({ newAllergy: 1 });
@@ -65,7 +64,7 @@ describe('the builder', () => {
 	});
 
 	test('locks the points of an item that an alert reads', async () => {
-		await renderLocation('/template-form?sourceId=phq-9');
+		await renderAt('/template-form?sourceId=phq-9');
 		await pressControl('tab', 'Items');
 
 		await pressButton(/better off dead/);
@@ -74,7 +73,7 @@ describe('the builder', () => {
 	});
 
 	test('reopens the draft of a copy after a restart', async () => {
-		const { services, unmount } = await renderLocation('/template-form?sourceId=phq-9');
+		const { services, unmount } = await renderAt('/template-form?sourceId=phq-9');
 		await fillField('Title', 'Mood review');
 		await unmount();
 
@@ -85,7 +84,7 @@ describe('the builder', () => {
 	});
 
 	test('opens the Paywall for a user without Premium', async () => {
-		await renderLocation('/templates', await createMember(server, space, { evaluations: 'edit' }));
+		await renderAt('/templates', await createMember(server, space, { evaluations: 'edit' }));
 
 		await pressButton('Create a template');
 
@@ -93,10 +92,7 @@ describe('the builder', () => {
 	});
 
 	test('is closed to a member with evaluations=view', async () => {
-		await renderLocation(
-			'/template-form',
-			await createMember(server, space, { evaluations: 'view' }),
-		);
+		await renderAt('/template-form', await createMember(server, space, { evaluations: 'view' }));
 
 		expect(await screen.findByText('You cannot change templates here')).toBeOnTheScreen();
 	});
@@ -105,7 +101,7 @@ describe('the builder', () => {
 describe('versions', () => {
 	test('reordering items publishes version 2 with the same item keys', async () => {
 		const { id, items } = await pushTemplate(buildAllTypesTemplate());
-		await renderLocation(`/template?familyId=${id}`);
+		await renderAt(`/template?familyId=${id}`);
 		await pressButton('Edit');
 		await pressControl('tab', 'Items');
 
@@ -114,7 +110,7 @@ describe('versions', () => {
 		await publishForm();
 
 		const expectedItems = [items[1], items[0], ...items.slice(2)];
-		await expectServerTemplates([
+		await waitForServerRecords(owner, 'template', [
 			{ items },
 			{ familyId: id, versionNumber: 2, items: expectedItems },
 		]);
@@ -126,7 +122,7 @@ describe('versions', () => {
 		const evaluation = await pushRecord(owner, space, 'evaluation', buildEvaluation(values));
 		await pushTemplate({ familyId: id, bands: [] });
 
-		await renderLocation(`/evaluation?evaluationId=${evaluation.id}`);
+		await renderAt(`/evaluation?evaluationId=${evaluation.id}`);
 
 		expect(await screen.findByTestId('score-total')).toHaveTextContent(/14 \/ 20Severe/);
 		expect(screen.getByText(/Version 1$/)).toBeOnTheScreen();
@@ -134,7 +130,7 @@ describe('versions', () => {
 
 	test('points out a version that was published during an offline edit', async () => {
 		const { id } = await pushTemplate(buildAllTypesTemplate());
-		const { services } = await renderLocation(`/template?familyId=${id}`);
+		const { services } = await renderAt(`/template?familyId=${id}`);
 		await pressButton('Edit');
 		services.network.setOnline(false);
 		await fillField('Title', 'Pain log');
@@ -148,28 +144,28 @@ describe('versions', () => {
 
 	test('archives a template', async () => {
 		const { id } = await pushTemplate();
-		await renderLocation(`/template?familyId=${id}`);
+		await renderAt(`/template?familyId=${id}`);
 
 		await pressButton('More actions');
 		await pressButton('Archive template');
 		await pressButton('Archive');
 
-		await expectServerTemplates([{ archivedAt: expect.any(String) }]);
+		await waitForServerRecords(owner, 'template', [{ archivedAt: expect.any(String) }]);
 	});
 
 	test('unarchives a template', async () => {
 		const { id } = await pushTemplate({ archivedAt: '2026-11-02T09:00:00.000Z' });
-		await renderLocation(`/template?familyId=${id}`);
+		await renderAt(`/template?familyId=${id}`);
 
 		await pressButton('Unarchive');
 
-		await expectServerTemplates([{ archivedAt: null }]);
+		await waitForServerRecords(owner, 'template', [{ archivedAt: null }]);
 	});
 });
 
 describe('an evaluation of a template that has not synced', () => {
 	test('reaches the server after its template', async () => {
-		const { services } = await renderLocation('/template-form?sourceId=phq-2');
+		const { services } = await renderAt('/template-form?sourceId=phq-2');
 		await screen.findByLabelText('Title');
 		services.network.setOnline(false);
 		await publishForm();
@@ -181,7 +177,7 @@ describe('an evaluation of a template that has not synced', () => {
 
 		services.network.setOnline(true);
 
-		await expectServerEvaluations(owner, [{ total: 4, bandLabel: 'Positive screen' }]);
+		await waitForServerRecords(owner, 'evaluation', [{ total: 4, bandLabel: 'Positive screen' }]);
 	});
 
 	test('stays readable under Not sent when the template is refused', async () => {

@@ -1,11 +1,16 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { createSpace, signInUser } from '../support/apiUsers.js';
-import { buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
+import { buildUpdate, pushChanges, pushRecord } from '../support/changes.js';
 import { buildPatient, buildTreatment } from '../support/factories.js';
 import { createMember } from '../support/practice.js';
 import { renderApp } from '../support/renderApp.jsx';
-import { fillField, pressButton, pressControl } from '../support/screenActions.js';
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	waitForServerRecords,
+} from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createTestServices } from '../support/testServices.js';
 
@@ -66,12 +71,6 @@ function failRequests(path) {
 async function selectAmoxicillin() {
 	await fillField('Drug', 'amoxicillin');
 	await pressButton('amoxicillin 500 MG Oral Capsule');
-}
-
-function expectStoredTreatments(expected) {
-	return waitFor(async () =>
-		expect((await pullAll(owner)).records.treatment).toMatchObject(expected),
-	);
 }
 
 describe('allergy check', () => {
@@ -137,7 +136,9 @@ describe('drug lookup', () => {
 		await fillField('Drug', 'Doxycycline');
 		await pressButton('Save');
 
-		await expectStoredTreatments([{ drugName: 'Doxycycline', rxcui: null, ingredients: [] }]);
+		await waitForServerRecords(owner, 'treatment', [
+			{ drugName: 'Doxycycline', rxcui: null, ingredients: [] },
+		]);
 	});
 
 	test('a save waits for a slow ingredient lookup', async () => {
@@ -150,7 +151,7 @@ describe('drug lookup', () => {
 		releaseLookup();
 		await pressButton('Acknowledge and save');
 
-		await expectStoredTreatments([{ ingredients: ['amoxicillin'] }]);
+		await waitForServerRecords(owner, 'treatment', [{ ingredients: ['amoxicillin'] }]);
 	});
 
 	test('after a failed ingredient lookup, the warning must still be acknowledged', async () => {
@@ -171,7 +172,9 @@ describe('drug lookup', () => {
 
 		await pressButton('Save');
 
-		await expectStoredTreatments([{ drugName: 'Ramipril', frequency: 'once daily' }]);
+		await waitForServerRecords(owner, 'treatment', [
+			{ drugName: 'Ramipril', frequency: 'once daily' },
+		]);
 	});
 });
 
@@ -194,7 +197,10 @@ describe('actions', () => {
 
 		await pressButton('Resume treatment');
 
-		await expectStoredTreatments([{ endDate: '2020-09-01' }, { dose: '50 mg', endDate: null }]);
+		await waitForServerRecords(owner, 'treatment', [
+			{ endDate: '2020-09-01' },
+			{ dose: '50 mg', endDate: null },
+		]);
 	});
 
 	test('a confirmed delete removes the treatment', async () => {

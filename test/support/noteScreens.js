@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { addMember, signInUser } from './apiUsers.js';
 import { pullAll } from './changes.js';
 import { renderApp } from './renderApp.jsx';
@@ -21,6 +22,10 @@ export async function createColleague(server, space, permissions = { notes: 'edi
 export async function pullNoteTexts(apiUser) {
 	const { records } = await pullAll(apiUser);
 	return records.note.filter(({ deletedAt }) => !deletedAt).map(({ text }) => text);
+}
+
+export function waitForServerNotes(apiUser, expectedTexts) {
+	return waitFor(async () => expect(await pullNoteTexts(apiUser)).toEqual(expectedTexts));
 }
 
 /** On the Timeline, opens the note that reads `currentText` and types `newText` over it. */
