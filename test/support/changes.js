@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ENTITY_NAMES } from '@curvalis/domain/entities';
 import { buildDeleteChange, buildRestoreChange } from '@curvalis/domain/sync/buildChange';
+import { buildNote } from './factories.js';
 
 function createChangeIdentity() {
 	return { id: randomUUID(), createdAt: new Date().toISOString() };
@@ -10,6 +11,14 @@ function createChangeIdentity() {
 export function buildCreate(space, entity, payload) {
 	const target = { spaceId: space.id, entity, entityId: randomUUID() };
 	return { ...createChangeIdentity(), ...target, op: 'create', payload, baseVersion: 0 };
+}
+
+export function buildNoteCreate(patient, overrides) {
+	return buildCreate(
+		{ id: patient.spaceId },
+		'note',
+		buildNote({ patientId: patient.id, ...overrides }),
+	);
 }
 
 /** Sends `payload` as it is, with the same fields of `record` as base values. */

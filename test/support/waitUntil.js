@@ -10,3 +10,13 @@ export async function waitUntil(predicate, timeoutMs = 20_000) {
 		await sleep(POLL_INTERVAL_MS);
 	}
 }
+
+/** Resolves once a statement in the database of `pool` is waiting for a lock. */
+export function waitForBlockedQuery(pool) {
+	return waitUntil(async () => {
+		const { rowCount } = await pool.query(
+			"SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+		);
+		return rowCount > 0;
+	});
+}

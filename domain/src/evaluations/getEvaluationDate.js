@@ -6,9 +6,7 @@ import { isSameDay, min, parseISO, set } from 'date-fns';
  */
 export function getEvaluationDate({ day, now, originalDate = now }) {
 	const dayStart = parseISO(day);
-	if (isSameDay(dayStart, originalDate)) {
-		return new Date(originalDate).toISOString();
-	}
+	if (isSameDay(dayStart, originalDate)) return new Date(originalDate).toISOString();
 	const movedDate = set(originalDate, {
 		year: dayStart.getFullYear(),
 		month: dayStart.getMonth(),

@@ -1,11 +1,11 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { monthsInYear } from 'date-fns/constants';
 
-const MONTHS_PER_YEAR = 12;
 const MAX_AGE_IN_MONTHS = 23;
 
 /** Returns the completed years between two YYYY-MM-DD dates. */
 export function getAgeInYears(birthDate, currentDate) {
-	return Math.floor(getAgeInMonths(birthDate, currentDate) / MONTHS_PER_YEAR);
+	return Math.floor(getAgeInMonths(birthDate, currentDate) / monthsInYear);
 }
 
 /**
@@ -17,9 +17,7 @@ export function getAge(birthDate, currentDate) {
 	if (monthCount > MAX_AGE_IN_MONTHS) {
 		return { value: getAgeInYears(birthDate, currentDate), unit: 'years' };
 	}
-	if (monthCount > 0) {
-		return { value: monthCount, unit: 'months' };
-	}
+	if (monthCount > 0) return { value: monthCount, unit: 'months' };
 	const dayCount = differenceInCalendarDays(parseISO(currentDate), parseISO(birthDate));
 	// birthDate is tomorrow for a newborn who was registered in a time zone further east.
 	return { value: Math.max(dayCount, 0), unit: 'days' };
@@ -29,6 +27,6 @@ export function getAge(birthDate, currentDate) {
 function getAgeInMonths(birthDate, currentDate) {
 	const [birthYear, birthMonth, birthDay] = birthDate.split('-').map(Number);
 	const [year, month, day] = currentDate.split('-').map(Number);
-	const calendarMonthCount = (year - birthYear) * MONTHS_PER_YEAR + month - birthMonth;
+	const calendarMonthCount = (year - birthYear) * monthsInYear + month - birthMonth;
 	return Math.max(day < birthDay ? calendarMonthCount - 1 : calendarMonthCount, 0);
 }

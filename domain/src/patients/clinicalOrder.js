@@ -15,9 +15,7 @@ export function compareByClinicalDate(first, second) {
 
 /** Returns the record with the latest clinical date, or null if `records` is empty. */
 export function findLatestRecord(records) {
-	if (records.length === 0) {
-		return null;
-	}
+	if (records.length === 0) return null;
 	return records.reduce((latest, record) =>
 		compareByClinicalDate(record, latest) > 0 ? record : latest,
 	);

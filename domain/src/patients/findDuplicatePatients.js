@@ -17,9 +17,7 @@ export function findDuplicatePatients(patients, candidate) {
  */
 export function findNewDuplicatePatients(patients, values, originalPatient) {
 	const duplicates = findDuplicatePatients(patients, values);
-	if (!originalPatient) {
-		return duplicates;
-	}
+	if (!originalPatient) return duplicates;
 	return duplicates.filter(
 		({ patient }) =>
 			patient.id !== originalPatient.id && getDuplicateReason(patient, originalPatient) === null,

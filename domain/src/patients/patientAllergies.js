@@ -2,12 +2,8 @@ import { normalizeText } from '../text/normalizeText.js';
 
 /** Returns 'listed', 'noneKnown', 'notRecorded', or 'hidden' if the member may not view allergies. */
 export function getAllergyStatus(patient) {
-	if (patient.allergies === undefined) {
-		return 'hidden';
-	}
-	if (patient.allergies.length > 0) {
-		return 'listed';
-	}
+	if (patient.allergies === undefined) return 'hidden';
+	if (patient.allergies.length > 0) return 'listed';
 	return patient.hasNoKnownAllergies ? 'noneKnown' : 'notRecorded';
 }
 

@@ -1,8 +1,6 @@
 /** Returns the display text of `answer` to `item`, or null when the item is unanswered. */
 export function formatAnswer(item, answer) {
-	if (answer === undefined || answer === null) {
-		return null;
-	}
+	if (answer === undefined || answer === null) return null;
 	switch (item.type) {
 		case 'single':
 		case 'yesno':

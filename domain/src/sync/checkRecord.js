@@ -1,8 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { getBirthDateError } from '../schemas/patient.js';
 import { scoreEvaluation } from '../scoring/scoreEvaluation.js';
 import { ChangeError } from './ChangeError.js';
 
-const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
+const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 
 function checkBirthDate(birthDate, currentTime) {
 	// The device's time zone is unknown, so a birth date is valid once it has begun in any zone.

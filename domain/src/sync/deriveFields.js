@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import { getFamilyId } from '../catalogue/customTemplates.js';
 import { computeEvaluationFields } from '../scoring/computeEvaluationFields.js';
 
 /** The fields of an evaluation that a review covers. A change to one of them is a correction. */
@@ -32,7 +33,7 @@ function deriveTreatmentFields({ allergyAcknowledgement }, previous, { userId })
 }
 
 function deriveTemplateFields(template) {
-	return { familyId: template.familyId ?? template.id };
+	return { familyId: getFamilyId(template) };
 }
 
 const DERIVE_BY_ENTITY = {

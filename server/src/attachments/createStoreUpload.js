@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
 import { buildRecord } from '@curvalis/domain/sync/buildRecord';
-import { withTransaction } from '../database/withTransaction.js';
+import { createTransactionQueue } from '../database/createTransactionQueue.js';
 import { recordRevisions } from '../history/recordRevisions.js';
 import { HttpError } from '../http/HttpError.js';
 import { findRecord } from '../records/recordQueries.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
-import { createKeyedQueue } from '../sync/createKeyedQueue.js';
 import { findBlob, insertBlob, isBlobLinked, linkBlob } from './blobQueries.js';
 import { checkChunks, checkDeclaredFile } from './checkContent.js';
 import { deleteBlob } from './deleteBlobs.js';
@@ -67,8 +66,7 @@ async function commitUpload(client, upload, blob) {
  */
 export function createStoreUpload(dependencies) {
 	const { pool, clock, blobStore } = dependencies;
-	// Commits to one space wait here and not on its row lock, where each would hold a connection.
-	const spaceQueue = createKeyedQueue();
+	const enqueueTransaction = createTransactionQueue(pool);
 
 	return async function storeUpload(uploadKey, { chunks, contentLength }) {
 		const { spaceId } = uploadKey;
@@ -80,8 +78,8 @@ export function createStoreUpload(dependencies) {
 			const hash = createHash('sha256');
 			await blobStore.writeBlob(blob, hashChunks(checkChunks(chunks, upload), hash));
 			const completeBlob = { ...blob, sha256: hash.digest('hex') };
-			return await spaceQueue.runTask(spaceId, () =>
-				withTransaction(pool, (client) => commitUpload(client, upload, completeBlob)),
+			return await enqueueTransaction(spaceId, (client) =>
+				commitUpload(client, upload, completeBlob),
 			);
 		} finally {
 			// Read back, because a commit can succeed although its response is lost.

@@ -1,7 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 import { createRateLimit } from '../http/createRateLimit.js';
 import { HttpError } from '../http/HttpError.js';
-import { findMemberships } from '../sync/pushQueries.js';
+import { findMemberships } from '../members/memberQueries.js';
 import { isFormerMember } from './auditQueries.js';
 import { recordAuditEvents } from './recordAuditEvent.js';
 

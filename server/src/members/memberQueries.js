@@ -1,4 +1,5 @@
 import { getEffectivePermissions } from '@curvalis/domain/permissions/permissions';
+import { prepareStatement } from '../database/prepareStatement.js';
 
 const SELECT_MEMBERS = `SELECT users.id AS "userId", users.email, users.display_name AS "displayName",
 		users.profession, role, permissions, has_ownership_offer AS "hasOwnershipOffer"
@@ -26,6 +27,17 @@ export async function findMemberByEmail(database, { spaceId, email }) {
 		email,
 	]);
 	return rows[0];
+}
+
+/** Returns the user's memberships among `spaceIds`, leaving out deleted spaces. */
+export async function findMemberships(database, userId, spaceIds) {
+	const { rows } = await database.query(
+		prepareStatement(`SELECT space_id AS "spaceId", role, permissions
+		FROM memberships JOIN spaces ON spaces.id = memberships.space_id
+		WHERE user_id = $1 AND space_id = ANY($2) AND spaces.deleted_at IS NULL`),
+		[userId, spaceIds],
+	);
+	return rows;
 }
 
 export async function insertMembership(database, { spaceId, userId, role, permissions }) {

@@ -2,7 +2,7 @@ import { withTransaction } from '../database/withTransaction.js';
 import { HttpError } from '../http/HttpError.js';
 import { lockSpaceCounter } from '../records/spaceWrites.js';
 import { notifySpaceChanged } from '../sync/notifications.js';
-import { findMemberships } from '../sync/pushQueries.js';
+import { findMemberships } from './memberQueries.js';
 
 /** Returns `{ role, permissions }`. A deleted or unknown space is a 403 like any other. */
 export async function requireMembership(database, { spaceId, userId }) {

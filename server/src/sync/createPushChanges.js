@@ -4,13 +4,13 @@ import { applyChanges } from '@curvalis/domain/sync/applyChanges';
 import { ChangeError, buildRejection } from '@curvalis/domain/sync/ChangeError';
 import { parseWithSchema } from '@curvalis/domain/sync/parseValues';
 import { eraseDeletedAttachments } from '../attachments/deleteBlobs.js';
-import { withTransaction } from '../database/withTransaction.js';
+import { createTransactionQueue } from '../database/createTransactionQueue.js';
 import { recordRevisions } from '../history/recordRevisions.js';
+import { findMemberships } from '../members/memberQueries.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../records/spaceWrites.js';
-import { createKeyedQueue } from './createKeyedQueue.js';
 import { listPublishableTemplateIds } from './listPublishableTemplateIds.js';
 import { loadBatchRecords } from './loadBatchRecords.js';
-import { findMemberships, findOutcomes, insertOutcomes } from './pushQueries.js';
+import { findOutcomes, insertOutcomes } from './pushQueries.js';
 
 /** Returns `{ change }`, or `{ result }` for a malformed change, which must not block the others. */
 function parseEntry(input) {
@@ -32,8 +32,7 @@ function rejectAsNonMember(spaceId, changes) {
 
 /** Returns `pushChanges(userId, changes)`, which resolves to one result per change, in order. */
 export function createPushChanges({ pool, clock, catalogue, blobStore }) {
-	// Pushes to one space wait here and not on its row lock, where each would hold a connection.
-	const spaceQueue = createKeyedQueue();
+	const enqueueTransaction = createTransactionQueue(pool);
 
 	async function applyBatch(client, { userId, spaceId, changes }) {
 		const counter = await lockSpaceCounter(client, spaceId);
@@ -62,12 +61,6 @@ export function createPushChanges({ pool, clock, catalogue, blobStore }) {
 		return batch.results;
 	}
 
-	function enqueueBatch(batchRequest) {
-		return spaceQueue.runTask(batchRequest.spaceId, () =>
-			withTransaction(pool, (client) => applyBatch(client, batchRequest)),
-		);
-	}
-
 	return async function pushChanges(userId, inputs) {
 		const entries = inputs.map(parseEntry);
 		const validEntries = entries.filter((entry) => entry.change);
@@ -79,7 +72,9 @@ export function createPushChanges({ pool, clock, catalogue, blobStore }) {
 			const spaceEntries = validEntries.filter((entry) => entry.change.spaceId === spaceId);
 			const changes = spaceEntries.map((entry) => entry.change);
 			const results = memberships.some((membership) => membership.spaceId === spaceId)
-				? await enqueueBatch({ userId, spaceId, changes })
+				? await enqueueTransaction(spaceId, (client) =>
+						applyBatch(client, { userId, spaceId, changes }),
+					)
 				: rejectAsNonMember(spaceId, changes);
 			for (const [index, entry] of spaceEntries.entries()) entry.result = results[index];
 			// After the commit, so that deleting large files does not hold the space's lock.

@@ -3,7 +3,7 @@ import { withTransaction } from '../database/withTransaction.js';
 
 /**
  * Makes every device pull its spaces again after a database restore, and returns the number of
- * spaces. The highest version given out before the restore is unknown, so each counter jumps to
+ * spaces. The highest version assigned before the restore is unknown, so each counter jumps to
  * the Unix time in ms, which no counter reaches by writes. The skipped range is recorded as lost.
  */
 export function resetSyncAfterRestore(pool) {

@@ -1,16 +1,5 @@
 import { prepareStatement } from '../database/prepareStatement.js';
 
-/** Returns the user's memberships among `spaceIds`, leaving out deleted spaces. */
-export async function findMemberships(database, userId, spaceIds) {
-	const { rows } = await database.query(
-		prepareStatement(`SELECT space_id AS "spaceId", role, permissions
-		FROM memberships JOIN spaces ON spaces.id = memberships.space_id
-		WHERE user_id = $1 AND space_id = ANY($2) AND spaces.deleted_at IS NULL`),
-		[userId, spaceIds],
-	);
-	return rows;
-}
-
 export async function findOutcomes(database, spaceId, changeIds) {
 	const { rows } = await database.query(
 		prepareStatement(`SELECT change_id AS "changeId", status, error FROM change_outcomes

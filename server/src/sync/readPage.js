@@ -11,7 +11,7 @@ import {
 	measureRange,
 } from './pullQueries.js';
 
-export const MAX_PAGE_RECORD_COUNT = 5000;
+const MAX_PAGE_RECORD_COUNT = 5000;
 export const MAX_PAGE_JSON_LENGTH = 3_000_000;
 
 function isPageFull({ budget }) {

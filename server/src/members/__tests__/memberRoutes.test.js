@@ -4,7 +4,7 @@ import { pullAll, pushRecord } from '../../../../test/support/changes.js';
 import { buildNote } from '../../../../test/support/factories.js';
 import { createMember, createPractice } from '../../../../test/support/practice.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
-import { waitUntil } from '../../../../test/support/waitUntil.js';
+import { waitForBlockedQuery, waitUntil } from '../../../../test/support/waitUntil.js';
 import { withTransaction } from '../../database/withTransaction.js';
 import { lockSpaceCounter } from '../../records/spaceWrites.js';
 import { CHANGE_CHANNEL } from '../../sync/notifications.js';
@@ -78,19 +78,13 @@ describe('changing access', () => {
 	});
 
 	test('gets 403 when the space is deleted while it waits for the lock', async () => {
-		async function isWaitingForLock() {
-			const { rowCount } = await server.pool.query(
-				"SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-			);
-			return rowCount > 0;
-		}
 		let pendingResponse;
 
 		await withTransaction(server.pool, async (client) => {
 			await lockSpaceCounter(client, space.id);
 			const request = owner.patch(getMemberPath(member), { role: 'member', permissions: {} });
 			pendingResponse = Promise.resolve(request);
-			await waitUntil(isWaitingForLock);
+			await waitForBlockedQuery(server.pool);
 			await client.query('UPDATE spaces SET deleted_at = now() WHERE id = $1', [space.id]);
 		});
 

@@ -1,8 +1,13 @@
-import { buildCreate, pullAll, pushChanges, pushRecord } from '../../../../test/support/changes.js';
-import { buildNote, buildPatient } from '../../../../test/support/factories.js';
+import {
+	buildNoteCreate,
+	pullAll,
+	pushChanges,
+	pushRecord,
+} from '../../../../test/support/changes.js';
+import { buildPatient } from '../../../../test/support/factories.js';
 import { createMember, createPractice } from '../../../../test/support/practice.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
-import { waitUntil } from '../../../../test/support/waitUntil.js';
+import { waitForBlockedQuery } from '../../../../test/support/waitUntil.js';
 import { withTransaction } from '../../database/withTransaction.js';
 import { lockSpaceCounter, writeSpaceRecords } from '../../records/spaceWrites.js';
 
@@ -19,24 +24,11 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-function buildNoteCreate(overrides) {
-	return buildCreate(space, 'note', buildNote({ patientId: patient.id, ...overrides }));
-}
-
 /** Runs `callback(client, counter)` in a transaction that holds the space's lock. */
 function withSpaceLock(callback) {
 	return withTransaction(server.pool, async (client) =>
 		callback(client, await lockSpaceCounter(client, space.id)),
 	);
-}
-
-function waitForBlockedPush() {
-	return waitUntil(async () => {
-		const { rowCount } = await server.pool.query(
-			"SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-		);
-		return rowCount > 0;
-	});
 }
 
 test('a pull between two overlapping transactions misses neither', async () => {
@@ -47,8 +39,8 @@ test('a pull between two overlapping transactions misses neither', async () => {
 			changedRecords: { patient: [changedPatient] },
 			counter: counter + 1,
 		});
-		pendingPush = pushChanges(owner, [buildNoteCreate({ text: 'Second' })]);
-		await waitForBlockedPush();
+		pendingPush = pushChanges(owner, [buildNoteCreate(patient, { text: 'Second' })]);
+		await waitForBlockedQuery(server.pool);
 		return pullAll(owner);
 	});
 	await pendingPush;
@@ -60,7 +52,7 @@ test('a pull between two overlapping transactions misses neither', async () => {
 });
 
 test('a device that pulls during 50 concurrent pushes receives each note once', async () => {
-	const changes = Array.from({ length: 50 }, () => buildNoteCreate());
+	const changes = Array.from({ length: 50 }, () => buildNoteCreate(patient));
 	const pendingPushes = changes.map((change) => pushChanges(owner, [change]));
 	const noteIds = [];
 	let cursor;
@@ -80,8 +72,8 @@ test('a push is rejected when its member is removed while it waits for the lock'
 	let pendingPush;
 
 	await withSpaceLock(async (client) => {
-		pendingPush = pushChanges(member, [buildNoteCreate()]);
-		await waitForBlockedPush();
+		pendingPush = pushChanges(member, [buildNoteCreate(patient)]);
+		await waitForBlockedQuery(server.pool);
 		await client.query('DELETE FROM memberships WHERE user_id = $1', [member.user.id]);
 	});
 
@@ -94,9 +86,9 @@ test('more blocked pushes than pool connections do not block another space', asy
 
 	const otherPatient = await withSpaceLock(async () => {
 		pendingPushes = Array.from({ length: server.pool.options.max * 3 }, () =>
-			pushChanges(owner, [buildNoteCreate()]),
+			pushChanges(owner, [buildNoteCreate(patient)]),
 		);
-		await waitForBlockedPush();
+		await waitForBlockedQuery(server.pool);
 		return pushRecord(other.owner, other.space, 'patient', buildPatient());
 	});
 	await Promise.all(pendingPushes);

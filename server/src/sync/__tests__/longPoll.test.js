@@ -1,13 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import { addMember } from '../../../../test/support/apiUsers.js';
 import {
-	buildCreate,
+	buildNoteCreate,
 	pullAll,
 	pullPage,
 	pushChanges,
 	pushRecord,
 } from '../../../../test/support/changes.js';
-import { buildNote, buildPatient } from '../../../../test/support/factories.js';
+import { buildPatient } from '../../../../test/support/factories.js';
 import { createMember, createPractice } from '../../../../test/support/practice.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
 import { waitUntil } from '../../../../test/support/waitUntil.js';
@@ -28,10 +28,6 @@ beforeEach(async () => {
 	({ owner, space, patient } = await createPractice(server));
 });
 afterAll(() => server.stop());
-
-function buildNoteCreate(overrides) {
-	return buildCreate(space, 'note', buildNote({ patientId: patient.id, ...overrides }));
-}
 
 /** Starts a pull that has nothing to return yet. A timeout would end it with an empty page. */
 async function startWaitingPull(apiUser) {
@@ -59,7 +55,7 @@ test('a pull with nothing new returns its cursor after timeoutSeconds', async ()
 test('a waiting pull returns the next commit', async () => {
 	const { pendingResponse } = await startWaitingPull(owner);
 
-	const [{ record }] = await pushChanges(owner, [buildNoteCreate()]);
+	const [{ record }] = await pushChanges(owner, [buildNoteCreate(patient)]);
 
 	expect((await pendingResponse).body.records).toEqual({ note: [record] });
 });
@@ -68,7 +64,7 @@ test('a waiting pull keeps waiting after a commit in a hidden section', async ()
 	const member = await createMember(server, space, { identity: 'view' });
 	const { pendingResponse } = await startWaitingPull(member);
 
-	await pushChanges(owner, [buildNoteCreate()]);
+	await pushChanges(owner, [buildNoteCreate(patient)]);
 	await setTimeout(WAIT_START_DELAY_MS);
 	const newPatient = await pushRecord(owner, space, 'patient', buildPatient());
 
@@ -90,7 +86,7 @@ test('a waiting pull gets 401 and no records when its session has ended', async 
 	const { pendingResponse } = await startWaitingPull(member);
 
 	await member.post('/auth/sign-out');
-	await pushChanges(owner, [buildNoteCreate()]);
+	await pushChanges(owner, [buildNoteCreate(patient)]);
 
 	expect((await pendingResponse).status).toBe(401);
 });
@@ -105,7 +101,7 @@ test('a waiting pull returns a commit made while the LISTEN connection was down'
 		return rowCount > 0;
 	});
 
-	const [{ record }] = await pushChanges(owner, [buildNoteCreate()]);
+	const [{ record }] = await pushChanges(owner, [buildNoteCreate(patient)]);
 
 	expect((await pendingResponse).body.records).toEqual({ note: [record] });
 });

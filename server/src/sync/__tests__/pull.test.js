@@ -1,7 +1,7 @@
 import { addMember } from '../../../../test/support/apiUsers.js';
 import {
-	buildCreate,
 	buildDelete,
+	buildNoteCreate,
 	buildRestore,
 	buildUpdate,
 	pullAll,
@@ -9,7 +9,7 @@ import {
 	pushChanges,
 	pushRecord,
 } from '../../../../test/support/changes.js';
-import { buildNote, buildPatient } from '../../../../test/support/factories.js';
+import { buildPatient } from '../../../../test/support/factories.js';
 import { createMember, createPractice } from '../../../../test/support/practice.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
 import { MAX_PAGE_JSON_LENGTH } from '../readPage.js';
@@ -27,12 +27,8 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-function buildNoteCreate(overrides) {
-	return buildCreate(space, 'note', buildNote({ patientId: patient.id, ...overrides }));
-}
-
 async function pushNote() {
-	const [{ record }] = await pushChanges(owner, [buildNoteCreate()]);
+	const [{ record }] = await pushChanges(owner, [buildNoteCreate(patient)]);
 	return record;
 }
 
@@ -136,7 +132,7 @@ describe('a space larger than one page', () => {
 	let noteIds;
 
 	beforeEach(async () => {
-		const changes = Array.from({ length: noteCount }, () => buildNoteCreate({ text }));
+		const changes = Array.from({ length: noteCount }, () => buildNoteCreate(patient, { text }));
 		await pushChanges(owner, changes);
 		noteIds = changes.map((change) => change.entityId);
 	});

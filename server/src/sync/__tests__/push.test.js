@@ -4,6 +4,7 @@ import pg from 'pg';
 import { setSubscription } from '../../../../test/support/apiUsers.js';
 import {
 	buildCreate,
+	buildNoteCreate,
 	buildUpdate,
 	pullAll,
 	pushChanges,
@@ -35,10 +36,6 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-function buildNoteCreate(overrides) {
-	return buildCreate(space, 'note', buildNote({ patientId: patient.id, ...overrides }));
-}
-
 describe('storage', () => {
 	test.each([
 		['patient', buildPatient({ allergies: ['a "b", {c}', 'NULL'] })],
@@ -63,7 +60,7 @@ describe('storage', () => {
 	});
 
 	test('NUL characters and lone surrogates are stored as U+FFFD', async () => {
-		await pushChanges(owner, [buildNoteCreate({ text: 'a\0b\uD83Dc😀' })]);
+		await pushChanges(owner, [buildNoteCreate(patient, { text: 'a\0b\uD83Dc😀' })]);
 
 		expect((await pullAll(owner)).records.note).toMatchObject([{ text: 'a\uFFFDb\uFFFDc😀' }]);
 	});
@@ -72,7 +69,7 @@ describe('storage', () => {
 		async function countStatements(patientCount) {
 			const changes = Array.from({ length: patientCount }, () =>
 				buildCreate(space, 'patient', buildPatient()),
-			).flatMap((change) => [change, buildNoteCreate({ patientId: change.entityId })]);
+			).flatMap((change) => [change, buildNoteCreate(patient, { patientId: change.entityId })]);
 			const querySpy = jest.spyOn(pg.Client.prototype, 'query');
 			await pushChanges(owner, changes);
 			const statementCount = querySpy.mock.calls.length;
@@ -103,20 +100,20 @@ describe('invalid input', () => {
 				),
 		],
 		['an unknown entity', () => buildCreate(space, 'invoice', {})],
-		['a malformed patientId', () => buildNoteCreate({ patientId: 'not-a-uuid' })],
+		['a malformed patientId', () => buildNoteCreate(patient, { patientId: 'not-a-uuid' })],
 		['an unknown space', () => buildCreate({ id: randomUUID() }, 'patient', buildPatient())],
 	])('%s does not block the changes around it', async (_, buildInvalidChange) => {
 		const results = await pushChanges(owner, [
-			buildNoteCreate(),
+			buildNoteCreate(patient),
 			buildInvalidChange(),
-			buildNoteCreate(),
+			buildNoteCreate(patient),
 		]);
 
 		expect(results.map((result) => result.status)).toEqual(['applied', 'rejected', 'applied']);
 	});
 
 	test('a batch of 1,001 changes gets 400', async () => {
-		const changes = Array.from({ length: 1001 }, () => buildNoteCreate());
+		const changes = Array.from({ length: 1001 }, () => buildNoteCreate(patient));
 
 		const response = await owner.post('/sync/push', { changes });
 
@@ -126,7 +123,7 @@ describe('invalid input', () => {
 
 describe('a replayed push', () => {
 	test('returns the same results and writes nothing', async () => {
-		const changes = [buildNoteCreate(), buildNoteCreate({ text: '' })];
+		const changes = [buildNoteCreate(patient), buildNoteCreate(patient, { text: '' })];
 		const firstResults = await pushChanges(owner, changes);
 		const { cursor } = await pullAll(owner);
 
@@ -145,7 +142,7 @@ describe('a replayed push', () => {
 
 	test('omits the record once its section is hidden', async () => {
 		const member = await createMember(server, space, { notes: 'edit' });
-		const change = buildNoteCreate();
+		const change = buildNoteCreate(patient);
 		await pushChanges(member, [change]);
 		await server.pool.query("UPDATE memberships SET permissions = '{}' WHERE user_id = $1", [
 			member.user.id,
@@ -166,7 +163,7 @@ describe('permissions', () => {
 	])('a note from role %s with notes=%s has the error %s', async (role, notes, expectedCode) => {
 		const member = await createMember(server, space, { notes }, role);
 
-		const [result] = await pushChanges(member, [buildNoteCreate()]);
+		const [result] = await pushChanges(member, [buildNoteCreate(patient)]);
 
 		expect(result.error?.code).toBe(expectedCode);
 	});
@@ -201,7 +198,9 @@ describe('an id from another space', () => {
 	});
 
 	test('is not found as the patient of a note', async () => {
-		const [result] = await pushChanges(owner, [buildNoteCreate({ patientId: other.patient.id })]);
+		const [result] = await pushChanges(owner, [
+			buildNoteCreate(patient, { patientId: other.patient.id }),
+		]);
 
 		expect(result.error.code).toBe('not_found');
 	});
