@@ -1,8 +1,8 @@
 import { getAppointmentEnd, listAppointmentsInInterval } from './selectAppointments.js';
 
 // Appointments without a practitioner count as one schedule.
-function haveCommonParticipant(left, right) {
-	return left.practitionerId === right.practitionerId || left.patientId === right.patientId;
+function haveCommonParticipant(first, second) {
+	return first.practitionerId === second.practitionerId || first.patientId === second.patientId;
 }
 
 /** Returns the other appointments of `candidate`'s practitioner or patient that intersect it. */

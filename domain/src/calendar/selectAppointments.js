@@ -7,8 +7,8 @@ export function getAppointmentEnd({ start, durationMin }) {
 	return addMinutes(start, durationMin).toISOString();
 }
 
-function compareAppointments(left, right) {
-	return compareKeys(left.start, right.start) || compareKeys(left.id, right.id);
+function compareAppointments(first, second) {
+	return compareKeys(first.start, second.start) || compareKeys(first.id, second.id);
 }
 
 /** Returns the appointments that intersect the instants `start` to `end` (exclusive), in order. */

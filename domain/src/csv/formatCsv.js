@@ -32,3 +32,8 @@ export function unescapeCsvCell(cell) {
 	const isEscaped = cell.startsWith("'") && LEADING_FORMULA.test(cell.slice(1));
 	return (isEscaped ? cell.slice(1) : cell).replace(ESCAPED_INNER_FORMULA, '$1');
 }
+
+/** `columns` maps each header to the function that reads its cell from `source`. */
+export function buildCsvRow(columns, source) {
+	return Object.values(columns).map((getCell) => getCell(source));
+}

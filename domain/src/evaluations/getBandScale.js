@@ -1,3 +1,5 @@
+import { findBand } from '../scoring/findBand.js';
+
 const CENTRE = 0.5;
 
 /**
@@ -5,9 +7,7 @@ const CENTRE = 0.5;
  * `markerPosition` from 0 to 1; an open-ended band is bounded by `range` where there is one.
  */
 export function getBandScale({ bands, total, range }) {
-	const currentBand = bands.find(
-		({ from, to }) => total >= (from ?? -Infinity) && total <= (to ?? Infinity),
-	);
+	const currentBand = findBand(bands, total);
 	return [...bands]
 		.sort((first, second) => (first.from ?? -Infinity) - (second.from ?? -Infinity))
 		.map((band) => ({

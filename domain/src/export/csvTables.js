@@ -1,4 +1,5 @@
 // Each table has a `header`, the child `entities` that it reads, and `listRows(patientRecord)`.
+import { buildCsvRow } from '../csv/formatCsv.js';
 import { getSiteLabel } from '../evaluations/site.js';
 import { formatAllergyCell } from '../import/allergyCells.js';
 import { formatAnswer } from '../scoring/formatAnswer.js';
@@ -46,15 +47,11 @@ const EVALUATION_COLUMNS = {
 	'Curvalis ID': ({ patient }) => patient.id,
 };
 
-function buildRow(columns, source) {
-	return Object.values(columns).map((getCell) => getCell(source));
-}
-
 /** `parsePatientCsv` reads this table back unchanged. */
 export const PATIENT_TABLE = {
 	header: Object.keys(PATIENT_COLUMNS),
 	entities: [],
-	listRows: ({ patient }) => [buildRow(PATIENT_COLUMNS, { patient })],
+	listRows: ({ patient }) => [buildCsvRow(PATIENT_COLUMNS, { patient })],
 };
 
 export const EVALUATION_TABLE = {
@@ -62,7 +59,7 @@ export const EVALUATION_TABLE = {
 	entities: ['evaluation'],
 	listRows: ({ space, patient, records, getTemplate }) =>
 		records.evaluation.map((evaluation) =>
-			buildRow(EVALUATION_COLUMNS, {
+			buildCsvRow(EVALUATION_COLUMNS, {
 				space,
 				patient,
 				evaluation,

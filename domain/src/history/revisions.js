@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import { ENTITIES, ENTITY_NAMES } from '../entities.js';
 import { filterRecord, listHiddenLinkFields } from '../permissions/filterRecord.js';
 
@@ -8,10 +9,6 @@ export const HISTORY_ENTITIES = ENTITY_NAMES.filter(
 );
 
 const listContentFields = (entity) => Object.keys(ENTITIES[entity].schema.shape);
-
-export function pickFields(values, fields) {
-	return Object.fromEntries(fields.map((field) => [field, values[field]]));
-}
 
 function getRevisionAction(previousRecord, record) {
 	if (!previousRecord) return 'record_created';
@@ -32,7 +29,7 @@ export function describeRevision({ change: { entity }, previousRecord, record })
 		version: record.version,
 		writtenAt: record.updatedAt,
 		changedFields: action === 'record_updated' ? fields.filter(isChanged) : undefined,
-		content: pickFields(record, fields),
+		content: pick(record, fields),
 	};
 }
 

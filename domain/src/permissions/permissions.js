@@ -8,7 +8,6 @@ export const SECTIONS = [
 	'calendar',
 ];
 export const LEVELS = ['none', 'view', 'edit'];
-export const ROLES = ['owner', 'member', 'readonly'];
 
 /** Returns the effective level: an owner edits everything, and `readonly` is capped at view. */
 export function getLevel({ role, permissions }, section) {

@@ -1,11 +1,6 @@
-import { z } from 'zod';
+import { createRequiredTextSchema } from './fields.js';
 
 /** Returns the schema of a required, trimmed, single-line name of up to `maxLength` characters. */
 export function createNameSchema(maxLength) {
-	return z
-		.string('required')
-		.trim()
-		.min(1, 'required')
-		.max(maxLength, 'too_long')
-		.regex(/^\P{Cc}*$/u, 'invalid_characters');
+	return createRequiredTextSchema(maxLength).regex(/^\P{Cc}*$/u, 'invalid_characters');
 }

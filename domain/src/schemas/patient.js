@@ -8,7 +8,7 @@ import {
 } from './fields.js';
 
 export const SEXES = ['f', 'm', 'other', 'unknown'];
-export const MAX_AGE_YEARS = 130;
+const MAX_AGE_YEARS = 130;
 
 /** The rules that do not depend on the current date. Forms use `createPatientSchema`. */
 export const patientSchema = z.object({

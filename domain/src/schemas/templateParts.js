@@ -10,6 +10,7 @@ export const MAX_OPTION_COUNT = 50;
 export const MAX_BAND_COUNT = 50;
 const MAX_MAGNITUDE = 1_000_000;
 
+/** Unlike `createRequiredTextSchema` it aborts, so that an overlong expression is never parsed. */
 export function createTextSchema(maxLength) {
 	return z
 		.string('required')
@@ -22,7 +23,7 @@ export function createListSchema(elementSchema, maxCount) {
 	return z.array(elementSchema, 'required').max(maxCount, { error: 'too_many', abort: true });
 }
 
-function isAscending(lowerLimit, upperLimit) {
+export function isAscending(lowerLimit, upperLimit) {
 	return (lowerLimit ?? -Infinity) <= (upperLimit ?? Infinity);
 }
 

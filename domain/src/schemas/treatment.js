@@ -9,7 +9,7 @@ import {
 	instantSchema,
 } from './fields.js';
 
-export const TREATMENT_STATUSES = ['active', 'stopped'];
+const TREATMENT_STATUSES = ['active', 'stopped'];
 export const MIN_DRUG_SEARCH_LENGTH = 3;
 
 /** The text for which the drug lookup gives suggestions. */

@@ -1,5 +1,5 @@
+import sum from 'lodash/sum.js';
 import { evaluateExpression } from './evaluateExpression.js';
-import { sumValues } from './expressionOperations.js';
 import { isAnswered, readAnswer } from './readAnswer.js';
 import { roundDecimal } from './roundDecimal.js';
 import { hasTotal, listSubscales, listSummedItems, MAX_DECIMAL_PLACES } from './scales.js';
@@ -27,7 +27,7 @@ function computeTotal(template, answers, scope) {
 		.filter(({ value, errorCode }) => value !== null && errorCode !== 'required')
 		.map(({ value }) => value);
 	const hasAnswer = values.length > 0 || items.some((item) => isEmptyChecklist(item, answers));
-	return hasAnswer ? sumValues(values) : null;
+	return hasAnswer ? sum(values) : null;
 }
 
 /**

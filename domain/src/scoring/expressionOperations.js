@@ -1,8 +1,5 @@
+import sum from 'lodash/sum.js';
 import { removeFloatError, roundDecimal } from './roundDecimal.js';
-
-export function sumValues(values) {
-	return values.reduce((total, value) => total + value, 0);
-}
 
 function createComparison(compare) {
 	return (left, right) => Number(compare(removeFloatError(left), removeFloatError(right)));
@@ -31,8 +28,8 @@ export const LOGICAL_OPERATORS = new Set(['&&', '||']);
 
 /** Functions of any number of arguments. `values` excludes the arguments that are null. */
 export const AGGREGATE_FUNCTIONS = new Map([
-	['sum', (values) => (values.length > 0 ? sumValues(values) : null)],
-	['mean', (values) => (values.length > 0 ? sumValues(values) / values.length : null)],
+	['sum', (values) => (values.length > 0 ? sum(values) : null)],
+	['mean', (values) => (values.length > 0 ? sum(values) / values.length : null)],
 	['count', (values) => values.length],
 	['min', (values) => (values.length > 0 ? Math.min(...values) : null)],
 	['max', (values) => (values.length > 0 ? Math.max(...values) : null)],

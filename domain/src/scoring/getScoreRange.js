@@ -1,4 +1,4 @@
-import { sumValues } from './expressionOperations.js';
+import sum from 'lodash/sum.js';
 import { parseExpression } from './parseExpression.js';
 import { roundDecimal } from './roundDecimal.js';
 import { getScale, hasTotal, listSummedItems, MAX_DECIMAL_PLACES } from './scales.js';
@@ -13,7 +13,7 @@ function createInterval(values) {
 /** Returns the sums of the selections that can be extreme: one option, all negative, all positive. */
 function listSelectionSums(points) {
 	const selections = [points.filter((value) => value < 0), points.filter((value) => value > 0)];
-	return [...points, ...selections.filter((selection) => selection.length > 0).map(sumValues)];
+	return [...points, ...selections.filter((selection) => selection.length > 0).map(sum)];
 }
 
 function getItemInterval(item) {
@@ -29,8 +29,8 @@ function getItemInterval(item) {
 
 function sumIntervals(intervals) {
 	return {
-		min: sumValues(intervals.map(({ min, isSkippable }) => (isSkippable ? Math.min(min, 0) : min))),
-		max: sumValues(intervals.map(({ max, isSkippable }) => (isSkippable ? Math.max(max, 0) : max))),
+		min: sum(intervals.map(({ min, isSkippable }) => (isSkippable ? Math.min(min, 0) : min))),
+		max: sum(intervals.map(({ max, isSkippable }) => (isSkippable ? Math.max(max, 0) : max))),
 	};
 }
 

@@ -1,4 +1,4 @@
-import { sumValues } from './expressionOperations.js';
+import sum from 'lodash/sum.js';
 
 export const MAX_TEXT_ANSWER_LENGTH = 10_000;
 
@@ -52,7 +52,7 @@ function getValue(item, answer) {
 			const applicablePoints = answer
 				.map((index) => item.options[index].points)
 				.filter((points) => points !== null);
-			return applicablePoints.length > 0 ? sumValues(applicablePoints) : null;
+			return applicablePoints.length > 0 ? sum(applicablePoints) : null;
 		}
 		case 'number':
 			return answer;

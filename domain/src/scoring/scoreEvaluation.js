@@ -1,5 +1,6 @@
 import { buildScope, TOTAL_KEY } from './buildScope.js';
 import { isConditionMet } from './evaluateExpression.js';
+import { findBand } from './findBand.js';
 import { filterBands } from './getApplicableBands.js';
 import { readAnswer } from './readAnswer.js';
 import { listSubscales } from './scales.js';
@@ -26,10 +27,7 @@ function findResultErrors(template, scope) {
 function getScore(key, bands, scope) {
 	const total = scope.get(key);
 	if (!Number.isFinite(total)) return { total: null, band: null };
-	const band = filterBands(bands, scope).find(
-		({ from, to }) => (from ?? -Infinity) <= total && total <= (to ?? Infinity),
-	);
-	return { total, band: band ?? null };
+	return { total, band: findBand(filterBands(bands, scope), total) ?? null };
 }
 
 /**

@@ -1,3 +1,5 @@
+import { monthsInYear } from 'date-fns/constants';
+
 /** In the Paywall's order. On Google Play, these are also the ids of the product's base plans. */
 export const PLANS = ['yearly', 'monthly'];
 
@@ -8,18 +10,16 @@ export const APPLE_PRODUCT_IDS = {
 	monthly: 'com.curvalis.app.premium.monthly',
 };
 
-const MONTHS_PER_YEAR = 12;
-
 export function findApplePlan(productId) {
 	return PLANS.find((plan) => APPLE_PRODUCT_IDS[plan] === productId);
 }
 
 export function getPricePerMonth(yearlyPrice) {
-	return yearlyPrice / MONTHS_PER_YEAR;
+	return yearlyPrice / monthsInYear;
 }
 
 /** Returns what a year saves over twelve months, rounded down so that it is never overstated. */
 export function getYearlySavingPercent({ monthlyPrice, yearlyPrice }) {
-	const fullPrice = monthlyPrice * MONTHS_PER_YEAR;
+	const fullPrice = monthlyPrice * monthsInYear;
 	return fullPrice > yearlyPrice ? Math.floor(((fullPrice - yearlyPrice) * 100) / fullPrice) : 0;
 }

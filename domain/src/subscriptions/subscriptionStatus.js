@@ -4,7 +4,7 @@ export function isPremiumStatus(status) {
 
 /**
  * Returns `none`, `active`, `grace` or `expired` at the time `now`. `subscription` is the server's
- * last answer, which may be old, so it counts as expired from its `premiumUntil`.
+ * last response, which may be old, so it counts as expired from its `premiumUntil`.
  */
 export function getSubscriptionStatus(subscription, now) {
 	if (!subscription) return 'none';

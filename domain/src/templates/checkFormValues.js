@@ -1,6 +1,6 @@
 import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
-import { BAND_PRIORITIES } from '../schemas/templateParts.js';
+import { BAND_PRIORITIES, isAscending } from '../schemas/templateParts.js';
 import { TOTAL_KEY } from '../scoring/buildScope.js';
 import { findBandProblems } from '../scoring/findBandProblems.js';
 import { getScoreLimits, getScoreRange } from '../scoring/getScoreRange.js';
@@ -58,7 +58,7 @@ export function checkFormValues(values, schema) {
 	const getErrorCode = (path) => errors.find(({ prefix }) => prefix.startsWith(`${path}.`))?.code;
 	const hasLimits = !getErrorCode('items') && hasTotal(definition);
 	const canCheckBands =
-		hasLimits && definition.bands.every(({ from, to }) => (from ?? -Infinity) <= (to ?? Infinity));
+		hasLimits && definition.bands.every(({ from, to }) => isAscending(from, to));
 
 	return {
 		definition,

@@ -1,4 +1,4 @@
-import { formatCsv, formatCsvRows } from '@curvalis/domain/csv/formatCsv';
+import { buildCsvRow, formatCsv, formatCsvRows } from '@curvalis/domain/csv/formatCsv';
 import { SECTIONS } from '@curvalis/domain/permissions/permissions';
 import { listAuditEvents } from './auditQueries.js';
 
@@ -26,8 +26,6 @@ const COLUMNS = {
 	Permissions: (event) => event.access && formatPermissions(event.access),
 };
 
-const buildRow = (event) => Object.values(COLUMNS).map((getCell) => getCell(event));
-
 /** Yields the CSV of the matching events. It holds no connection while the reader is slow. */
 export async function* generateAuditCsv(pool, { spaceId, filter }) {
 	yield formatCsv(Object.keys(COLUMNS));
@@ -35,6 +33,6 @@ export async function* generateAuditCsv(pool, { spaceId, filter }) {
 	do {
 		const before = events.at(-1);
 		events = await listAuditEvents(pool, { spaceId, filter, before, limit: EXPORT_BATCH_SIZE });
-		yield formatCsvRows(events.map(buildRow));
+		yield formatCsvRows(events.map((event) => buildCsvRow(COLUMNS, event)));
 	} while (events.length === EXPORT_BATCH_SIZE);
 }

@@ -1,3 +1,4 @@
+import { getFamilyId } from '@curvalis/domain/catalogue/customTemplates';
 import { getSiteLabel } from '@curvalis/domain/evaluations/site';
 import { listAnswers, listSubscaleResults } from '@curvalis/domain/export/evaluationDetails';
 import { buildHl7Coding, buildReference, buildUrn, deriveId } from './elements.js';
@@ -93,7 +94,7 @@ export function buildObservation(evaluation, { template, encounterId }) {
 		status: 'final',
 		category: [{ coding: [buildHl7Coding('observation-category', 'survey')] }],
 		code: {
-			coding: [{ system: TEMPLATE_SYSTEM, code: template.familyId ?? template.id }],
+			coding: [{ system: TEMPLATE_SYSTEM, code: getFamilyId(template) }],
 			text: template.title,
 		},
 		subject: buildReference('Patient', evaluation.patientId),

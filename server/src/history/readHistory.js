@@ -1,4 +1,5 @@
-import { listHistoryFields, pickFields } from '@curvalis/domain/history/revisions';
+import { listHistoryFields } from '@curvalis/domain/history/revisions';
+import pick from 'lodash/pick.js';
 import { HttpError } from '../http/HttpError.js';
 import { requireMembership } from '../members/spaceAccess.js';
 import { findRecord } from '../records/recordQueries.js';
@@ -24,8 +25,8 @@ function formatRevision(revision, previous, fields) {
 		authorName,
 		writtenAt,
 		receivedAt,
-		values: pickFields(content, fields),
-		previousValues: previous ? pickFields(previous.content, changedFields) : {},
+		values: pick(content, fields),
+		previousValues: previous ? pick(previous.content, changedFields) : {},
 	};
 }
 
