@@ -3,14 +3,13 @@ import { router } from 'expo-router';
 import { buildDelete, buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';
 import { buildConsultation, buildEvaluation, buildPatient } from '../support/factories.js';
 import {
-	createColleague,
 	getNewNoteLocation,
 	getTimelineLocation,
-	launchApp,
 	typeNoteEdit,
 	waitForServerNotes,
 } from '../support/noteScreens.js';
-import { renderApp } from '../support/renderApp.jsx';
+import { createColleague } from '../support/practice.js';
+import { launchApp, renderApp } from '../support/renderApp.jsx';
 import { fillField, pressButton, pressControl } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createSyncedPractice } from '../support/testDevice.js';

@@ -1,10 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-	createColleague,
-	getTimelineLocation,
-	launchApp,
-	typeNoteEdit,
-} from '../support/noteScreens.js';
+import { getTimelineLocation, typeNoteEdit } from '../support/noteScreens.js';
+import { createColleague } from '../support/practice.js';
+import { launchApp } from '../support/renderApp.jsx';
 import { fillField, pressButton } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createSyncedPractice, createTestDevice } from '../support/testDevice.js';

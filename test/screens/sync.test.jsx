@@ -14,14 +14,9 @@ import {
 	buildPhq9Answers,
 	buildTreatment,
 } from '../support/factories.js';
-import {
-	createColleague,
-	getNewNoteLocation,
-	getTimelineLocation,
-	launchApp,
-	pullNoteTexts,
-} from '../support/noteScreens.js';
-import { renderApp } from '../support/renderApp.jsx';
+import { getNewNoteLocation, getTimelineLocation, pullNoteTexts } from '../support/noteScreens.js';
+import { createColleague } from '../support/practice.js';
+import { launchApp, renderApp } from '../support/renderApp.jsx';
 import { buildPdfBytes } from '../support/sampleFiles.js';
 import { fillField, pressButton } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';

@@ -16,3 +16,10 @@ export async function createMember(server, space, permissions, role = 'member') 
 	await addMember(server, space, member, { role, permissions });
 	return member;
 }
+
+/** Adds "Jonas Lind" to `space`, with view on identity and `permissions`. */
+export async function createColleague(server, space, permissions = { notes: 'edit' }) {
+	const colleague = await signInUser(server, { displayName: 'Jonas Lind' });
+	await addMember(server, space, colleague, { permissions: { identity: 'view', ...permissions } });
+	return colleague;
+}

@@ -23,3 +23,8 @@ export async function renderApp({
 	);
 	return { services, unmount: unmountAsync };
 }
+
+/** Opens the app on the storage of the test `device`, which must not be used to write afterwards. */
+export function launchApp(server, device, location) {
+	return renderApp({ server, services: device.services, location });
+}
