@@ -5,7 +5,7 @@ import { savePhoto, uploadAttachment, uploadPhoto } from '../support/attachments
 import { pushRecord } from '../support/changes.js';
 import { buildConsultation } from '../support/factories.js';
 import { createMember, createPractice } from '../support/practice.js';
-import { renderApp } from '../support/renderApp.jsx';
+import { launchApp } from '../support/renderApp.jsx';
 import { buildJpegBytes, buildPdfBytes } from '../support/sampleFiles.js';
 import {
 	fillField,
@@ -31,8 +31,7 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-const launchApp = (location) => renderApp({ server, services: device.services, location });
-const openTab = () => launchApp(`/patient/${patient.id}?tab=documents`);
+const openTab = () => launchApp(server, device, `/patient/${patient.id}?tab=documents`);
 
 async function openForm() {
 	await openTab();
@@ -77,7 +76,7 @@ describe('adding', () => {
 	test('a photo from a consultation links it to that consultation', async () => {
 		const values = buildConsultation({ patientId: patient.id });
 		const { id } = await pushRecord(owner, space, 'consultation', values);
-		await launchApp(`/consultation?patientId=${patient.id}&consultationId=${id}`);
+		await launchApp(server, device, `/consultation?patientId=${patient.id}&consultationId=${id}`);
 
 		await pressButton('Add document or photo');
 		await takePhoto(/Choose a photo/);
@@ -194,7 +193,7 @@ describe('the viewer', () => {
 		const photo = await uploadPhoto(owner, patient);
 		await device.sync();
 		device.services.network.setOnline(false);
-		await launchApp(`/attachment?attachmentId=${photo.id}`);
+		await launchApp(server, device, `/attachment?attachmentId=${photo.id}`);
 		await screen.findByText('Not on this device yet');
 
 		device.services.network.setOnline(true);
@@ -209,7 +208,7 @@ test('a file under Not sent can still be shared after documents are hidden', asy
 	await savePhoto(device, patient);
 	await changeAccess(owner, space, user, { permissions: { notes: 'view' } });
 	await device.sync();
-	await launchApp('/sync');
+	await launchApp(server, device, '/sync');
 
 	await pressButton(/You no longer have access/);
 	await pressButton('Share the file');
@@ -220,7 +219,7 @@ test('a file under Not sent can still be shared after documents are hidden', asy
 test('the sign-out warning counts unsent files', async () => {
 	await savePhoto(device, patient);
 	device.services.network.setOnline(false);
-	await launchApp('/account');
+	await launchApp(server, device, '/account');
 
 	await pressButton('Sign out');
 

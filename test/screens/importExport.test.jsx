@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildDelete, pullAll, pushChanges } from '../support/changes.js';
 import { buildLargePatientCsv } from '../support/patientCsv.js';
 import { createMember, createPractice } from '../support/practice.js';
-import { renderApp } from '../support/renderApp.jsx';
+import { launchApp, renderApp } from '../support/renderApp.jsx';
 import { pressButton, pressControl } from '../support/screenActions.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { createTestDevice, saveNote } from '../support/testDevice.js';
@@ -26,8 +26,6 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-const launchApp = (location) => renderApp({ server, services: device.services, location });
-
 async function pickFile(content) {
 	device.services.documentPicker.queueFile({
 		name: 'list.csv',
@@ -38,7 +36,7 @@ async function pickFile(content) {
 }
 
 async function openFile(content) {
-	await launchApp('/import-patients');
+	await launchApp(server, device, '/import-patients');
 	await pickFile(content);
 }
 
@@ -46,7 +44,7 @@ const listServerPatients = async () => (await pullAll(owner)).records.patient;
 
 describe('import', () => {
 	test('from More saves only the new, valid rows', async () => {
-		await launchApp('/more');
+		await launchApp(server, device, '/more');
 		await pressButton(/Import patients/);
 		await pickFile(MIXED_CSV);
 
@@ -64,7 +62,7 @@ describe('import', () => {
 	test('from the empty list saves nothing when the user leaves the preview', async () => {
 		await pushChanges(owner, [buildDelete('patient', patient)]);
 		await device.sync();
-		await launchApp('/patients');
+		await launchApp(server, device, '/patients');
 		await pressButton('Import from a CSV file');
 		await pickFile(MIXED_CSV);
 		await screen.findByText('Lee, Ann');
@@ -153,7 +151,7 @@ describe('export', () => {
 	}
 
 	test('from the deletion dialog shares the Bundle of the patient', async () => {
-		await launchApp(`/patient/${patient.id}`);
+		await launchApp(server, device, `/patient/${patient.id}`);
 		await pressButton('More actions');
 		await pressButton(/Delete patient/);
 		await pressButton('Export first');
@@ -164,7 +162,7 @@ describe('export', () => {
 	});
 
 	test('from Space settings shares a zip named after the space', async () => {
-		await launchApp('/space-settings');
+		await launchApp(server, device, '/space-settings');
 		await pressButton(/Export space/);
 
 		const { fileName } = await exportAndShare();
@@ -173,7 +171,7 @@ describe('export', () => {
 	});
 
 	test('deletes the temporary file when the sheet closes', async () => {
-		await launchApp('/export-space');
+		await launchApp(server, device, '/export-space');
 		await exportAndShare();
 
 		await pressButton('Close');
@@ -184,7 +182,7 @@ describe('export', () => {
 	test('warns of changes that the server does not have yet', async () => {
 		device.services.network.setOnline(false);
 		await saveNote(device, patient, 'Written offline');
-		await launchApp(`/patient/${patient.id}`);
+		await launchApp(server, device, `/patient/${patient.id}`);
 		await pressButton('More actions');
 
 		await pressButton(/Export record/);
