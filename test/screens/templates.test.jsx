@@ -232,12 +232,12 @@ describe('a template built from scratch', () => {
 	}
 
 	test('gives high priority when its options sum to 14 in a high band from 10 to 20', async () => {
-		await setSubscription(server, owner, { status: 'active' });
-		await renderApp({ server, user: owner, space, location: '/more' });
+		await renderAt('/more');
 		await publishFlareScreen();
 		await pressControl(/^(tab|button)$/, /^Patients/);
 		await pressButton(/Moreau/);
 		await pressButton('Choose a score');
+		await fillField('Name, abbreviation or condition', 'flare screen');
 		await pressButton(/^Flare screen/);
 
 		for (const label of ['Pain present', 'Swelling present', 'Fever absent']) {
