@@ -7,7 +7,9 @@ function readBody(response, arrayField) {
 	return response.data;
 }
 
-/** Returns `{ results, lostVersions? }`, with one `{ changeId, status, record?, error? }` a change. */
+/**
+ * Returns `{ results, lostVersions? }`, with one `{ changeId, status, record?, error? }` a change.
+ */
 export async function pushChanges(api, changes) {
 	return readBody(await api.post('/sync/push', { changes }), 'results');
 }

@@ -4,7 +4,10 @@ import { useSession } from '@/hooks/useSession';
 // More than one line of a card can show, and short enough to lay out quickly.
 const MAX_PREVIEW_LENGTH = 200;
 
-/** Returns the lines under an appointment's title: its note, and its practitioner unless that is the user. */
+/**
+ * Returns the lines under an appointment's title: its note, and its practitioner unless that is the
+ * user.
+ */
 export function useAppointmentDetails(appointment) {
 	const { user } = useSession();
 	const getPractitionerName = usePractitionerName();

@@ -4,7 +4,7 @@ import { useRecordActions } from '@/hooks/useRecordActions';
 import { showSuccessToast } from '@/lib/toast';
 
 /**
- * Returns `confirmDeletion(record, { doneMessage, ...dialog })`, where `dialog` goes to `useConfirm`.
+ * Returns `confirmDeletion(record, { doneMessage, ...dialog })`. `dialog` goes to `useConfirm`.
  * If the user agrees, it deletes `record`, awaits `onDeleted` and shows `doneMessage`.
  */
 export function useConfirmDeletion(entity, onDeleted) {

@@ -15,8 +15,8 @@ const PREFILLED_FIELDS = ['date', 'time', 'reason'];
 
 /**
  * The editor's `draftForm`, the stored `consultation` (undefined before the first save), and
- * `saveConsultation(onSaved)`, which calls `onSaved(consultationId)` unless validation or storage fails.
- * The form stays usable after a save.
+ * `saveConsultation(onSaved)`, which calls `onSaved(consultationId)` unless validation or storage
+ * fails. The form stays usable after a save.
  */
 export function useConsultationForm({ patientId, initialConsultationId, appointmentId }) {
 	const { clock } = useServices();

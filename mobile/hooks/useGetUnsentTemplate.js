@@ -2,7 +2,9 @@ import { useCallback } from 'react';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useGetTemplate } from '@/hooks/useGetTemplate';
 
-/** Like `useGetTemplate`, but also finds a refused template, so that its evaluations stay readable. */
+/**
+ * Like `useGetTemplate`, but also finds a refused template, so that its evaluations stay readable.
+ */
 export function useGetUnsentTemplate() {
 	const getTemplate = useGetTemplate();
 	const rejectedItems = useAccountStore('rejected', ({ items }) => items);

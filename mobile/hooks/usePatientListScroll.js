@@ -2,7 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { usePatientListState } from '@/hooks/usePatientListState';
 
-/** Returns `offset` if row `index` of `list` is visible there, or else the offset that centres it. */
+/**
+ * Returns `offset` if row `index` of `list` is visible there, or else the offset that centres it.
+ */
 function getOffsetShowingRow(list, index, offset) {
 	const row = list.getLayout(index);
 	const { height } = list.getWindowSize();

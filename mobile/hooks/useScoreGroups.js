@@ -12,7 +12,9 @@ function listFamilyIds(evaluationGroups) {
 	return [...new Set(templates.map(getFamilyId))];
 }
 
-/** Returns the groups of `groupTemplates`. A `query` searches every score, whatever the `filter`. */
+/**
+ * Returns the groups of `groupTemplates`. A `query` searches every score, whatever the `filter`.
+ */
 export function useScoreGroups({ query, filter, patientId }) {
 	const templates = useTemplates();
 	const profession = useSession().user?.profession;

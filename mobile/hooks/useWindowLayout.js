@@ -5,7 +5,9 @@ const MIN_WIDE_WIDTH = 768;
 const MIN_TABLET_SIDE = 600;
 const MIN_LARGE_FONT_SCALE = 1.3;
 
-/** `isWide` selects two panes, `isTablet` centred sheets and dialogs, `isTextLarge` stacked rows. */
+/**
+ * `isWide` selects two panes, `isTablet` centred sheets and dialogs, `isTextLarge` stacked rows.
+ */
 export function useWindowLayout() {
 	const { width, height, fontScale } = useWindowDimensions();
 	return {

@@ -6,7 +6,9 @@ export function openEvaluation(evaluationId) {
 	router.push(getResultRoute(evaluationId));
 }
 
-/** Closes the current sheet. A result screen below it is reused, so that results do not stack up. */
+/**
+ * Closes the current sheet. A result screen below it is reused, so that results do not stack up.
+ */
 export function dismissToEvaluation(evaluationId) {
 	router.dismissTo(getResultRoute(evaluationId));
 }

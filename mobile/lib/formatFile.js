@@ -6,7 +6,9 @@ import { i18n } from '@/lib/i18n';
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
-/** Returns "340 KB" or "25.1 MB". It rounds up, so a file over a limit never reads as equal to it. */
+/**
+ * Returns "340 KB" or "25.1 MB". It rounds up, so a file over a limit never reads as equal to it.
+ */
 export function formatFileSize(sizeBytes) {
 	return sizeBytes < MEGABYTE
 		? i18n.t('documents.size.kilobytes', { size: Math.ceil(sizeBytes / KILOBYTE) })

@@ -3,7 +3,9 @@ import mapValues from 'lodash/mapValues';
 import { formatDate } from '@/lib/formatDate';
 import { i18n } from '@/lib/i18n';
 
-/** Returns the `notes` of ItemList: the origin of each prefill, or a contradiction of the record. */
+/**
+ * Returns the `notes` of ItemList: the origin of each prefill, or a contradiction of the record.
+ */
 export function formatPrefillNotes({ template, evaluation }, form) {
 	return mapValues(form.prefills, ({ answer, measuredAt }, itemKey) => {
 		if (form.mismatchedKeys.includes(itemKey)) {

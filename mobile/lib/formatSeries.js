@@ -5,7 +5,10 @@ import { formatDate, formatFullDateTime } from '@/lib/formatDate';
 import { formatMeasuredValue } from '@/lib/formatScoreChange';
 import { i18n } from '@/lib/i18n';
 
-/** Returns "PHQ-9", "DASS-21 · Stress", "Weight" or "Grip (left)" for a series or an evaluation group. */
+/**
+ * Returns "PHQ-9", "DASS-21 · Stress", "Weight" or "Grip (left)" for a series or an evaluation
+ * group.
+ */
 export function formatSeriesTitle({ template, label, side, site }) {
 	const title = [template?.abbreviation ?? template?.title, site, label]
 		.filter(Boolean)

@@ -4,7 +4,9 @@ export function openTemplate({ familyId }) {
 	router.navigate({ pathname: '/template', params: { familyId } });
 }
 
-/** `params` is `{ templateId }` to edit a version, or `{ draftKey, sourceId? }` for a new template. */
+/**
+ * `params` is `{ templateId }` to edit a version, or `{ draftKey, sourceId? }` for a new template.
+ */
 export function getTemplateFormRoute(params) {
 	return { pathname: '/template-form', params };
 }

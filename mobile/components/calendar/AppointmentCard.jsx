@@ -4,7 +4,9 @@ import { Text } from '@/components/ui/Text';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-/** A list row: `leadingTitle` and `leadingSubtitle` say when, and the card beside them says what. */
+/**
+ * A list row: `leadingTitle` and `leadingSubtitle` say when, and the card beside them says what.
+ */
 export function AppointmentCard({
 	leadingTitle,
 	leadingSubtitle,

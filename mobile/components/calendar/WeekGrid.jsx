@@ -39,7 +39,9 @@ function Legend({ kinds }) {
 	);
 }
 
-/** The busy and free hours of `days`. Screen readers skip it: the list below has the same content. */
+/**
+ * The busy and free hours of `days`. Screen readers skip it: the list below has the same content.
+ */
 export function WeekGrid({ days, overlappingIds, currentTime, onSelect }) {
 	const { user } = useSession();
 	const [width, setWidth] = useState(0);

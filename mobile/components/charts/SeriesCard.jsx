@@ -13,7 +13,9 @@ import { formatTrend } from '@/lib/formatScoreChange';
 
 const DEFAULT_CHART_HEIGHT = 240;
 
-/** The latest value, overall change and curve of a series. `onExpand` and `onRepeat` are optional. */
+/**
+ * The latest value, overall change and curve of a series. `onExpand` and `onRepeat` are optional.
+ */
 export function SeriesCard({
 	series,
 	chartHeight = DEFAULT_CHART_HEIGHT,

@@ -2,7 +2,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-/** A title and an optional `badge` above the `before` and `after` elements. Without `before`, `after` spans the row. */
+/**
+ * A title and an optional `badge` above the `before` and `after` elements. Without `before`,
+ * `after` spans the row.
+ */
 export function ComparisonRow({ title, badge, before, after }) {
 	return (
 		<View accessible className="gap-1.5 px-3.5 py-3">

@@ -17,7 +17,9 @@ import { getFieldLabel } from '@/lib/fieldRows';
 import { navigateBack } from '@/lib/navigateBack';
 import { showSuccessToast } from '@/lib/toast';
 
-/** Shows the current value of a field and those it replaced. With edit rights, the user picks one. */
+/**
+ * Shows the current value of a field and those it replaced. With edit rights, the user picks one.
+ */
 export function VersionChoiceSheet({ conflict }) {
 	const { t } = useTranslation();
 	const { haptics } = useServices();

@@ -6,7 +6,10 @@ import { Notice } from '@/components/ui/Notice';
 import { useMemberName } from '@/hooks/useMemberName';
 import { EDITOR_FIELDS } from '@/lib/consultationForm';
 
-/** Says that the record behind `draftForm` was changed or deleted elsewhere; `consultation` is its current copy. */
+/**
+ * Says that the record behind `draftForm` was changed or deleted elsewhere; `consultation` is its
+ * current copy.
+ */
 export function ConsultationChangeNotice({ draftForm, consultation }) {
 	const { t } = useTranslation();
 	const getMemberName = useMemberName();

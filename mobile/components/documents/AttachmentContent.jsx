@@ -10,7 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { useAttachmentContent } from '@/hooks/useAttachmentContent';
 import { formatFileSize } from '@/lib/formatFile';
 
-/** Fills its parent with the photo or the PDF's pages. Give it a new `key` for another attachment. */
+/**
+ * Fills its parent with the photo or the PDF's pages. Give it a new `key` for another attachment.
+ */
 export function AttachmentContent({ attachment }) {
 	const { t } = useTranslation();
 	const { base64, error, retry, isOnDevice, isUnavailable } = useAttachmentContent(attachment);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/records/MissingRecord';
 import { navigateBack } from '@/lib/navigateBack';
 
-/** The body of a screen whose attachments are loading, hidden or absent. `textKey` is for the last. */
+/** The body of a screen whose attachment is hidden, loading or absent (texts under `textKey`). */
 export function MissingAttachment({ textKey = 'documents.notFound' }) {
 	const { t } = useTranslation();
 

@@ -13,7 +13,9 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { openScoreAbout } from '@/lib/evaluationNavigation';
 import { formatPrefillNotes } from '@/lib/formatPrefillNotes';
 
-/** `ref.validate()` highlights the errors, scrolls to the first and returns whether there is none. */
+/**
+ * `ref.validate()` highlights the errors, scrolls to the first and returns whether there is none.
+ */
 export function EvaluationFormBody({
 	ref,
 	target,

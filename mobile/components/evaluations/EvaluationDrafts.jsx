@@ -7,7 +7,9 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { getDraftRoute } from '@/lib/draftNavigation';
 import { formatSeriesTitle } from '@/lib/formatSeries';
 
-/** Links to the patient's evaluations that were started and never saved. The parent sets the gap. */
+/**
+ * Links to the patient's evaluations that were started and never saved. The parent sets the gap.
+ */
 export function EvaluationDrafts({ patientId }) {
 	const { t } = useTranslation();
 	const { canEdit } = usePermissions();

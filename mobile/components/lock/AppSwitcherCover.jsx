@@ -8,7 +8,9 @@ import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { showErrorToast } from '@/lib/toast';
 
-/** Keeps patient data out of the app switcher. The native blur of iOS does not reach page sheets. */
+/**
+ * Keeps patient data out of the app switcher. The native blur of iOS does not reach page sheets.
+ */
 export function AppSwitcherCover() {
 	const { protectAppSwitcher } = useServices();
 	const { status } = useSession();

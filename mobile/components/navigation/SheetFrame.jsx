@@ -5,7 +5,9 @@ import { twMerge } from 'tailwind-merge';
 const MARGIN = 24;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** With `isCentred`, draws a sheet as a card above a scrim. Otherwise the sheet fills its screen. */
+/**
+ * With `isCentred`, draws a sheet as a card above a scrim. Otherwise the sheet fills its screen.
+ */
 export function SheetFrame({ isCentred, children }) {
 	const insets = useSafeAreaInsets();
 	const padding = {

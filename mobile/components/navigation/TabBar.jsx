@@ -53,7 +53,9 @@ function Tab({ name, icon, isSelected, onPress }) {
 	);
 }
 
-/** The tabs of a space. A record lies above the tab navigator, and shows its own in a wide window. */
+/**
+ * The tabs of a space. A record lies above the tab navigator, and shows its own in a wide window.
+ */
 export function TabBar({ selectedName, onSelect }) {
 	const { haptics } = useServices();
 	const { canView } = usePermissions();

@@ -32,7 +32,9 @@ export function NoteChangeNotice({ openedNote, note }) {
 	);
 }
 
-/** The text that replaced that of `openedNote`. It goes below the field, which it must not displace. */
+/**
+ * The text that replaced that of `openedNote`. It goes below the field, which it must not displace.
+ */
 export function ChangedNoteText({ openedNote, note }) {
 	const { t } = useTranslation();
 	if (!note || note.text === openedNote.text) return null;

@@ -17,7 +17,9 @@ function findSampleCell({ rows }, columnIndex) {
 	return cells.find(Boolean) ?? '';
 }
 
-/** Each column of the file with a sample value and its field. `header` and `footer` are elements. */
+/**
+ * Each column of the file with a sample value and its field. `header` and `footer` are elements.
+ */
 export function ColumnsTab({ table, reviewState, header, footer }) {
 	const { columnFields, setColumnField } = reviewState;
 	const [openColumn, setOpenColumn] = useState(null);

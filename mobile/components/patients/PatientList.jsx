@@ -17,7 +17,9 @@ import { useRefresh } from '@/hooks/useRefresh';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: ADD_BUTTON_CLEARANCE };
 
-/** Search, filters and rows. `onSelect(patientId)` must be stable, because the rows are memoised. */
+/**
+ * Search, filters and rows. `onSelect(patientId)` must be stable, because the rows are memoised.
+ */
 export function PatientList({ selectedId, onSelect }) {
 	const { t } = useTranslation();
 	const { canView } = usePermissions();

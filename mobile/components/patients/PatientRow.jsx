@@ -6,7 +6,9 @@ import { PatientBadges } from '@/components/patients/PatientBadges';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatAge, formatLastConsultation, formatPatientName } from '@/lib/formatPatient';
 
-/** `lastConsultationDate` is null without a consultation, and undefined if hidden or still loading. */
+/**
+ * `lastConsultationDate` is null without a consultation, and undefined if hidden or still loading.
+ */
 export const PatientRow = memo(function PatientRow({
 	patient,
 	priority,

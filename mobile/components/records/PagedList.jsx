@@ -25,7 +25,9 @@ function NextPageStatus({ pages }) {
 	);
 }
 
-/** Lists the `pages` of `useServerPages` in each of their states. `footer` follows the last page. */
+/**
+ * Lists the `pages` of `useServerPages` in each of their states. `footer` follows the last page.
+ */
 export function PagedList({ pages, header, footer, emptyState, offlineTitle, ...listProps }) {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();

@@ -22,7 +22,9 @@ function NoScores({ query, onShowAll }) {
 	);
 }
 
-/** The scores for `search` (`useScoreSearch`). With `patientId`, that patient's scores come first. */
+/**
+ * The scores for `search` (`useScoreSearch`). With `patientId`, that patient's scores come first.
+ */
 export function ScoreCatalogue({
 	search,
 	showsFilters = true,

@@ -5,7 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { formatTotalRange } from '@/lib/formatTemplate';
 
-/** The reachable range and the state of the bands, on every tab. `check` is of `checkFormValues`. */
+/**
+ * The reachable range and the state of the bands, on every tab. `check` is of `checkFormValues`.
+ */
 export function FormBar({ check: { definition, limits, bandProblems, getErrorCode }, onPreview }) {
 	const { t } = useTranslation();
 	const itemCount = t('scores.itemCount', { count: definition.items.length });

@@ -10,7 +10,9 @@ function PreviewStep({ template, onClose }) {
 
 const STEP_COMPONENTS = { item: ItemStep, band: BandStep, preview: PreviewStep };
 
-/** Covers the builder with the step `name`. The builder stays mounted, and keeps its scroll offset. */
+/**
+ * Covers the builder with the step `name`. The builder stays mounted, and keeps its scroll offset.
+ */
 export function FormStep({ name, ...props }) {
 	const Step = STEP_COMPONENTS[name];
 	const closeStep = () => props.onOpenStep(null);

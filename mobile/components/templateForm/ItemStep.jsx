@@ -13,7 +13,9 @@ import { TextField } from '@/components/ui/TextField';
 import { useNewItemStep } from '@/hooks/useNewItemStep';
 import { useTemplateEntry } from '@/hooks/useTemplateEntry';
 
-/** Returns the key, under `templateForm.item.notices`, of what a copy's scoring means for `item`. */
+/**
+ * Returns the key, under `templateForm.item.notices`, of what a copy's scoring means for `item`.
+ */
 function getNoticeName(item, { formula, subscales }, isReferenced) {
 	if (isRecordItem(item)) return 'record';
 	if (isReferenced) return 'referenced';

@@ -6,7 +6,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 
-/** The frame of an item's or a band's fields. Changes apply at once, so going back loses nothing. */
+/**
+ * The frame of an item's or a band's fields. Changes apply at once, so going back loses nothing.
+ */
 export function StepLayout({ title, backLabel, hasErrors, onBack, onDone, children }) {
 	const { t } = useTranslation();
 	return (

@@ -12,7 +12,10 @@ import { usePatientRecords } from '@/hooks/usePatientRecords';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecord';
 
-/** The editor of the treatment `treatmentId` or of a new one, or whatever the member may see instead. */
+/**
+ * The editor of the treatment `treatmentId` or of a new one, or whatever the member may see
+ * instead.
+ */
 export function TreatmentSheet({ patientId, treatmentId }) {
 	const { t } = useTranslation();
 	const { canView, canEdit } = usePermissions();

@@ -7,7 +7,9 @@ import { useRecord } from '@/hooks/useRecord';
 import { useTreatments } from '@/hooks/useTreatments';
 import { openTreatment } from '@/lib/recordNavigation';
 
-/** Opens the Summary with each unacknowledged allergy match, which the scores would push off screen. */
+/**
+ * Opens the Summary with each unacknowledged allergy match, which the scores would push off screen.
+ */
 export function UnacknowledgedTreatments({ patientId }) {
 	const { t } = useTranslation();
 	const allergies = useRecord('patient', patientId)?.allergies;

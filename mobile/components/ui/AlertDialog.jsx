@@ -5,7 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 
-/** A question that must be answered; open while mounted. `useConfirm` shows one without `children`. */
+/**
+ * A question that must be answered; open while mounted. `useConfirm` shows one without `children`.
+ */
 export function AlertDialog({
 	title,
 	message,

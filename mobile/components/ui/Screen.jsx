@@ -2,7 +2,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 
-/** The root of a screen: clear of the status bar and notches, at a readable width unless `isFullWidth`. */
+/**
+ * The root of a screen: clear of the status bar and notches, at a readable width unless
+ * `isFullWidth`.
+ */
 export function Screen({ isFullWidth = false, children }) {
 	const insets = useSafeAreaInsets();
 	return (

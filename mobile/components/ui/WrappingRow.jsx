@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-/** Text with `trailing` beside it. With large text, a wide `trailing` moves to a line of its own. */
+/**
+ * Text with `trailing` beside it. With large text, a wide `trailing` moves to a line of its own.
+ */
 export function WrappingRow({ trailing, className, children }) {
 	const { isTextLarge } = useWindowLayout();
 	return (

@@ -1,4 +1,6 @@
-/** A report that cannot be made. `textValues` fill the placeholders of the user's text for `code`. */
+/**
+ * A report that cannot be made. `textValues` fill the placeholders of the user's text for `code`.
+ */
 export class ReportError extends Error {
 	constructor(code, message, { textValues, cause } = {}) {
 		super(message, { cause });
