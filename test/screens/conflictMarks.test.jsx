@@ -50,7 +50,7 @@ test('a replaced duration is marked on its appointment, which opens both duratio
 	await pushConcurrentEdits(owner, 'appointment', appointment, edits);
 	await renderAt(`/patient/${patient.id}?tab=calendar`);
 
-	await pressButton(/Edited in two places/);
+	await pressButton(/Conflict/);
 	await pressButton('Duration edited in two places');
 
 	expect(await screen.findByRole('button', { name: /Put this back/ })).toBeOnTheScreen();

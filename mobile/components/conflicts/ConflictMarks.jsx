@@ -42,7 +42,7 @@ export function ConflictBadge({ record, className }) {
 		<Badge
 			tone="warning"
 			icon={ENTITY_ICONS.conflict}
-			label={t('conflicts.mark')}
+			label={t('conflicts.title')}
 			className={className}
 		/>
 	);
