@@ -1,4 +1,5 @@
 import { vars } from 'nativewind';
+import { useTranslation } from 'react-i18next';
 // eslint-disable-next-line no-restricted-imports -- The lock screen is the only native dialog.
 import { BackHandler, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -6,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 /** Covers the window with `children`, above open sheets, and confines screen readers to them. */
 export function WindowOverlay({ children }) {
+	const { t } = useTranslation();
 	const { colors } = useTheme();
 	const content = (
 		<View className="flex-1 bg-background" style={vars(colors)}>
@@ -21,6 +23,7 @@ export function WindowOverlay({ children }) {
 	}
 	return (
 		<Modal
+			aria-label={t('common.appName')}
 			statusBarTranslucent
 			navigationBarTranslucent
 			onRequestClose={() => BackHandler.exitApp()}
