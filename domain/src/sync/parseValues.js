@@ -3,7 +3,7 @@ import { ChangeError } from './ChangeError.js';
 import { sanitizeJson } from './sanitizeJson.js';
 
 /** In UTF-16 code units, so a record is at most 360 kB in UTF-8. */
-export const MAX_RECORD_JSON_LENGTH = 120_000;
+const MAX_RECORD_JSON_LENGTH = 120_000;
 
 /** Returns `value` parsed by `schema`, or throws a ChangeError that names the first bad field. */
 export function parseWithSchema(schema, value, label) {
