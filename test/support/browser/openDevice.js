@@ -20,10 +20,15 @@ async function createSignedInStorage(server, login) {
 			? await signInUser(server, { ...TEST_LOGINS[login], deviceName: 'Web browser' })
 			: login;
 	const { keyStore, keyValueStore } = (await createTestDevice({ server, user })).services;
-	return [
-		...[...keyStore.entries].map(([name, value]) => ({ name: KEY_PREFIX + name, value })),
-		...[...keyValueStore.entries].map(([name, value]) => ({ name, value })),
-	];
+	const keyEntries = [...keyStore.entries].map(([name, value]) => [KEY_PREFIX + name, value]);
+	return [...keyEntries, ...keyValueStore.entries];
+}
+
+/** Runs in the page. Playwright's `storageState` writes from another page, which races the app. */
+function fillStorageOnce({ origin, entries }) {
+	if (globalThis.origin !== origin || globalThis.sessionStorage.getItem('isFilled')) return;
+	globalThis.sessionStorage.setItem('isFilled', 'true');
+	for (const [name, value] of entries) globalThis.localStorage.setItem(name, value);
 }
 
 /**
@@ -46,16 +51,16 @@ export async function openDevice({
 		throw new Error(`size ${size} is not one of ${Object.keys(SCREEN_SIZES).join(', ')}`);
 	}
 	const { viewport, insets } = SCREEN_SIZES[size];
-	const localStorage = login ? await createSignedInStorage(server, login) : [];
+	const entries = login ? await createSignedInStorage(server, login) : [];
 	const context = await browser.newContext({
 		baseURL: previewUrl,
 		viewport,
 		deviceScaleFactor: 2,
 		colorScheme,
-		storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
 	});
 	context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 	context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+	await context.addInitScript(fillStorageOnce, { origin: previewUrl, entries });
 	await context.addInitScript(
 		({ apiUrl, printerUrl, storeUrl }) => {
 			globalThis.previewApiUrl = apiUrl;
