@@ -45,7 +45,6 @@ function AllergyFlag({ treatment }) {
 }
 
 export function TreatmentRow({ treatment }) {
-	const { t } = useTranslation();
 	const currentDate = useCurrentDate();
 	const getSyncMarks = useSyncMarks(treatment.patientId);
 	const { isPending, conflict } = getSyncMarks(treatment.id);
