@@ -23,6 +23,6 @@ export function getEvaluationsNeedingReview(evaluations, getTemplate) {
 	);
 }
 
-function isFlagged(evaluation) {
+export function isFlagged(evaluation) {
 	return evaluation.bandPriority === 'high' || evaluation.alerts.length > 0;
 }

@@ -1,14 +1,12 @@
-import { getEvaluationsNeedingReview } from '@curvalis/domain/patients/getEvaluationsNeedingReview';
 import { useTranslation } from 'react-i18next';
 import { LatestScoreCard } from '@/components/evaluations/LatestScoreCard';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useEvaluationGroups } from '@/hooks/useEvaluationGroups';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { useIsLoaded } from '@/hooks/useIsLoaded';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useSummaryScores } from '@/hooks/useSummaryScores';
 import { openScorePicker } from '@/lib/evaluationNavigation';
 
 function NoScoresSection({ patientId }) {
@@ -36,20 +34,31 @@ function NoScoresSection({ patientId }) {
 	);
 }
 
-/** One card per score and side. The parent sets the gap between cards. */
+function ScoreCards({ scores }) {
+	return scores.map(({ group, needsReview }) => (
+		<LatestScoreCard key={group.key} group={group} needsReview={needsReview} />
+	));
+}
+
+/** The cards that lead the Summary, one per score and side. The parent sets the gap between them. */
 export function LatestScores({ patientId }) {
 	const isLoaded = useIsLoaded('evaluation');
-	const groups = useEvaluationGroups(patientId);
-	const getTemplate = useGetTemplate();
+	const { leadingScores } = useSummaryScores(patientId);
 
 	if (!isLoaded) return <SkeletonList rowCount={2} />;
-	if (groups.length === 0) return <NoScoresSection patientId={patientId} />;
+	if (leadingScores.length === 0) return <NoScoresSection patientId={patientId} />;
+	return <ScoreCards scores={leadingScores} />;
+}
 
-	return groups.map((group) => (
-		<LatestScoreCard
-			key={group.key}
-			group={group}
-			needsReview={getEvaluationsNeedingReview(group.evaluations, getTemplate).length > 0}
-		/>
-	));
+/** The cards that LatestScores omits. Renders nothing without any. */
+export function OtherScores({ patientId }) {
+	const { t } = useTranslation();
+	const { otherScores } = useSummaryScores(patientId);
+	if (otherScores.length === 0) return null;
+
+	return (
+		<Section title={t('charts.latest.otherTitle')}>
+			<ScoreCards scores={otherScores} />
+		</Section>
+	);
 }

@@ -12,7 +12,13 @@ const SIZES = {
 export function ScoreValue({ template, total, subscaleKey, size = 'large' }) {
 	const suffix = formatTotalSuffix(template, subscaleKey);
 	return (
-		<Text className={twMerge('shrink font-bold', SIZES[size].total)}>
+		<Text
+			className={twMerge(
+				'shrink font-bold',
+				SIZES[size].total,
+				total === null && 'font-normal text-muted-foreground',
+			)}
+		>
 			{total === null ? '–' : formatTotal(getScale(template, subscaleKey), total)}
 			{suffix ? (
 				<Text className={twMerge('font-medium text-muted-foreground', SIZES[size].suffix)}>

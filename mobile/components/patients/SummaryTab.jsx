@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EvaluationDrafts } from '@/components/evaluations/EvaluationDrafts';
-import { LatestScores } from '@/components/evaluations/LatestScores';
+import { LatestScores, OtherScores } from '@/components/evaluations/LatestScores';
 import { ContactsSection } from '@/components/patients/ContactsSection';
 import { NotSharedSection } from '@/components/patients/NotSharedSection';
 import { ActiveTreatments } from '@/components/treatments/ActiveTreatments';
@@ -23,6 +23,7 @@ export function SummaryTab({ patientId }) {
 				<NotSharedSection title={t('patients.record.scores')} />
 			)}
 			<ActiveTreatments patientId={patientId} />
+			{canView('evaluations') ? <OtherScores patientId={patientId} /> : null}
 			<ContactsSection patientId={patientId} />
 		</ScrollBody>
 	);
