@@ -19,7 +19,14 @@ function buildDraft(template, values) {
  * `storeDraft(null)` removes the draft. Without `patientId` nothing is stored, because such a draft
  * could later be saved to the wrong patient.
  */
-export function useEvaluationDraft({ template, patientId, side, site, evaluation }) {
+export function useEvaluationDraft({
+	template,
+	patientId,
+	side,
+	site,
+	consultationId,
+	evaluation,
+}) {
 	const key = evaluation?.id ?? [getVersionKey(template), side, site].filter(Boolean).join('.');
 	const storedDraft = useDraft({ entity: 'evaluation', patientId, key });
 	const { draft, saveDraft, clearDraft } = storedDraft;
@@ -30,15 +37,13 @@ export function useEvaluationDraft({ template, patientId, side, site, evaluation
 	const storeDraft = useCallback(
 		(values) => {
 			if (!patientId) return;
+			const origin = { initialSide: side, initialSite: site, consultationId };
 			const write = values
-				? saveDraft(
-						buildDraft(template, { ...values, initialSide: side, initialSite: site }),
-						openedEvaluation,
-					)
+				? saveDraft(buildDraft(template, { ...values, ...origin }), openedEvaluation)
 				: clearDraft();
 			write.then(() => setDraftError(null), setDraftError);
 		},
-		[patientId, template, side, site, openedEvaluation, saveDraft, clearDraft],
+		[patientId, template, side, site, consultationId, openedEvaluation, saveDraft, clearDraft],
 	);
 
 	return {

@@ -11,8 +11,14 @@ function buildRoute(pathname, params) {
 
 function getEvaluationRoute({ patientId, value, openedRecord }) {
 	if (openedRecord) return buildRoute('/evaluation-form', { evaluationId: openedRecord.id });
-	const { templateId, templateVersion: version, initialSide: side, initialSite: site } = value;
-	return buildRoute('/evaluation-form', { patientId, templateId, version, side, site });
+	return buildRoute('/evaluation-form', {
+		patientId,
+		templateId: value.templateId,
+		version: value.templateVersion,
+		side: value.initialSide,
+		site: value.initialSite,
+		consultationId: value.consultationId,
+	});
 }
 
 const ROUTE_BUILDERS = {

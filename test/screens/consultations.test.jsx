@@ -111,6 +111,16 @@ describe('a new consultation', () => {
 		expect(await pullConflicts()).toEqual([]);
 	});
 
+	test('is saved before its menu opens the record', async () => {
+		await typeNewConsultation();
+
+		await pressButton('More actions');
+		await pressButton('Open record');
+
+		expect(await screen.findByRole('tab', { name: 'Timeline' })).toBeOnTheScreen();
+		await waitForConsultations([{ note: 'No swelling.' }]);
+	});
+
 	test('stays open with its text when storage refuses the save before a score', async () => {
 		const { services } = await typeNewConsultation();
 		services.keyValueStore.setFull(true);

@@ -186,6 +186,22 @@ describe('saving', () => {
 		});
 	});
 
+	test('a draft resumed from the Summary is still linked to its consultation', async () => {
+		const values = buildConsultation({ patientId: patient.id });
+		const consultation = await pushRecord(owner, space, 'consultation', values);
+		const { services, unmount } = await renderAt(
+			`${getFormLocation('pain-nrs')}&consultationId=${consultation.id}`,
+		);
+		await chooseOptions({ pain: 6 });
+		await unmount();
+		await renderApp({ server, services, location: `/patient/${patient.id}` });
+
+		await pressButton('Continue your Pain NRS draft');
+		await pressButton('Save');
+
+		await waitForServerRecords(owner, 'consultation', [{ evaluationIds: [expect.any(String)] }]);
+	});
+
 	test('a score tried without a patient takes the age and sex of the chosen one on request', async () => {
 		await renderAt('/evaluation-form?templateId=ckd-epi-2021');
 		await fillField('Age', '40');

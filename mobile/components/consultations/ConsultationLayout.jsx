@@ -53,17 +53,23 @@ export function ConsultationLayout({
 	}
 
 	const menuActions = [
-		{
+		patient && {
+			label: t('calendar.actions.openRecord'),
+			icon: 'person-outline',
+			onPress: () => saveFirst(() => router.push(`/patient/${patientId}`)),
+		},
+		consultation && {
 			label: t('history.title'),
 			icon: 'time-outline',
 			onPress: () => openHistory('consultation', consultation),
 		},
-		canEdit('consultations') && {
-			label: t('consultations.delete.action'),
-			icon: 'trash-outline',
-			isDestructive: true,
-			onPress: onDelete,
-		},
+		consultation &&
+			canEdit('consultations') && {
+				label: t('consultations.delete.action'),
+				icon: 'trash-outline',
+				isDestructive: true,
+				onPress: onDelete,
+			},
 	].filter(Boolean);
 
 	return (
@@ -73,7 +79,7 @@ export function ConsultationLayout({
 				subtitle={patientLabel}
 				action={
 					<View className="flex-row items-center gap-2 pr-2">
-						{consultation ? <MenuButton title={patientLabel} actions={menuActions} /> : null}
+						<MenuButton title={patientLabel} actions={menuActions} />
 						{headerButton}
 					</View>
 				}

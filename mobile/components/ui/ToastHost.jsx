@@ -14,6 +14,7 @@ function ToastContent({ icon, message, isVisible }) {
 		<View
 			role="alert"
 			aria-live="polite"
+			aria-hidden={!isVisible}
 			style={{ pointerEvents: 'none' }}
 			className="mx-6 max-w-sm flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-3"
 		>
