@@ -4,8 +4,12 @@ import { normalizeText } from '../text/normalizeText.js';
 // The item with the key `site` names what was assessed, such as a muscle or a wound. Results are
 // compared only within one site.
 
+export function isSiteItem(item) {
+	return item.key === 'site';
+}
+
 function findSiteItem(template) {
-	return template?.items.find((item) => item.key === 'site');
+	return template?.items.find(isSiteItem);
 }
 
 /** Returns a key that ignores letter case, accents and spacing, or '' without a site. */

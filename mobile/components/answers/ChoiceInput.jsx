@@ -51,6 +51,11 @@ function Option({ role, label, points, isSelected, isLarge, className, onPress }
 	);
 }
 
+/** True for a label such as "7" or "0 – No pain". */
+function hasPointsInLabel({ label, points }) {
+	return label.split(' – ')[0] === String(points);
+}
+
 function listSelectedIndexes(answer) {
 	if (answer === undefined || answer === null) return [];
 	return Array.isArray(answer) ? answer : [Number(answer)];
@@ -77,6 +82,7 @@ export function ChoiceInput({ item, input, errorCode, showsPoints, isCheckIn, on
 		!isTextLarge &&
 		options.length === 2 &&
 		options.every((option) => option.label.length <= MAX_INLINE_LABEL_LENGTH);
+	const hasPointsColumn = showsPoints && !options.every(hasPointsInLabel);
 	const separatorClass = isInline ? 'border-l' : 'border-t';
 
 	function pressOption(index) {
@@ -97,7 +103,7 @@ export function ChoiceInput({ item, input, errorCode, showsPoints, isCheckIn, on
 						key={index}
 						role={isMulti ? 'checkbox' : 'radio'}
 						label={option.label}
-						points={showsPoints ? option.points : null}
+						points={hasPointsColumn ? option.points : null}
 						isSelected={selectedIndexes.includes(index)}
 						isLarge={isCheckIn}
 						className={twMerge(isInline && 'flex-1', index > 0 && separatorClass)}

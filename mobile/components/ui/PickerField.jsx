@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 /** A field that shows `valueLabel` and opens a picker when pressed. */
 export function PickerField({
 	label,
+	isLabelHidden = false,
 	valueLabel,
 	placeholder,
 	icon = 'chevron-down',
@@ -20,7 +21,7 @@ export function PickerField({
 	}
 
 	return (
-		<Field label={label} error={error} {...fieldProps}>
+		<Field label={isLabelHidden ? undefined : label} error={error} {...fieldProps}>
 			<Pressable
 				role="button"
 				aria-label={`${label}, ${valueLabel ?? placeholder}`}
