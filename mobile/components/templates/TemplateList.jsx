@@ -56,7 +56,6 @@ function NoTemplates({ onCreate }) {
 
 /** The user's drafts, then the space's published and archived templates. */
 export function TemplateList({ onCreate }) {
-	const { t } = useTranslation();
 	const refreshProps = useRefresh();
 	const isLoaded = useIsLoaded('template');
 	const sections = useSections();
