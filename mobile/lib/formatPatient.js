@@ -4,6 +4,8 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { formatDate, formatShortDate } from '@/lib/formatDate';
 import { i18n } from '@/lib/i18n';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns "Moreau, Hélène", or "Patient 3F9A-2C41" for a stub. */
 export function formatPatientName(patient) {
 	if (isPatientStub(patient))
@@ -11,10 +13,11 @@ export function formatPatientName(patient) {
 	return `${patient.lastName}, ${patient.firstName}`;
 }
 
-/** Returns "Moreau, Hélène · 14 Mar 1959", or the pseudonym for a stub. */
+/** Returns "Moreau, Hélène · 14 Mar 1959", or the pseudonym for a stub. The date never wraps. */
 export function formatPatientLabel(patient) {
 	const name = formatPatientName(patient);
-	return isPatientStub(patient) ? name : `${name} · ${formatDate(patient.birthDate)}`;
+	if (isPatientStub(patient)) return name;
+	return `${name} · ${formatDate(patient.birthDate).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** Returns "67 y", "8 mo" or "12 d". Both parameters are YYYY-MM-DD dates. */

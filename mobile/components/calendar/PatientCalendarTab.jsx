@@ -105,7 +105,7 @@ export function PatientCalendarTab({ patientId }) {
 				ListHeaderComponent={
 					canAdd ? (
 						<Button
-							variant="tinted"
+							variant="secondary"
 							icon="add"
 							label={t('calendar.add')}
 							onPress={openNewAppointmentForm}

@@ -20,7 +20,7 @@ export function FieldList({ rows, comparedRows = rows, tone, hidesEqualRows = fa
 		<View className="gap-2">
 			{visibleRows.map(({ key, label, text }) => (
 				<View key={key} className="flex-row flex-wrap items-baseline gap-x-3 gap-y-0.5">
-					<Text variant="secondary" className="min-w-20 shrink">
+					<Text variant="secondary" className="min-w-24 shrink">
 						{label}
 					</Text>
 					<DiffText

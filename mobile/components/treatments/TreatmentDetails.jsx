@@ -6,8 +6,8 @@ import { AllergyCheck } from '@/components/treatments/AllergyCheck';
 import { TreatmentByline } from '@/components/treatments/TreatmentByline';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/formatDate';
 
@@ -30,18 +30,18 @@ export function TreatmentDetails({ patient, treatment }) {
 			<TreatmentByline treatment={treatment} />
 			<FieldConflicts record={treatment} />
 			<AllergyCheck patient={patient} treatment={treatment} drug={{ drugName, ingredients }} />
-			<Section footnote={t('treatments.details.readOnly')}>
-				<GroupedCard>
-					{Object.entries(valuesByField).map(([field, value]) => (
-						<ListRow
-							key={field}
-							title={t(`fields.labels.${field}`)}
-							value={value || t('fields.notRecorded')}
-						/>
-					))}
-					<HistoryRow entity="treatment" record={treatment} />
-				</GroupedCard>
-			</Section>
+
+			<GroupedCard>
+				{Object.entries(valuesByField).map(([field, value]) => (
+					<ListRow
+						key={field}
+						title={t(`fields.labels.${field}`)}
+						value={value || t('fields.notRecorded')}
+					/>
+				))}
+				<HistoryRow entity="treatment" record={treatment} />
+			</GroupedCard>
+			<Notice tone="neutral" icon="lock-closed-outline" title={t('treatments.details.readOnly')} />
 		</ScrollBody>
 	);
 }

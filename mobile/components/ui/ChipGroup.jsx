@@ -1,14 +1,16 @@
 import { Pressable, ScrollView, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
+import { useScrollToSelected } from '@/hooks/useScrollToSelected';
 import { useServices } from '@/hooks/useServices';
 
-function Chip({ label, isSelected, onPress }) {
+function Chip({ label, isSelected, onPress, onLayout }) {
 	return (
 		<Pressable
 			role="radio"
 			aria-checked={isSelected}
 			onPress={onPress}
+			onLayout={onLayout}
 			className="min-h-11 justify-center py-1 active:opacity-70"
 		>
 			<View
@@ -31,6 +33,7 @@ function Chip({ label, isSelected, onPress }) {
  */
 export function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
 	const { haptics } = useServices();
+	const { scrollViewProps, storeOptionLayout } = useScrollToSelected(value);
 
 	function selectOption(option) {
 		haptics.notifySelection();
@@ -49,6 +52,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable = fals
 					label={option.label}
 					isSelected={option.value === value}
 					onPress={() => selectOption(option)}
+					onLayout={isScrollable ? (event) => storeOptionLayout(option.value, event) : undefined}
 				/>
 			))}
 		</View>
@@ -58,6 +62,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable = fals
 	return (
 		<View className="-mx-4">
 			<ScrollView
+				{...scrollViewProps}
 				horizontal
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps="handled"

@@ -1,16 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 /** An icon, one sentence and the next action. The button shows only with `onAction`. */
 export function EmptyState({ icon, tone, title, message, actionLabel, onAction, children }) {
+	const { isShort } = useWindowLayout();
 	return (
-		<View className="w-full max-w-sm items-center gap-4 self-center px-4 py-12">
-			<Avatar icon={icon} tone={tone} size="huge" />
+		<View
+			className={twMerge(
+				'w-full max-w-sm items-center self-center px-4',
+				isShort ? 'gap-3 py-3' : 'gap-4 py-12',
+			)}
+		>
+			<Avatar icon={icon} tone={tone} size={isShort ? 'large' : 'huge'} />
 			<View className="gap-1.5">
 				<Text variant="heading" role="heading" className="text-center">
 					{title}

@@ -28,7 +28,9 @@ export function ScreenHeader({ title, subtitle, backLabel, onBack = navigateBack
 					{title}
 				</Text>
 			) : null}
-			{subtitle ? <Text className="text-muted-foreground">{subtitle}</Text> : null}
+			{subtitle ? (
+				<Text className="pb-1.5 font-medium text-muted-foreground">{subtitle}</Text>
+			) : null}
 		</View>
 	);
 }

@@ -1,29 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
+import { useScrollToSelected } from '@/hooks/useScrollToSelected';
 import { useServices } from '@/hooks/useServices';
-
-// Leaves part of the previous tab visible, which shows that the strip scrolls.
-const SELECTED_TAB_INSET = 120;
 
 /** A scrolling row of underlined tabs, one for each of `options` (`{ value, label }`). */
 export function TabStrip({ options, value, onChange }) {
 	const { haptics } = useServices();
-	const isMotionReduced = useReducedMotion();
-	const scrollViewRef = useRef(null);
-	const [offsetsByValue, setOffsetsByValue] = useState({});
-	const selectedOffset = offsetsByValue[value] ?? 0;
-
-	useEffect(() => {
-		const x = Math.max(selectedOffset - SELECTED_TAB_INSET, 0);
-		scrollViewRef.current.scrollTo({ x, animated: !isMotionReduced });
-	}, [selectedOffset, isMotionReduced]);
-
-	function storeOffset(option, { x }) {
-		setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: x }));
-	}
+	const { scrollViewProps, storeOptionLayout } = useScrollToSelected(value);
 
 	function selectOption(option) {
 		haptics.notifySelection();
@@ -34,12 +18,12 @@ export function TabStrip({ options, value, onChange }) {
 		<View>
 			<View className="absolute inset-x-0 bottom-0 h-px bg-border" />
 			<ScrollView
-				ref={scrollViewRef}
+				{...scrollViewProps}
 				horizontal
 				keyboardShouldPersistTaps="handled"
 				showsHorizontalScrollIndicator={false}
 			>
-				<View role="tablist" className="flex-row px-1.5">
+				<View role="tablist" className="flex-row px-2">
 					{options.map((option) => {
 						const isSelected = option.value === value;
 						return (
@@ -47,9 +31,9 @@ export function TabStrip({ options, value, onChange }) {
 								key={option.value}
 								role="tab"
 								aria-selected={isSelected}
-								onLayout={(event) => storeOffset(option, event.nativeEvent.layout)}
+								onLayout={(event) => storeOptionLayout(option.value, event)}
 								onPress={() => selectOption(option)}
-								className="min-h-11 justify-center px-2.5 active:opacity-60"
+								className="min-h-11 justify-center px-2 active:opacity-60"
 							>
 								<Text
 									className={twMerge(
@@ -60,7 +44,7 @@ export function TabStrip({ options, value, onChange }) {
 									{option.label}
 								</Text>
 								{isSelected ? (
-									<View className="absolute inset-x-2.5 bottom-0 h-0.5 bg-tint" />
+									<View className="absolute inset-x-0 bottom-0 mx-2 h-0.5 bg-tint" />
 								) : null}
 							</Pressable>
 						);

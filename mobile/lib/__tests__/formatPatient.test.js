@@ -35,7 +35,7 @@ test('the details omit an unknown sex and a missing record number', () => {
 });
 
 test('the label has the name and the birth date', () => {
-	expect(formatPatientLabel(patient)).toBe('Moreau, Hélène · 1 Mar 1980');
+	expect(formatPatientLabel(patient)).toBe('Moreau, Hélène · 1\u00a0Mar\u00a01980');
 });
 
 test('the label of a stub is its pseudonym', () => {
