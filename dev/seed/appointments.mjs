@@ -71,6 +71,17 @@ const SCHEDULE = {
 	8: [['09:30', 45, 'moreau', 'owner', 'Mood review, with her daughter']],
 };
 
+const UNSCHEDULED_VISIT_TIME = '15:20';
+
+/** Returns the instant of a visit `dayCount` days ago, at the time of the first appointment. */
+export function getVisitInstant(patientKey, dayCount) {
+	const firstAppointment = Object.keys(SCHEDULE)
+		.toSorted((first, second) => first - second)
+		.flatMap((dayOffset) => SCHEDULE[dayOffset])
+		.find(([, , key]) => key === patientKey);
+	return getPastInstant(dayCount, firstAppointment?.[0] ?? UNSCHEDULED_VISIT_TIME);
+}
+
 export function buildAppointments({ users }) {
 	return Object.entries(SCHEDULE).flatMap(([dayOffset, rows]) => {
 		const date = format(addBusinessDays(new Date(), Number(dayOffset)), 'yyyy-MM-dd');

@@ -1,8 +1,9 @@
 import { PDF_MIME } from '@curvalis/domain/attachments/fileTypes';
+import { getVisitInstant } from './appointments.mjs';
 import { drawLetter } from './drawLetter.mjs';
 import { drawWoundPhoto } from './drawWoundPhoto.mjs';
 import { getPatientId } from './patients.mjs';
-import { getPastInstant, getSeedId } from './seedValues.mjs';
+import { getSeedId } from './seedValues.mjs';
 import { withSession } from './withSession.mjs';
 
 const BLOOD_RESULTS = {
@@ -91,7 +92,7 @@ async function uploadAttachment(api, space, [patientKey, dayCount, { drawBytes, 
 		spaceId: space.id,
 		patientId: getPatientId(patientKey),
 		sizeBytes: bytes.length,
-		createdAt: getPastInstant(dayCount),
+		createdAt: getVisitInstant(patientKey, dayCount),
 	});
 	if (data.attachment.uploadState !== 'stored')
 		await api.put(new URL(data.uploadUrl).pathname, bytes);

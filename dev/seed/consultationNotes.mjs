@@ -146,7 +146,12 @@ export const CONSULTATION_HISTORIES = [
 	['rossi', 'owner', 'Earache', { 3: 'Red right eardrum, no fever. Analgesia; return if worse.' }],
 	['santos', 'owner', 'Postnatal check', { 19: 'Recovering well. Contraception discussed.' }],
 	['schmidt-anna', 'owner', 'Medication review', { 2: 'No side effects. No change.' }],
-	['schmidt-karl', 'owner', 'Medication review', { 2: 'Misses evening doses. Pill box arranged.' }],
+	[
+		'schmidt-karl',
+		'owner',
+		'Medication review',
+		{ 2: 'Up twice a night to pass urine. Misses evening doses. Pill box arranged.' },
+	],
 	['singh', 'owner', 'Atrial fibrillation', { 17: 'Confirmed on ECG. Anticoagulation agreed.' }],
 	['sorensen', 'owner', 'Panic attacks', { 40: 'None for three months. Takes the train again.' }],
 	['svoboda', 'owner', 'Cough', { 3: 'Three weeks, former smoker. Chest X-ray requested.' }],
@@ -158,5 +163,15 @@ export const CONSULTATION_HISTORIES = [
 	['varga', 'owner', 'Hand eczema', { 4: 'Flare from wet work. Emollient and gloves advised.' }],
 	['virtanen', 'owner', 'Kidney function', { 48: 'Stable. Repeat the blood test in two months.' }],
 	['walsh', 'member', 'Low back pain', { 12: 'Much easier. Back on light duties.' }],
+	[
+		'weiss',
+		'owner',
+		'Venous leg ulcer',
+		{
+			43: 'Ulcer 4.4 cm long and sloughy, without infection. Compression started as the vascular clinic advised.',
+			15: 'Down to 2.7 cm and granulating. Tolerates the bandages.',
+			1: '1.7 cm, clean base. Measure for stockings at the next dressing change.',
+		},
+	],
 	['zhang', 'owner', 'Diabetes annual review', { 4: 'HbA1c 51 mmol/mol. Foot check normal.' }],
 ];

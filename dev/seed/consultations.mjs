@@ -1,9 +1,10 @@
 import { isSameDay } from 'date-fns';
+import { getVisitInstant } from './appointments.mjs';
 import { listAttachmentIds } from './attachments.mjs';
 import { CONSULTATION_HISTORIES } from './consultationNotes.mjs';
 import { buildEvaluations } from './evaluations.mjs';
 import { getPatientId } from './patients.mjs';
-import { getPastInstant, getSeedId } from './seedValues.mjs';
+import { getSeedId } from './seedValues.mjs';
 
 /** Each consultation links the evaluations and files that its patient has on the same day. */
 export function buildConsultations({ catalogue }) {
@@ -12,7 +13,7 @@ export function buildConsultations({ catalogue }) {
 	return CONSULTATION_HISTORIES.flatMap(([patientKey, author, reason, notes]) =>
 		Object.entries(notes).map(([dayCount, note]) => {
 			const patientId = getPatientId(patientKey);
-			const date = getPastInstant(Number(dayCount));
+			const date = getVisitInstant(patientKey, Number(dayCount));
 			const evaluationIds = evaluations
 				.filter(({ payload }) => payload.patientId === patientId && isSameDay(payload.date, date))
 				.map(({ entity, key }) => getSeedId(entity, key));

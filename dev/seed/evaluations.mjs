@@ -1,5 +1,8 @@
+import { getVisitInstant } from './appointments.mjs';
+import { ASSESSMENT_HISTORIES } from './assessments.mjs';
 import { getPatientId } from './patients.mjs';
-import { getPastInstant } from './seedValues.mjs';
+
+const PHYSIOTHERAPY_TEMPLATE_IDS = ['berg-balance', 'ottawa-ankle', 'timed-up-and-go'];
 
 /** Patient key, template id, and { days ago: sum of points, or the only answer }. */
 const SCORE_HISTORIES = [
@@ -68,12 +71,21 @@ function buildAnswers(template, result) {
 	return items.length === 1 ? { [items[0].key]: result } : distributePoints(items, result);
 }
 
+function mapValuesToAnswers({ items }, values) {
+	return Object.fromEntries(
+		values.map((value, index) => {
+			const { key, type } = items[index];
+			return [key, type === 'yesno' ? Boolean(value) : value];
+		}),
+	);
+}
+
 function buildEvaluation(patientKey, template, dayCount, answers) {
-	const date = getPastInstant(Number(dayCount));
+	const date = getVisitInstant(patientKey, Number(dayCount));
 	return {
 		entity: 'evaluation',
 		key: `${patientKey}/${template.id}/${dayCount}`,
-		author: template.id === 'timed-up-and-go' ? 'member' : 'owner',
+		author: PHYSIOTHERAPY_TEMPLATE_IDS.includes(template.id) ? 'member' : 'owner',
 		createdAt: date,
 		payload: {
 			patientId: getPatientId(patientKey),
@@ -101,5 +113,11 @@ export function buildEvaluations({ catalogue }) {
 				}),
 			),
 	);
-	return [...scores, ...measurements];
+	const assessments = ASSESSMENT_HISTORIES.flatMap(([patientKey, templateId, history]) => {
+		const template = catalogue.getTemplate(templateId);
+		return Object.entries(history).map(([dayCount, values]) =>
+			buildEvaluation(patientKey, template, dayCount, mapValuesToAnswers(template, values)),
+		);
+	});
+	return [...scores, ...measurements, ...assessments];
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { format, min, set, subDays } from 'date-fns';
+import { format, min, parse, subDays } from 'date-fns';
 
 /** Returns the UUID derived from `names`, so that every run of the seed uses the same ids. */
 export function getSeedId(...names) {
@@ -12,9 +12,8 @@ export function getPastDate(dayCount) {
 	return format(subDays(new Date(), dayCount), 'yyyy-MM-dd');
 }
 
-/** Returns the ISO instant of a morning visit `dayCount` days ago, never later than now. */
-export function getPastInstant(dayCount) {
+/** Returns the ISO instant of `time` (HH:mm) `dayCount` days ago, never later than now. */
+export function getPastInstant(dayCount, time = '09:30') {
 	const now = new Date();
-	const visitTime = { hours: 9, minutes: 30, seconds: 0, milliseconds: 0 };
-	return min([set(subDays(now, dayCount), visitTime), now]).toISOString();
+	return min([parse(time, 'HH:mm', subDays(now, dayCount)), now]).toISOString();
 }

@@ -50,11 +50,18 @@ const TREATMENT_ROWS = [
 		280,
 		{ route: 'intramuscular' },
 	],
+	['oliveira', 'Losartan', '50 mg', 'once daily', 135],
 	['papadakis', 'Clopidogrel', '75 mg', 'once daily', 310],
+	['rahman', 'Amlodipine', '10 mg', 'once daily', 186],
+	['schmidt-anna', 'Methotrexate', '15 mg', 'once weekly', 275],
+	['schmidt-anna', 'Folic acid', '5 mg', 'once weekly', 275],
+	['schmidt-karl', 'Tamsulosin', '400 micrograms', 'once daily', 184],
+	['singh', 'Apixaban', '5 mg', 'twice daily', 17],
 	['singh', 'Metformin', '1 g', 'twice daily', 365],
 	['singh', 'Empagliflozin', '10 mg', 'once daily', 75],
 	['thompson', 'Alendronic acid', '70 mg', 'once weekly', 290],
 	['thompson', 'Donepezil', '10 mg', 'at night', 150],
+	['zhang', 'Metformin', '500 mg', 'twice daily', 360],
 ];
 
 export function buildTreatments() {
