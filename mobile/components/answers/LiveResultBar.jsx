@@ -10,6 +10,9 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 
+// More do not fit on two lines. LiveSubscales lists them all.
+const MAX_SUBSCALE_COUNT = 4;
+
 function LiveNotices({ alerts, errorCode }) {
 	const { t } = useTranslation();
 	const announcement = alerts.join('. ');
@@ -50,6 +53,7 @@ export function LiveResultBar({ template, answerState, previousTotal = null }) {
 	const { t } = useTranslation();
 	const { scores, alerts, answeredCount, itemCount, isComplete } = answerState.result;
 	const totalScore = scores.find(({ key }) => key === null);
+	const showsSubscales = !totalScore && scores.length > 0 && scores.length <= MAX_SUBSCALE_COUNT;
 
 	return (
 		<>
@@ -62,7 +66,7 @@ export function LiveResultBar({ template, answerState, previousTotal = null }) {
 					className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1"
 				>
 					{totalScore ? <ScoreValue template={template} total={totalScore.total} /> : null}
-					{!totalScore && scores.length > 0 ? (
+					{showsSubscales ? (
 						<Text numberOfLines={2} className="w-full font-semibold">
 							{formatSubscaleTotals(scores)}
 						</Text>

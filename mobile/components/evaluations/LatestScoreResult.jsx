@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { BandBadge } from '@/components/evaluations/BandBadge';
+import { LatestMeasurements } from '@/components/evaluations/LatestMeasurements';
 import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -53,7 +54,7 @@ export function LatestScoreResult({ group, totalSeries, isScored, onOpenCurve })
 					<View className="flex-1 items-start gap-0.5">
 						{totalSeries ? <ScoreValue template={group.template} total={total} /> : null}
 						{isScored ? null : (
-							<Text className="text-muted-foreground">{t('charts.latest.completed')}</Text>
+							<LatestMeasurements template={group.template} answers={evaluation.answers} />
 						)}
 						<BandBadge band={totalSeries?.points.at(-1).band ?? getStoredBand(evaluation)} />
 					</View>

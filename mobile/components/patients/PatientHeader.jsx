@@ -11,6 +11,31 @@ import { useGetTemplate } from '@/hooks/useGetTemplate';
 import { usePatientRecords } from '@/hooks/usePatientRecords';
 import { formatPatientDetails, formatPatientName } from '@/lib/formatPatient';
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
+/** A long name is smaller and takes the whole row, so that the allergies stay in view. */
+function Identity({ name, details, badges }) {
+	const detailsLine = <Text variant="secondary">{details}</Text>;
+	if (name.length > MAX_LARGE_NAME_LENGTH) {
+		return (
+			<View className="flex-1">
+				<Text variant="heading" role="heading" className="text-lg">
+					{name}
+				</Text>
+				<WrappingRow trailing={badges}>{detailsLine}</WrappingRow>
+			</View>
+		);
+	}
+	return (
+		<WrappingRow className="flex-1" trailing={badges}>
+			<Text variant="heading" role="heading">
+				{name}
+			</Text>
+			{detailsLine}
+		</WrappingRow>
+	);
+}
+
 /** Identity and allergies. A long list or large text scrolls, so that no allergy is truncated. */
 export function PatientHeader({ patient }) {
 	const currentDate = useCurrentDate();
@@ -25,15 +50,11 @@ export function PatientHeader({ patient }) {
 		>
 			<View className="flex-row items-center gap-3">
 				<PatientAvatar patient={patient} size="large" />
-				<WrappingRow
-					className="flex-1"
-					trailing={<PatientBadges {...getPatientFlags(evaluations, getTemplate)} />}
-				>
-					<Text variant="heading" role="heading">
-						{formatPatientName(patient)}
-					</Text>
-					<Text variant="secondary">{formatPatientDetails(patient, currentDate)}</Text>
-				</WrappingRow>
+				<Identity
+					name={formatPatientName(patient)}
+					details={formatPatientDetails(patient, currentDate)}
+					badges={<PatientBadges {...getPatientFlags(evaluations, getTemplate)} />}
+				/>
 			</View>
 			<AllergyBanner patient={patient} />
 			<FieldConflicts record={patient} />

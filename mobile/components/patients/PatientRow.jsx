@@ -27,6 +27,7 @@ export const PatientRow = memo(function PatientRow({
 	return (
 		<ListRow
 			title={formatPatientName(patient)}
+			maxTitleLineCount={3}
 			subtitle={details.join(' · ') || t('patients.identityHidden')}
 			leading={<PatientAvatar patient={patient} isFilled={isSelected} />}
 			trailing={<PatientBadges priority={priority} needsReview={needsReview} />}

@@ -14,6 +14,7 @@ const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 px-3.5 py-2.5';
  */
 export function ListRow({
 	title,
+	maxTitleLineCount,
 	subtitle,
 	value,
 	icon,
@@ -42,7 +43,10 @@ export function ListRow({
 					</>
 				}
 			>
-				<Text className={twMerge('text-lg', subtitle && 'font-semibold', tone && TONES[tone].text)}>
+				<Text
+					numberOfLines={maxTitleLineCount}
+					className={twMerge('text-lg', subtitle && 'font-semibold', tone && TONES[tone].text)}
+				>
 					{title}
 				</Text>
 				{subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
