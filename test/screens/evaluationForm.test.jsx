@@ -62,6 +62,17 @@ describe('answers', () => {
 		expect(screen.getByTestId('item-q2').props).toBe(propsBeforeAnswer);
 	});
 
+	test('a site that is chosen in the picker is saved', async () => {
+		await renderAt(`${getFormLocation('mrc-muscle-grade')}&side=left`);
+		await pressButton('Muscle group tested, Choose');
+		await pressControl('radio', 'Shoulder abductors');
+		await pressControl('radio', 'No contraction');
+
+		await pressButton('Save');
+
+		await waitForServerRecords(owner, 'evaluation', [{ answers: { site: 2 } }]);
+	});
+
 	test('a number with a decimal comma is saved as a decimal', async () => {
 		await renderAt(getFormLocation('bmi'));
 		await fillField('Weight', '37,8');

@@ -22,4 +22,9 @@ export const scenes = [
 		location: '/more',
 		run: ({ page }) => page.getByRole('button', { name: 'Sync', exact: true }).waitFor(),
 	},
+	{
+		name: 'not-found',
+		location: '/unknown',
+		run: ({ page }) => page.getByRole('button').first().waitFor(),
+	},
 ];

@@ -1,8 +1,10 @@
 /** Presses the button `buttonName`, and answers the file dialog with `{ name, mimeType, buffer }`. */
 export async function pickFile(page, buttonName, file) {
-	const fileChooser = page.waitForEvent('filechooser');
-	await page.getByRole('button', { name: buttonName }).click();
-	await (await fileChooser).setFiles(file);
+	const [fileChooser] = await Promise.all([
+		page.waitForEvent('filechooser'),
+		page.getByRole('button', { name: buttonName }).click(),
+	]);
+	await fileChooser.setFiles(file);
 }
 
 export function buildJpegFile(buffer) {
