@@ -14,8 +14,8 @@ function findNameMatch(phrases, wordKeys) {
  * `memberLabel`, `allergen` and `basis` that the reason needs (see docs/treatments.md).
  * When `isDrugRecognized` is false, the absence of a warning says nothing about the drug's class.
  */
-export function checkAllergies({ allergies, drugName, ingredients = [] }) {
-	const drug = parseDrug(drugName, ingredients);
+export function checkAllergies({ allergies, drugName, ingredients }) {
+	const drug = parseDrug(drugName, ingredients ?? []);
 	const warnings = allergies.flatMap((allergy) => {
 		const { allergens, phrases } = parseAllergy(allergy);
 		const match = findRelation(allergens, drug.substances) ?? findNameMatch(phrases, drug.wordKeys);
