@@ -21,7 +21,7 @@ export function ContactsSection({ patientId }) {
 			<Card>
 				{!patient.contacts && canEdit('identity') ? (
 					<ListRow
-						icon="add"
+						icon="add-circle-outline"
 						tone="tint"
 						title={t('patients.record.addContacts')}
 						onPress={() => router.navigate(`/patient-form?patientId=${patientId}`)}

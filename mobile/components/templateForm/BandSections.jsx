@@ -53,7 +53,7 @@ function BandSection({ editor: { check }, group, onOpenStep }) {
 				{bands.map(renderBand)}
 				{canAddBand ? (
 					<ListRow
-						icon="add"
+						icon="add-circle-outline"
 						tone="tint"
 						title={t('templateForm.bands.add')}
 						onPress={() => openNewBand(freeRange)}

@@ -221,4 +221,9 @@ export const scenes = [
 			await page.getByText('This score is not on this device').waitFor();
 		},
 	},
+	{
+		name: 'site',
+		location: getFormLocation('mrc-muscle-grade', 'reyes'),
+		run: ({ page }) => pressButton(page, 'Muscle group tested, Choose'),
+	},
 ];

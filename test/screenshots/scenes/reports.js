@@ -46,6 +46,7 @@ export const scenes = [
 		location: getReportLocation('weiss'),
 		async run({ page, capture }) {
 			await page.getByRole('switch', { name: 'Name and birth date' }).click();
+			await page.getByRole('checkbox', { checked: true }).click();
 			await pressButton(page, 'Preview report');
 			await capture('nothing-selected');
 			await page.getByLabel('Covering message').pressSequentially('The ulcer is healing well.');

@@ -123,4 +123,9 @@ export const scenes = [
 			await pressButton(page, 'Recently deleted');
 		},
 	},
+	{
+		name: 'rename-space',
+		location: '/rename-space',
+		run: ({ page }) => page.getByRole('textbox').waitFor(),
+	},
 ];

@@ -120,4 +120,9 @@ export const scenes = [
 			await pressButton(page, /^Show curve/);
 		},
 	},
+	{
+		name: 'source',
+		location: '/template-source',
+		run: ({ page }) => page.getByRole('searchbox').waitFor(),
+	},
 ];
