@@ -162,3 +162,12 @@ describe('charts', () => {
 		expect(await screen.findByText('2 answers of 9 changed')).toBeOnTheScreen();
 	});
 });
+
+test('the Summary shows the measurements of a form without a total', async () => {
+	const values = { patientId: patient.id, templateId: 'vital-signs', answers: { systolic: 134 } };
+	await pushRecord(owner, space, 'evaluation', buildEvaluation(values));
+
+	await renderApp({ server, user: owner, space, location: `/patient/${patient.id}` });
+
+	expect(await screen.findByText('134 mmHg')).toBeOnTheScreen();
+});
