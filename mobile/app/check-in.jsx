@@ -2,9 +2,9 @@ import { Redirect } from 'expo-router';
 import { CheckInScreen } from '@/components/checkIn/CheckInScreen';
 import { LaunchScreen } from '@/components/navigation/LaunchScreen';
 import { SpaceScope } from '@/components/providers/SpaceScope';
-import { useCheckIn } from '@/hooks/useCheckIn';
-import { useEndCheckIn } from '@/hooks/useEndCheckIn';
-import { useSession } from '@/hooks/useSession';
+import { useCheckIn } from '@/hooks/checkIn/useCheckIn';
+import { useEndCheckIn } from '@/hooks/checkIn/useEndCheckIn';
+import { useSession } from '@/hooks/account/useSession';
 
 /** A relaunch returns to the check-in, so staff must be able to end one that cannot be rendered. */
 export function ErrorBoundary() {

@@ -1,4 +1,4 @@
-import { useSessionState } from '@/hooks/useSessionState';
+import { useSessionState } from '@/hooks/account/useSessionState';
 
 /** Returns the axios instance of the current session. Its requests reject with ApiError. */
 export function useApi() {

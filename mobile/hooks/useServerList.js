@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '@/hooks/useApi';
 import { useIsConnected } from '@/hooks/useIsConnected';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 /** Loads `fetchItems(api)` under the query key `name`, and again when the device reconnects. */
 export function useServerList(name, fetchItems) {

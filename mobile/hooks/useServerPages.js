@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useApi } from '@/hooks/useApi';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
 import { useIsConnected } from '@/hooks/useIsConnected';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 /**
  * Loads the pages of `fetchPage(api, { spaceId, cursor, ...parameters })`, which resolves to

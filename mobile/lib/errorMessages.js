@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns';
-import { formatFileError } from '@/lib/formatFile';
+import { formatFileError } from '@/lib/documents/formatFile';
 import { i18n } from '@/lib/i18n';
 
 /** Returns the user's text for an error's `code`. `error.message` is for programmers only. */

@@ -1,6 +1,6 @@
 import { buildUniformPermissions } from '@curvalis/domain/permissions/permissions';
 import { resetSyncAfterRestore } from '@curvalis/server/sync/databaseRestore';
-import { readRejectedItem } from '@/lib/unsentItems';
+import { readRejectedItem } from '@/lib/sync/unsentItems';
 import { changeAccess } from '../support/apiUsers.js';
 import { savePhoto } from '../support/attachments.js';
 import { buildUpdate, pullAll, pushChanges, pushRecord } from '../support/changes.js';

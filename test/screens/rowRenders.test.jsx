@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import * as appointmentFormat from '@/lib/formatAppointment';
+import * as appointmentFormat from '@/lib/calendar/formatAppointment';
 import * as dateFormat from '@/lib/formatDate';
-import * as patientFormat from '@/lib/formatPatient';
+import * as patientFormat from '@/lib/patients/formatPatient';
 import { buildUpdate, pushChanges, pushRecord } from '../support/changes.js';
 import {
 	buildAppointment,

@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import { AppStack } from '@/components/navigation/AppStack';
 import { LaunchScreen } from '@/components/navigation/LaunchScreen';
-import { useCheckIn } from '@/hooks/useCheckIn';
-import { useSession } from '@/hooks/useSession';
+import { useCheckIn } from '@/hooks/checkIn/useCheckIn';
+import { useSession } from '@/hooks/account/useSession';
 
 export default function SignedInLayout() {
 	const { status, user } = useSession();

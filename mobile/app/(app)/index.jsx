@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
 
 export default function StartRoute() {
 	const space = useCurrentSpace();

@@ -1,7 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { LaunchScreen } from '@/components/navigation/LaunchScreen';
 import { OverlayHost } from '@/components/ui/OverlayHost';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 
 export default function AuthLayout() {
 	const { status, user } = useSession();

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
 
 export function AccountSettings() {
 	const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { APPEARANCES, useTheme } from '@/hooks/useTheme';
+import { APPEARANCES, useTheme } from '@/hooks/ui/useTheme';
 
 export function AppearanceSection() {
 	const { t } = useTranslation();

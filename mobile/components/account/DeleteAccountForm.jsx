@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { useClient } from '@/hooks/useClient';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSession } from '@/hooks/useSession';
-import { useUnsentWorkWarning } from '@/hooks/useUnsentWorkWarning';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useSession } from '@/hooks/account/useSession';
+import { useUnsentWorkWarning } from '@/hooks/sync/useUnsentWorkWarning';
 
 export function DeleteAccountForm() {
 	const { t } = useTranslation();

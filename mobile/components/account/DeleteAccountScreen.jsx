@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
-import { useSpaces } from '@/hooks/useSpaces';
+import { useSpaces } from '@/hooks/spaces/useSpaces';
 
 const EFFECT_ICONS = {
 	profile: 'person-remove-outline',

@@ -4,8 +4,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useSpaces } from '@/hooks/useSpaces';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useSpaces } from '@/hooks/spaces/useSpaces';
 import { showErrorToast } from '@/lib/toast';
 
 /** Explains that the owned `spaces` block account deletion, and leads to the settings of each. */

@@ -5,8 +5,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useSession } from '@/hooks/useSession';
-import { formatProfession } from '@/lib/formatMember';
+import { useSession } from '@/hooks/account/useSession';
+import { formatProfession } from '@/lib/spaces/formatMember';
 
 export function ProfileCard() {
 	const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { ProfileFields } from '@/components/account/ProfileFields';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
 import { showSuccessToast } from '@/lib/toast';
 
 export function ProfileForm() {

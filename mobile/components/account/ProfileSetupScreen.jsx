@@ -7,8 +7,8 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useProfileForm } from '@/hooks/useProfileForm';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
+import { useSignOut } from '@/hooks/account/useSignOut';
 
 export function ProfileSetupScreen() {
 	const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { FieldError } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 const MAX_INLINE_LABEL_LENGTH = 7;
 const ICONS = {

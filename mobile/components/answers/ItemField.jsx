@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useScrollIntoView } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/constants/tones';
-import { formatItemHelp } from '@/lib/formatTemplate';
+import { formatItemHelp } from '@/lib/templates/formatTemplate';
 
 const NOTE_ICONS = { tint: 'document-text-outline', warning: 'alert-circle' };
 

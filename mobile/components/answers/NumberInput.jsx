@@ -8,13 +8,13 @@ import { Input } from '@/components/ui/Input';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { SIGNED_KEYBOARD_TYPE } from '@/constants/keyboard';
-import { usePreference } from '@/hooks/usePreference';
+import { usePreference } from '@/hooks/account/usePreference';
 import {
 	formatInputRange,
 	formatInputText,
 	formatInterpretation,
 	formatNumberError,
-} from '@/lib/formatNumberInput';
+} from '@/lib/evaluations/formatNumberInput';
 import { showErrorToast } from '@/lib/toast';
 
 const NUMBER_PREFIX_PATTERN = /^[-+]?[.,]?$/;

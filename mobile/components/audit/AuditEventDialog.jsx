@@ -8,7 +8,7 @@ import { BottomDialog } from '@/components/ui/BottomDialog';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/useServices';
-import { formatActorName, formatAuditAction, formatChangedFields } from '@/lib/formatAudit';
+import { formatActorName, formatAuditAction, formatChangedFields } from '@/lib/audit/formatAudit';
 import { formatDateTime } from '@/lib/formatDate';
 
 export function AuditEventDialog({ event, onClose }) {

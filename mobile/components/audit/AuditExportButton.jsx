@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAuditExport } from '@/hooks/useAuditExport';
+import { useAuditExport } from '@/hooks/audit/useAuditExport';
 
 export function AuditExportButton({ parameters }) {
 	const { t } = useTranslation();

@@ -8,10 +8,10 @@ import { FilterButton } from '@/components/audit/FilterButton';
 import { DateField } from '@/components/ui/DateField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useCurrentSpaceId } from '@/hooks/useCurrentSpaceId';
-import { useSharingQuery } from '@/hooks/useSharingQuery';
-import { formatDateFilter } from '@/lib/formatAudit';
-import { formatMemberName } from '@/lib/formatMember';
+import { useCurrentSpaceId } from '@/hooks/spaces/useCurrentSpaceId';
+import { useSharingQuery } from '@/hooks/spaces/useSharingQuery';
+import { formatDateFilter } from '@/lib/audit/formatAudit';
+import { formatMemberName } from '@/lib/spaces/formatMember';
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
 

@@ -9,10 +9,10 @@ import { OwnerOnlyState } from '@/components/sharing/OwnerOnlyState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePermissions } from '@/hooks/usePermissions';
-import { EMPTY_AUDIT_FILTER, buildAuditParameters } from '@/lib/auditFilter';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { EMPTY_AUDIT_FILTER, buildAuditParameters } from '@/lib/audit/auditFilter';
 
 /** The log of the current space, or only of the patient `patientId`. */
 export function AuditLogScreen({ patientId }) {

@@ -2,10 +2,10 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useAuditPatient } from '@/hooks/useAuditPatient';
-import { formatActorName, formatAuditAction } from '@/lib/formatAudit';
+import { useAuditPatient } from '@/hooks/audit/useAuditPatient';
+import { formatActorName, formatAuditAction } from '@/lib/audit/formatAudit';
 import { formatTime } from '@/lib/formatDate';
-import { formatPatientLabel } from '@/lib/formatPatient';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
 
 const KIND_STYLES = {
 	opening: { icon: 'eye-outline', tone: 'tint' },

@@ -5,12 +5,12 @@ import { PatientAvatar } from '@/components/patients/PatientAvatar';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useAuditPatient } from '@/hooks/useAuditPatient';
-import { useRecord } from '@/hooks/useRecord';
-import { useRecordTitle } from '@/hooks/useRecordTitle';
+import { useAuditPatient } from '@/hooks/audit/useAuditPatient';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRecordTitle } from '@/hooks/records/useRecordTitle';
 import { formatDate } from '@/lib/formatDate';
-import { formatPatientName } from '@/lib/formatPatient';
-import { openHistory } from '@/lib/recordNavigation';
+import { formatPatientName } from '@/lib/patients/formatPatient';
+import { openHistory } from '@/lib/records/recordNavigation';
 
 // An event holds only ids, so these rows take their text from the device's own records.
 

@@ -1,10 +1,10 @@
 import { PATIENT_CHILD_ENTITIES } from '@curvalis/domain/entities';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { useAccountStore } from '@/hooks/useAccountStore';
-import { useAuditQueue } from '@/hooks/useAuditQueue';
-import { useCurrentSpaceId } from '@/hooks/useCurrentSpaceId';
-import { useLockState } from '@/hooks/useLockState';
+import { useAccountStore } from '@/hooks/account/useAccountStore';
+import { useAuditQueue } from '@/hooks/audit/useAuditQueue';
+import { useCurrentSpaceId } from '@/hooks/spaces/useCurrentSpaceId';
+import { useLockState } from '@/hooks/account/useLockState';
 
 const PATIENT_ENTITIES = ['patient', ...PATIENT_CHILD_ENTITIES];
 

@@ -3,10 +3,10 @@ import { authenticateWithPasskey } from '@/api/passkeyApi';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { useApi } from '@/hooks/useApi';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 
 export function PasskeySignInButton() {
 	const { t } = useTranslation();

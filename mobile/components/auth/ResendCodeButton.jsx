@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useCountdown } from '@/hooks/ui/useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useSignInCode } from '@/hooks/useSignInCode';
+import { useSignInCode } from '@/hooks/account/useSignInCode';
 
 export function SignInCodeScreen({ email }) {
 	const { t } = useTranslation();

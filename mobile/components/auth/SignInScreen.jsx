@@ -14,8 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useApi } from '@/hooks/useApi';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSession } from '@/hooks/useSession';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useSession } from '@/hooks/account/useSession';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 export function SignInScreen() {

@@ -7,8 +7,8 @@ import { AppointmentDialog } from '@/components/calendar/AppointmentDialog';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { Text } from '@/components/ui/Text';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { useRefresh } from '@/hooks/useRefresh';
-import { formatWeekdayDate } from '@/lib/formatAppointment';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { formatWeekdayDate } from '@/lib/calendar/formatAppointment';
 import { formatIsoDate, formatTime } from '@/lib/formatDate';
 
 const CONTENT_STYLE = { paddingBottom: ADD_BUTTON_CLEARANCE };

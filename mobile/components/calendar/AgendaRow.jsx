@@ -7,13 +7,13 @@ import { AppointmentCard } from '@/components/calendar/AppointmentCard';
 import { ConflictBadge } from '@/components/conflicts/ConflictMarks';
 import { PatientBadges } from '@/components/patients/PatientBadges';
 import { Badge } from '@/components/ui/Badge';
-import { useAppointmentDetails } from '@/hooks/useAppointmentDetails';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { useRecord } from '@/hooks/useRecord';
-import { formatDuration } from '@/lib/formatAppointment';
+import { useAppointmentDetails } from '@/hooks/calendar/useAppointmentDetails';
+import { useGetTemplate } from '@/hooks/scores/useGetTemplate';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { useRecord } from '@/hooks/records/useRecord';
+import { formatDuration } from '@/lib/calendar/formatAppointment';
 import { formatIsoDate, formatTime } from '@/lib/formatDate';
-import { formatPatientName } from '@/lib/formatPatient';
+import { formatPatientName } from '@/lib/patients/formatPatient';
 
 /** An appointment in the list of `date`. One that began the day before shows its end instead. */
 export const AgendaRow = memo(function AgendaRow({ appointment, date, isOverlapping, onSelect }) {

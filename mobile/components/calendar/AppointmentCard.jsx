@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
 import { WrappingRow } from '@/components/ui/WrappingRow';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 /**
  * A list row: `leadingTitle` and `leadingSubtitle` say when, and the card beside them says what.

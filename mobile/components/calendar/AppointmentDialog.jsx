@@ -7,15 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
+import { useConfirmDeletion } from '@/hooks/records/useConfirmDeletion';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePermissions } from '@/hooks/usePermissions';
-import { usePractitionerName } from '@/hooks/usePractitionerName';
-import { useRecord } from '@/hooks/useRecord';
-import { formatTimeRange, formatWeekdayDate } from '@/lib/formatAppointment';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { usePractitionerName } from '@/hooks/calendar/usePractitionerName';
+import { useRecord } from '@/hooks/records/useRecord';
+import { formatTimeRange, formatWeekdayDate } from '@/lib/calendar/formatAppointment';
 import { formatTime } from '@/lib/formatDate';
-import { openConflict } from '@/lib/recordNavigation';
+import { openConflict } from '@/lib/records/recordNavigation';
 import { showErrorToast } from '@/lib/toast';
 
 /** The details and permitted actions of an appointment; open while `appointmentId` names one. */

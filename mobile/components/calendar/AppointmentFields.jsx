@@ -7,8 +7,8 @@ import { DateTimeFields } from '@/components/ui/DateTimeFields';
 import { Field } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { usePractitionerName } from '@/hooks/usePractitionerName';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { usePractitionerName } from '@/hooks/calendar/usePractitionerName';
 
 function FreeTimes({ form, times }) {
 	const { t } = useTranslation();

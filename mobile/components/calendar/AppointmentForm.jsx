@@ -7,24 +7,24 @@ import { Notice } from '@/components/ui/Notice';
 import { PickerField } from '@/components/ui/PickerField';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAvailability } from '@/hooks/useAvailability';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useAvailability } from '@/hooks/calendar/useAvailability';
+import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useOverlapWarning } from '@/hooks/useOverlapWarning';
-import { useRecord } from '@/hooks/useRecord';
-import { useRecordActions } from '@/hooks/useRecordActions';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useOverlapWarning } from '@/hooks/calendar/useOverlapWarning';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 import {
 	createAppointmentFormSchema,
 	getAppointmentFormValues,
 	getNewAppointmentFormValues,
-} from '@/lib/appointmentForm';
-import { formatWeekdayDate } from '@/lib/formatAppointment';
+} from '@/lib/calendar/appointmentForm';
+import { formatWeekdayDate } from '@/lib/calendar/formatAppointment';
 import { formatIsoDate, formatTime } from '@/lib/formatDate';
-import { formatPatientLabel, formatPatientName } from '@/lib/formatPatient';
+import { formatPatientLabel, formatPatientName } from '@/lib/patients/formatPatient';
 import { navigateBack } from '@/lib/navigateBack';
 import { showSuccessToast } from '@/lib/toast';
 

@@ -6,8 +6,8 @@ import { MissingPatient } from '@/components/patients/MissingPatient';
 import { MissingRecord } from '@/components/records/MissingRecord';
 import { NotSharedState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
 
 /** Opens AppointmentForm once the member may edit and the appointment or patient is loaded. */
 export function AppointmentFormSheet({ appointmentId, patientId, date }) {

@@ -1,7 +1,7 @@
 import { parseISO, startOfMonth } from 'date-fns';
 import { useState } from 'react';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import { useCalendarDays } from '@/hooks/useCalendarDays';
+import { useCalendarDays } from '@/hooks/calendar/useCalendarDays';
 import { formatIsoDate } from '@/lib/formatDate';
 
 const MAX_DAYS_PER_MONTH = 31;

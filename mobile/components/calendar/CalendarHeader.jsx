@@ -12,9 +12,9 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { CALENDAR_FILTERS, CALENDAR_VIEWS } from '@/hooks/useCalendarSelection';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { formatMonth, formatWeekdayDate } from '@/lib/formatAppointment';
+import { CALENDAR_FILTERS, CALENDAR_VIEWS } from '@/hooks/calendar/useCalendarSelection';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
+import { formatMonth, formatWeekdayDate } from '@/lib/calendar/formatAppointment';
 
 /** The controls of `useCalendarSelection`. Without the sidebar, the title opens a date picker. */
 export function CalendarHeader({ selection, currentDate }) {

@@ -13,12 +13,12 @@ import { AddButton } from '@/components/ui/AddButton';
 import { NotSharedState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SplitView } from '@/components/ui/SplitView';
-import { useCalendarDays } from '@/hooks/useCalendarDays';
-import { useCalendarSelection } from '@/hooks/useCalendarSelection';
+import { useCalendarDays } from '@/hooks/calendar/useCalendarDays';
+import { useCalendarSelection } from '@/hooks/calendar/useCalendarSelection';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 import { useServices } from '@/hooks/useServices';
-import { buildDayItems, buildWeekItems } from '@/lib/agendaItems';
+import { buildDayItems, buildWeekItems } from '@/lib/calendar/agendaItems';
 import { formatIsoDate } from '@/lib/formatDate';
 
 function buildMarkedDates(appointmentsByDate, { selectedDate, currentDate }) {

@@ -3,7 +3,7 @@ import { AppointmentMonth } from '@/components/calendar/AppointmentMonth';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { formatMonth } from '@/lib/formatAppointment';
+import { formatMonth } from '@/lib/calendar/formatAppointment';
 
 export function CalendarSidebar({ selection: { date, practitionerId, selectDate }, currentDate }) {
 	const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { TextField } from '@/components/ui/TextField';
-import { formatDuration } from '@/lib/formatAppointment';
+import { formatDuration } from '@/lib/calendar/formatAppointment';
 
 const COMMON_DURATIONS = ['15', '20', '30', '45', '60'];
 const OTHER = 'other';

@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 /** A `view` without appointments. Each of `onAdd` and `onClearFilter` adds its button. */
 export function EmptyAgenda({ view, onAdd, onClearFilter }) {

@@ -13,13 +13,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { useAppointmentDetails } from '@/hooks/useAppointmentDetails';
+import { useAppointmentDetails } from '@/hooks/calendar/useAppointmentDetails';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
-import { formatTimeRange } from '@/lib/formatAppointment';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { formatTimeRange } from '@/lib/calendar/formatAppointment';
 
 const LIST_PADDING = 16;
 

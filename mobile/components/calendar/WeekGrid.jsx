@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { BLOCK_COLORS, WeekGridDrawing } from '@/components/calendar/WeekGridDrawing';
 import { WEEK_PADDING } from '@/components/calendar/WeekStrip';
 import { Text } from '@/components/ui/Text';
-import { useSession } from '@/hooks/useSession';
-import { useTheme } from '@/hooks/useTheme';
+import { useSession } from '@/hooks/account/useSession';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { formatIsoDate } from '@/lib/formatDate';
 
 /** The week strip is indented by this width, so that its days head the grid's columns. */

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { appendOutcome } from '@/lib/formatScoreChange';
+import { appendOutcome } from '@/lib/evaluations/formatScoreChange';
 
 export const DIRECTION_ICONS = { up: 'trending-up', down: 'trending-down', same: 'remove' };
 export const OUTCOME_TONES = { better: 'success', worse: 'destructive' };

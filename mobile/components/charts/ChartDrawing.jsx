@@ -1,6 +1,6 @@
 import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { PRIORITY_TONES } from '@/constants/tones';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 function Labels({ labels, ...textProps }) {
 	return labels.map(({ text, x, y, anchor, fontSize }) => (

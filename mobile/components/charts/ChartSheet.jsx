@@ -7,10 +7,10 @@ import { RecordsGate } from '@/components/records/RecordsGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { GroupedList } from '@/components/ui/VirtualList';
-import { useChartSeries } from '@/hooks/useChartSeries';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { dismissToEvaluation } from '@/lib/evaluationNavigation';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { useChartSeries } from '@/hooks/evaluations/useChartSeries';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { dismissToEvaluation } from '@/lib/evaluations/evaluationNavigation';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 
 const CHART_HEIGHT_RATIO = 0.55;
 const MIN_CHART_HEIGHT = 260;

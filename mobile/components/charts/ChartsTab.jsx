@@ -7,11 +7,11 @@ import { RecordsGate } from '@/components/records/RecordsGate';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useChartSeries } from '@/hooks/useChartSeries';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
-import { openScorePicker } from '@/lib/evaluationNavigation';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { useChartSeries } from '@/hooks/evaluations/useChartSeries';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { openScorePicker } from '@/lib/evaluations/evaluationNavigation';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 
 function NoSeriesState({ patientId }) {
 	const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { BandBadge } from '@/components/evaluations/BandBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { formatMeasuredValue } from '@/lib/formatScoreChange';
-import { formatDistinctDate } from '@/lib/formatSeries';
+import { formatMeasuredValue } from '@/lib/evaluations/formatScoreChange';
+import { formatDistinctDate } from '@/lib/evaluations/formatSeries';
 
 export function PointRow({ series, point, onOpenPoint }) {
 	return (

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/hooks/useServices';
-import { formatTrend } from '@/lib/formatScoreChange';
+import { formatTrend } from '@/lib/evaluations/formatScoreChange';
 
 const DEFAULT_CHART_HEIGHT = 240;
 

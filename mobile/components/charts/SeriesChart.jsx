@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { ChartDrawing } from '@/components/charts/ChartDrawing';
 import { Text } from '@/components/ui/Text';
-import { describePoint, describeSeries, getChartFormatters } from '@/lib/formatSeries';
+import { describePoint, describeSeries, getChartFormatters } from '@/lib/evaluations/formatSeries';
 
 const INITIAL_WIDTH = 330;
 const FONT_SIZE = 11;

@@ -3,9 +3,9 @@ import { PointRow } from '@/components/charts/PointRow';
 import { SeriesCard } from '@/components/charts/SeriesCard';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useEvaluationGroup } from '@/hooks/useEvaluationGroup';
-import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
-import { openChart, openComparison, openEvaluation } from '@/lib/evaluationNavigation';
+import { useEvaluationGroup } from '@/hooks/evaluations/useEvaluationGroup';
+import { useRepeatEvaluation } from '@/hooks/evaluations/useRepeatEvaluation';
+import { openChart, openComparison, openEvaluation } from '@/lib/evaluations/evaluationNavigation';
 
 const RECENT_POINT_COUNT = 2;
 

@@ -1,6 +1,6 @@
 import { getSparklineGeometry } from '@curvalis/domain/charts/getSparklineGeometry';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 export function Sparkline({ series, width = 114, height = 32 }) {
 	const { colors } = useTheme();

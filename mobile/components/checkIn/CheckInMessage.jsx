@@ -1,7 +1,7 @@
 import { Avatar } from '@/components/ui/Avatar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useBackButton } from '@/hooks/ui/useBackButton';
 
 /** A step without a question: the welcome, the thank-you, or why there is nothing to answer. */
 export function CheckInMessage({ icon, tone, title, message, children }) {

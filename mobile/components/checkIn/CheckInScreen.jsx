@@ -7,11 +7,11 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useTemplate } from '@/hooks/useTemplate';
-import { formatPatientLabel } from '@/lib/formatPatient';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useTemplate } from '@/hooks/scores/useTemplate';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
 
 function UnavailableMessage() {
 	const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useBackButton } from '@/hooks/useBackButton';
-import { formatItemHelp } from '@/lib/formatTemplate';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { formatItemHelp } from '@/lib/templates/formatTemplate';
 
 // Keeps the focused field above the buttons, which move with the keyboard.
 const KEYBOARD_OFFSET = 150;

@@ -1,6 +1,6 @@
 import { QuestionStep } from '@/components/checkIn/QuestionStep';
 import { WelcomeStep } from '@/components/checkIn/WelcomeStep';
-import { useCheckInForm } from '@/hooks/useCheckInForm';
+import { useCheckInForm } from '@/hooks/checkIn/useCheckInForm';
 
 export function Questionnaire({ target, patient }) {
 	const form = useCheckInForm(target, patient);

@@ -3,7 +3,7 @@ import { ChangeBadge } from '@/components/charts/ChangeBadge';
 import { ComparisonRow } from '@/components/comparison/ComparisonRow';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { formatChangeAmount } from '@/lib/formatScoreChange';
+import { formatChangeAmount } from '@/lib/evaluations/formatScoreChange';
 
 function Answer({ answer, className }) {
 	const { t } = useTranslation();

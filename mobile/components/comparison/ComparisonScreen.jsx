@@ -14,10 +14,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
-import { useEvaluationGroup } from '@/hooks/useEvaluationGroup';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { useEvaluationGroup } from '@/hooks/evaluations/useEvaluationGroup';
+import { useGetTemplate } from '@/hooks/scores/useGetTemplate';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 import { navigateBack } from '@/lib/navigateBack';
 
 /** `evaluations` are two or more of one group, each with its `template`. */

@@ -4,7 +4,7 @@ import { BottomDialog } from '@/components/ui/BottomDialog';
 import { GroupedCard } from '@/components/ui/Card';
 import { PickerField } from '@/components/ui/PickerField';
 import { RadioRow } from '@/components/ui/RadioRow';
-import { formatDistinctDate } from '@/lib/formatSeries';
+import { formatDistinctDate } from '@/lib/evaluations/formatSeries';
 
 /** Selects one of `evaluations` other than `excludedEvaluation`. */
 export function EvaluationPicker({ label, evaluations, excludedEvaluation, value, onChange }) {

@@ -5,7 +5,7 @@ import { ComparisonRow } from '@/components/comparison/ComparisonRow';
 import { BandBadge } from '@/components/evaluations/BandBadge';
 import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Text } from '@/components/ui/Text';
-import { formatChangeAmount } from '@/lib/formatScoreChange';
+import { formatChangeAmount } from '@/lib/evaluations/formatScoreChange';
 
 function Score({ score }) {
 	const { t } = useTranslation();

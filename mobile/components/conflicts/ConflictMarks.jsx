@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useRecordConflicts } from '@/hooks/useRecordConflicts';
-import { getFieldLabel } from '@/lib/fieldRows';
-import { openConflict } from '@/lib/recordNavigation';
+import { useRecordConflicts } from '@/hooks/sync/useRecordConflicts';
+import { getFieldLabel } from '@/lib/records/fieldRows';
+import { openConflict } from '@/lib/records/recordNavigation';
 
 /** Opens `conflict`. Other props go to the Notice. */
 export function ConflictNotice({ conflict, ...props }) {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { MergeForm } from '@/components/conflicts/MergeForm';
 import { NoConflictSheet } from '@/components/conflicts/NoConflictSheet';
 import { VersionChoiceSheet } from '@/components/conflicts/VersionChoiceSheet';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { useRecord } from '@/hooks/useRecord';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { useRecord } from '@/hooks/records/useRecord';
 
 export function ConflictSheet({ conflictId }) {
 	const isLoaded = useIsLoaded('conflict');

@@ -12,12 +12,12 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useConflictResolution } from '@/hooks/useConflictResolution';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useConflictResolution } from '@/hooks/sync/useConflictResolution';
+import { useDraftForm } from '@/hooks/records/useDraftForm';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
 import { useServices } from '@/hooks/useServices';
-import { MERGE_DRAFT_PREFIX } from '@/lib/draftNavigation';
+import { MERGE_DRAFT_PREFIX } from '@/lib/records/draftNavigation';
 import { showSuccessToast } from '@/lib/toast';
 
 function getNoticeKey(canResolve, versions) {

@@ -3,8 +3,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
 
 /** The sheet of a conflict that is still loading, or is resolved, deleted or hidden. */
 export function NoConflictSheet() {

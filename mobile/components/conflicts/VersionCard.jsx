@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useMemberName } from '@/hooks/useMemberName';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 import { formatDateTime } from '@/lib/formatDate';
 
 /** One version of a field under its author, or under `ownTitle` if that is the user. */

@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiffText } from '@/components/ui/DiffText';
 import { Notice } from '@/components/ui/Notice';
-import { useMemberName } from '@/hooks/useMemberName';
-import { EDITOR_FIELDS } from '@/lib/consultationForm';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { EDITOR_FIELDS } from '@/lib/consultations/consultationForm';
 
 /**
  * Says that the record behind `draftForm` was changed or deleted elsewhere; `consultation` is its

@@ -9,12 +9,12 @@ import { DraftNotice } from '@/components/sync/DraftNotice';
 import { Button } from '@/components/ui/Button';
 import { CopyButton } from '@/components/ui/CopyButton';
 import { Notice } from '@/components/ui/Notice';
-import { useConsultationForm } from '@/hooks/useConsultationForm';
-import { useDeleteConsultation } from '@/hooks/useDeleteConsultation';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
+import { useConsultationForm } from '@/hooks/consultations/useConsultationForm';
+import { useDeleteConsultation } from '@/hooks/consultations/useDeleteConsultation';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
 import { useServices } from '@/hooks/useServices';
-import { EDITOR_FIELDS } from '@/lib/consultationForm';
+import { EDITOR_FIELDS } from '@/lib/consultations/consultationForm';
 import { showSuccessToast } from '@/lib/toast';
 
 /**

@@ -14,12 +14,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useSyncMarks } from '@/hooks/sync/useSyncMarks';
 import { formatIsoDate } from '@/lib/formatDate';
-import { openHistory } from '@/lib/recordNavigation';
+import { openHistory } from '@/lib/records/recordNavigation';
 
 /**
  * What the editor and the reader share: the header, the menu and the sections below `children`.

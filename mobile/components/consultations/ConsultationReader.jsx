@@ -9,10 +9,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useDeleteConsultation } from '@/hooks/useDeleteConsultation';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { usePermissions } from '@/hooks/usePermissions';
+import { useDeleteConsultation } from '@/hooks/consultations/useDeleteConsultation';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 import { navigateBack } from '@/lib/navigateBack';
 
 function ConsultationCard({ consultation }) {

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { LinkedRecordsSection } from '@/components/consultations/LinkedRecordsSection';
 import { ENTRY_SUMMARIES } from '@/components/timeline/EntrySummaries';
 import { Icon } from '@/components/ui/Icon';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { openEvaluation } from '@/lib/evaluationNavigation';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { openEvaluation } from '@/lib/evaluations/evaluationNavigation';
 
 const EvaluationSummary = ENTRY_SUMMARIES.evaluation;
 

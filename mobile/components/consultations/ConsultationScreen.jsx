@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ConsultationEditor } from '@/components/consultations/ConsultationEditor';
 import { ConsultationReader } from '@/components/consultations/ConsultationReader';
-import { useDraft } from '@/hooks/useDraft';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { useRecord } from '@/hooks/useRecord';
+import { useDraft } from '@/hooks/records/useDraft';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { useRecord } from '@/hooks/records/useRecord';
 
 /** Starts a consultation, or shows `consultationId`. An edit that has a draft resumes at once. */
 export function ConsultationScreen({ patientId, consultationId, appointmentId, opensEditor }) {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { useSession } from '@/hooks/useSession';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { useSession } from '@/hooks/account/useSession';
 import { formatIsoDate, formatTime } from '@/lib/formatDate';
 
 /** Links a new consultation's editor to the one that the user already saved today, if any. */

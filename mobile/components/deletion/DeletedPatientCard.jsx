@@ -6,12 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useMemberName } from '@/hooks/useMemberName';
-import { useRecordActions } from '@/hooks/useRecordActions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
 import { useServices } from '@/hooks/useServices';
 import { formatDate } from '@/lib/formatDate';
-import { formatPatientName } from '@/lib/formatPatient';
+import { formatPatientName } from '@/lib/patients/formatPatient';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 const WARNING_DAY_COUNT = 7;

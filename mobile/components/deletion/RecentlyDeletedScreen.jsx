@@ -13,10 +13,10 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecordTable } from '@/hooks/useRecordTable';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecordTable } from '@/hooks/records/useRecordTable';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 function DeletedPatientList() {
 	const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { useAttachmentContent } from '@/hooks/useAttachmentContent';
-import { formatFileSize } from '@/lib/formatFile';
+import { useAttachmentContent } from '@/hooks/documents/useAttachmentContent';
+import { formatFileSize } from '@/lib/documents/formatFile';
 
 /**
  * Fills its parent with the photo or the PDF's pages. Give it a new `key` for another attachment.

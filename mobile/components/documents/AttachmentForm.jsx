@@ -9,8 +9,8 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAttachmentForm } from '@/hooks/useAttachmentForm';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { useAttachmentForm } from '@/hooks/documents/useAttachmentForm';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
 
 export function AttachmentForm({ patientId, consultationId, interruptedSource }) {
 	const { t } = useTranslation();

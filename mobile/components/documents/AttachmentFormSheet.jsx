@@ -3,8 +3,8 @@ import { AttachmentForm } from '@/components/documents/AttachmentForm';
 import { UneditableSheet } from '@/components/documents/UneditableSheet';
 import { MissingPatient } from '@/components/patients/MissingPatient';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
 
 export function AttachmentFormSheet({ patientId, consultationId, interruptedSource }) {
 	const { t } = useTranslation();

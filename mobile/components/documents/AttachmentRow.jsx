@@ -1,7 +1,7 @@
 import { Thumbnail } from '@/components/documents/Thumbnail';
 import { ListRow } from '@/components/ui/ListRow';
-import { useUploadStatus } from '@/hooks/useUploadStatus';
-import { formatAttachmentDetails } from '@/lib/formatFile';
+import { useUploadStatus } from '@/hooks/documents/useUploadStatus';
+import { formatAttachmentDetails } from '@/lib/documents/formatFile';
 
 /** A ListRow with the attachment's thumbnail, title, category and date. */
 export function AttachmentRow({ attachment, ...rowProps }) {

@@ -13,14 +13,14 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { useAttachmentMenu } from '@/hooks/useAttachmentMenu';
-import { useAttachments } from '@/hooks/useAttachments';
-import { useMemberName } from '@/hooks/useMemberName';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useShareAttachment } from '@/hooks/useShareAttachment';
+import { useAttachmentMenu } from '@/hooks/documents/useAttachmentMenu';
+import { useAttachments } from '@/hooks/documents/useAttachments';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useShareAttachment } from '@/hooks/documents/useShareAttachment';
 import { formatTime } from '@/lib/formatDate';
-import { formatAttachmentDetails } from '@/lib/formatFile';
+import { formatAttachmentDetails } from '@/lib/documents/formatFile';
 
 function ViewerActionBar({ attachment }) {
 	const { t } = useTranslation();

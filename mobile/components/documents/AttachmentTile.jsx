@@ -7,11 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useIsOnDevice } from '@/hooks/useIsOnDevice';
-import { useRetryUpload } from '@/hooks/useRetryUpload';
-import { useUploadStatus } from '@/hooks/useUploadStatus';
-import { formatAttachmentDetails, formatFileDetails } from '@/lib/formatFile';
-import { openRecord } from '@/lib/recordNavigation';
+import { useIsOnDevice } from '@/hooks/documents/useIsOnDevice';
+import { useRetryUpload } from '@/hooks/documents/useRetryUpload';
+import { useUploadStatus } from '@/hooks/documents/useUploadStatus';
+import { formatAttachmentDetails, formatFileDetails } from '@/lib/documents/formatFile';
+import { openRecord } from '@/lib/records/recordNavigation';
 
 export const AttachmentTile = memo(function AttachmentTile({ attachment }) {
 	const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { LinkedRecordsSection } from '@/components/consultations/LinkedRecordsSection';
 import { AttachmentRow } from '@/components/documents/AttachmentRow';
-import { useAttachmentPrefetch } from '@/hooks/useAttachmentPrefetch';
-import { useAttachments } from '@/hooks/useAttachments';
-import { openRecord } from '@/lib/recordNavigation';
+import { useAttachmentPrefetch } from '@/hooks/documents/useAttachmentPrefetch';
+import { useAttachments } from '@/hooks/documents/useAttachments';
+import { openRecord } from '@/lib/records/recordNavigation';
 
 /** The attachments linked to a consultation, without those deleted, hidden or not uploaded yet. */
 export function ConsultationAttachments({ patientId, attachmentIds = [], onAdd }) {

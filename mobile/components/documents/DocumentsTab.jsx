@@ -12,10 +12,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { useAttachments } from '@/hooks/useAttachments';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useAttachments } from '@/hooks/documents/useAttachments';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 const MIN_COLUMN_COUNT = 2;
 const COLUMN_WIDTH = 180;

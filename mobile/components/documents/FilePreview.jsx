@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatFileDetails } from '@/lib/formatFile';
+import { formatFileDetails } from '@/lib/documents/formatFile';
 
 /** The one photo or PDF of a `useFileSelection`. */
 export function FilePreview({ selection }) {

@@ -14,8 +14,8 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useAttachments } from '@/hooks/useAttachments';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { useAttachments } from '@/hooks/documents/useAttachments';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
 
 const LAYOUTS = ['sideBySide', 'stacked'];
 

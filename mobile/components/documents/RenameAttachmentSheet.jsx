@@ -8,12 +8,12 @@ import { UneditableSheet } from '@/components/documents/UneditableSheet';
 import { Card } from '@/components/ui/Card';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useRecordActions } from '@/hooks/useRecordActions';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
 
 const formSchema = attachmentSchema.pick({ title: true });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useRetryUpload } from '@/hooks/useRetryUpload';
+import { useRetryUpload } from '@/hooks/documents/useRetryUpload';
 import { hasFailed } from '@/sync/attachments/uploadItems';
 
 /** Retries those of the upload queue's `items` that have failed. */

@@ -5,7 +5,7 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { formatFileSize } from '@/lib/formatFile';
+import { formatFileSize } from '@/lib/documents/formatFile';
 
 const ICONS_BY_SOURCE = {
 	camera: 'camera-outline',

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { PrivateImage } from '@/components/documents/PrivateImage';
 import { Icon } from '@/components/ui/Icon';
-import { useThumbnail } from '@/hooks/useThumbnail';
+import { useThumbnail } from '@/hooks/documents/useThumbnail';
 
 const ICONS_BY_KIND = {
 	photo: 'image-outline',

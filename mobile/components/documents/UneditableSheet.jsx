@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { NotSharedState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 
 /** Replaces a form for a member who may not edit documents. */
 export function UneditableSheet({ patientId }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentContent } from '@/components/documents/AttachmentContent';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { useIsOnDevice } from '@/hooks/useIsOnDevice';
-import { useShareAttachment } from '@/hooks/useShareAttachment';
+import { useIsOnDevice } from '@/hooks/documents/useIsOnDevice';
+import { useShareAttachment } from '@/hooks/documents/useShareAttachment';
 
 /** Shows the file of an unsent item, and lets the user keep a copy before discarding it. */
 export function UnsentFile({ attachment }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useRetryUpload } from '@/hooks/useRetryUpload';
-import { useUploadStatus } from '@/hooks/useUploadStatus';
+import { useRetryUpload } from '@/hooks/documents/useRetryUpload';
+import { useUploadStatus } from '@/hooks/documents/useUploadStatus';
 
 /** Reports the upload of an attachment until the server has it. */
 export function UploadNotice({ attachmentId, className }) {

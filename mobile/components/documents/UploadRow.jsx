@@ -1,10 +1,10 @@
 import { SyncRow } from '@/components/sync/SyncRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { useUploadStatus } from '@/hooks/useUploadStatus';
-import { formatFileSize } from '@/lib/formatFile';
-import { openUnsentItem } from '@/lib/recordNavigation';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { useUploadStatus } from '@/hooks/documents/useUploadStatus';
+import { formatFileSize } from '@/lib/documents/formatFile';
+import { openUnsentItem } from '@/lib/records/recordNavigation';
 
 /** An item of the upload queue on the Sync screen. */
 export function UploadRow({ item }) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { PrivateImage } from '@/components/documents/PrivateImage';
-import { IDENTITY_TRANSFORM, panTransform, zoomTransform } from '@/lib/zoomTransform';
+import { IDENTITY_TRANSFORM, panTransform, zoomTransform } from '@/lib/documents/zoomTransform';
 
 const DOUBLE_TAP_SCALE = 2.5;
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatRelativeDate } from '@/lib/formatDate';
-import { formatPatientName } from '@/lib/formatPatient';
+import { formatPatientName } from '@/lib/patients/formatPatient';
 
 function DateRow({ day, minDate, onChange }) {
 	const { t } = useTranslation();

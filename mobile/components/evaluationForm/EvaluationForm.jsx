@@ -7,15 +7,15 @@ import { IdentityMismatchDialog } from '@/components/evaluationForm/IdentityMism
 import { PatientStep } from '@/components/evaluationForm/PatientStep';
 import { AlertDialog } from '@/components/ui/AlertDialog';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useEvaluationForm } from '@/hooks/useEvaluationForm';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useSaveEvaluation } from '@/hooks/useSaveEvaluation';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useEvaluationForm } from '@/hooks/evaluations/useEvaluationForm';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useSaveEvaluation } from '@/hooks/evaluations/useSaveEvaluation';
 import { useServices } from '@/hooks/useServices';
-import { useStartCheckIn } from '@/hooks/useStartCheckIn';
-import { formatPatientLabel } from '@/lib/formatPatient';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { useStartCheckIn } from '@/hooks/checkIn/useStartCheckIn';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 
 /**
  * Runs `template`, or corrects `evaluation`. Without `patientId`, saving first asks for a patient.

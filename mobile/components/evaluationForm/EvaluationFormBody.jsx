@@ -10,8 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { openScoreAbout } from '@/lib/evaluationNavigation';
-import { formatPrefillNotes } from '@/lib/formatPrefillNotes';
+import { openScoreAbout } from '@/lib/evaluations/evaluationNavigation';
+import { formatPrefillNotes } from '@/lib/evaluations/formatPrefillNotes';
 
 /**
  * `ref.validate()` highlights the errors, scrolls to the first and returns whether there is none.

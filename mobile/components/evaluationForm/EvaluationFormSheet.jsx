@@ -6,14 +6,14 @@ import { MissingPatient } from '@/components/patients/MissingPatient';
 import { MissingTemplate } from '@/components/templates/MissingTemplate';
 import { EmptyState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { usePaywall } from '@/hooks/usePaywall';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useSubscription } from '@/hooks/useSubscription';
-import { useTemplate } from '@/hooks/useTemplate';
-import { formatPatientLabel } from '@/lib/formatPatient';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { usePaywall } from '@/hooks/subscriptions/usePaywall';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useSubscription } from '@/hooks/subscriptions/useSubscription';
+import { useTemplate } from '@/hooks/scores/useTemplate';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 
 function PremiumState() {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AlertDialog } from '@/components/ui/AlertDialog';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatPatientLabel } from '@/lib/formatPatient';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
 
 /** Asks before saving an age or sex that contradicts `patient`. */
 export function IdentityMismatchDialog({ template, form, patient, onSave, onClose }) {

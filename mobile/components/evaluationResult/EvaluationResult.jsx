@@ -5,7 +5,7 @@ import { ResultLinks } from '@/components/evaluationResult/ResultLinks';
 import { ReviewStatus } from '@/components/evaluationResult/ReviewStatus';
 import { ScoreResult } from '@/components/evaluationResult/ScoreResult';
 import { GroupedCard } from '@/components/ui/Card';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
 
 /** The cards of a result whose `template` is on this device. The parent sets the gap. */
 export function EvaluationResult({ evaluation, template }) {

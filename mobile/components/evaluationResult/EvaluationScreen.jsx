@@ -14,14 +14,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useMemberName } from '@/hooks/useMemberName';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
-import { useTemplate } from '@/hooks/useTemplate';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useRepeatEvaluation } from '@/hooks/evaluations/useRepeatEvaluation';
+import { useTemplate } from '@/hooks/scores/useTemplate';
 import { formatFullDateTime } from '@/lib/formatDate';
-import { formatEvaluationTitle } from '@/lib/formatSeries';
+import { formatEvaluationTitle } from '@/lib/evaluations/formatSeries';
 import { navigateBack } from '@/lib/navigateBack';
 
 function ResultActionBar({ evaluation }) {

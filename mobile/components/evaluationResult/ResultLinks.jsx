@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useChartSeries } from '@/hooks/useChartSeries';
-import { useEvaluationGroup } from '@/hooks/useEvaluationGroup';
-import { openChart, openComparison, openScoreAbout } from '@/lib/evaluationNavigation';
+import { useChartSeries } from '@/hooks/evaluations/useChartSeries';
+import { useEvaluationGroup } from '@/hooks/evaluations/useEvaluationGroup';
+import { openChart, openComparison, openScoreAbout } from '@/lib/evaluations/evaluationNavigation';
 
 export function ResultLinks({ evaluation: { id: evaluationId, patientId }, template }) {
 	const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { LatestScoreReview } from '@/components/evaluations/LatestScoreReview';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
-import { useMemberName } from '@/hooks/useMemberName';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
+import { useGetTemplate } from '@/hooks/scores/useGetTemplate';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
 import { formatDate } from '@/lib/formatDate';
 
 /** Who reviewed `evaluation`, or that it needs review. Otherwise renders nothing. */

@@ -10,7 +10,7 @@ import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
-import { formatScoreChange } from '@/lib/formatScoreChange';
+import { formatScoreChange } from '@/lib/evaluations/formatScoreChange';
 
 function ChangeLine({ score: { key, template, scale, total }, previousEvaluation }) {
 	const { clock } = useServices();

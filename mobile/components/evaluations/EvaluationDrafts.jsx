@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { useAccountStore } from '@/hooks/useAccountStore';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
-import { usePermissions } from '@/hooks/usePermissions';
-import { getDraftRoute } from '@/lib/draftNavigation';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { useAccountStore } from '@/hooks/account/useAccountStore';
+import { useGetTemplate } from '@/hooks/scores/useGetTemplate';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { getDraftRoute } from '@/lib/records/draftNavigation';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 
 /**
  * Links to the patient's evaluations that were started and never saved. The parent sets the gap.

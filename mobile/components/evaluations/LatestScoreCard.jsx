@@ -6,7 +6,7 @@ import { LatestScoreResult } from '@/components/evaluations/LatestScoreResult';
 import { LatestScoreReview } from '@/components/evaluations/LatestScoreReview';
 import { LatestSubscaleRow } from '@/components/evaluations/LatestSubscaleRow';
 import { GroupedCard } from '@/components/ui/Card';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
+import { useGetTemplate } from '@/hooks/scores/useGetTemplate';
 
 function openCurve(series) {
 	router.setParams({ tab: 'charts', series: series.key });

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useRepeatEvaluation } from '@/hooks/useRepeatEvaluation';
+import { useRepeatEvaluation } from '@/hooks/evaluations/useRepeatEvaluation';
 import { useServices } from '@/hooks/useServices';
-import { formatScoreChange } from '@/lib/formatScoreChange';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { formatScoreChange } from '@/lib/evaluations/formatScoreChange';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 
 export function LatestScoreFooter({ group, totalSeries }) {
 	const { t } = useTranslation();

@@ -10,9 +10,9 @@ import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
-import { openEvaluation } from '@/lib/evaluationNavigation';
+import { openEvaluation } from '@/lib/evaluations/evaluationNavigation';
 import { formatRelativeDate } from '@/lib/formatDate';
-import { formatSeriesTitle } from '@/lib/formatSeries';
+import { formatSeriesTitle } from '@/lib/evaluations/formatSeries';
 
 function AlertLine({ label }) {
 	return (

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useMarkReviewed } from '@/hooks/useMarkReviewed';
-import { usePermissions } from '@/hooks/usePermissions';
+import { useMarkReviewed } from '@/hooks/evaluations/useMarkReviewed';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 
 export function LatestScoreReview({ evaluation }) {
 	const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useSummaryScores } from '@/hooks/useSummaryScores';
-import { openScorePicker } from '@/lib/evaluationNavigation';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useSummaryScores } from '@/hooks/evaluations/useSummaryScores';
+import { openScorePicker } from '@/lib/evaluations/evaluationNavigation';
 
 function NoScoresSection({ patientId }) {
 	const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { BandBadge } from '@/components/evaluations/BandBadge';
 import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { ListRow } from '@/components/ui/ListRow';
-import { appendOutcome, formatChangeAmount } from '@/lib/formatScoreChange';
+import { appendOutcome, formatChangeAmount } from '@/lib/evaluations/formatScoreChange';
 
 export function LatestSubscaleRow({ series, onOpenCurve }) {
 	const { t } = useTranslation();

@@ -11,9 +11,9 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
-import { useExport } from '@/hooks/useExport';
-import { useUnsentCount } from '@/hooks/useUnsentCount';
-import { formatFileSize } from '@/lib/formatFile';
+import { useExport } from '@/hooks/spaces/useExport';
+import { useUnsentCount } from '@/hooks/sync/useUnsentCount';
+import { formatFileSize } from '@/lib/documents/formatFile';
 
 function FileCard({ exportState, formatLabel }) {
 	const { t } = useTranslation();

@@ -8,11 +8,11 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { formatPatientLabel, formatPatientName } from '@/lib/formatPatient';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { formatPatientLabel, formatPatientName } from '@/lib/patients/formatPatient';
 
 const LISTED_ENTITIES = [
 	'treatment',

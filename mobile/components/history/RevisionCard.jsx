@@ -10,10 +10,10 @@ import { DiffText } from '@/components/ui/DiffText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/constants/tones';
-import { useFieldRows } from '@/hooks/useFieldRows';
+import { useFieldRows } from '@/hooks/records/useFieldRows';
 import { useServices } from '@/hooks/useServices';
 import { formatDateTime } from '@/lib/formatDate';
-import { formatMemberName } from '@/lib/formatMember';
+import { formatMemberName } from '@/lib/spaces/formatMember';
 
 const SIDES = {
 	before: { icon: 'remove-circle-outline', tone: 'destructive' },

@@ -4,10 +4,10 @@ import { RevisionCard } from '@/components/history/RevisionCard';
 import { PagedList } from '@/components/records/PagedList';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecordTitle } from '@/hooks/useRecordTitle';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecordTitle } from '@/hooks/records/useRecordTitle';
 import { useServerPages } from '@/hooks/useServerPages';
-import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { useSyncMarks } from '@/hooks/sync/useSyncMarks';
 
 /** The versions of a `record` that the server has. */
 export function RevisionList({ entity, record, patientId }) {

@@ -5,8 +5,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useConfirm } from '@/hooks/ui/useConfirm';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 /**

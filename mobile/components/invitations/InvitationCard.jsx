@@ -4,7 +4,7 @@ import { acceptInvitation, declineInvitation } from '@/api/invitationsApi';
 import { AnswerCard } from '@/components/invitations/AnswerCard';
 import { AccessOverview } from '@/components/sharing/AccessOverview';
 import { Text } from '@/components/ui/Text';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
 import { formatDate } from '@/lib/formatDate';
 import { showSuccessToast } from '@/lib/toast';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { useReceivedInvitations } from '@/hooks/useReceivedInvitations';
+import { useReceivedInvitations } from '@/hooks/spaces/useReceivedInvitations';
 
 export function InvitationsNotice() {
 	const { t } = useTranslation();

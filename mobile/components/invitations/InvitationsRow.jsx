@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
-import { useReceivedInvitations } from '@/hooks/useReceivedInvitations';
+import { useReceivedInvitations } from '@/hooks/spaces/useReceivedInvitations';
 
 export function InvitationsRow() {
 	const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { EmptyState, UnloadedState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useReceivedInvitations } from '@/hooks/useReceivedInvitations';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useSession } from '@/hooks/useSession';
+import { useReceivedInvitations } from '@/hooks/spaces/useReceivedInvitations';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useSession } from '@/hooks/account/useSession';
 
 function InvitationList() {
 	const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { acceptOwnership, declineOwnership } from '@/api/membersApi';
 import { AnswerCard } from '@/components/invitations/AnswerCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { usePaywall } from '@/hooks/usePaywall';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { usePaywall } from '@/hooks/subscriptions/usePaywall';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
 import { showSuccessToast } from '@/lib/toast';
 
 export function OwnershipOfferCard({ offer }) {

@@ -3,10 +3,10 @@ import { AppSwitcherCover } from '@/components/lock/AppSwitcherCover';
 import { LockScreen } from '@/components/lock/LockScreen';
 import { ProtectedContent } from '@/components/lock/ProtectedContent';
 import { WindowOverlay } from '@/components/lock/WindowOverlay';
-import { useBlockKeyboard } from '@/hooks/useBlockKeyboard';
-import { useLockState } from '@/hooks/useLockState';
-import { RaiseLockContext } from '@/hooks/useRaiseLock';
-import { useUnlock } from '@/hooks/useUnlock';
+import { useBlockKeyboard } from '@/hooks/ui/useBlockKeyboard';
+import { useLockState } from '@/hooks/account/useLockState';
+import { RaiseLockContext } from '@/hooks/account/useRaiseLock';
+import { useUnlock } from '@/hooks/account/useUnlock';
 
 /** A new `overlayKey` adds the overlay to the window again, without repeating the prompt. */
 function LockOverlay({ overlayKey }) {

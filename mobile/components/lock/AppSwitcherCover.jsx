@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import { WindowOverlay } from '@/components/lock/WindowOverlay';
 import { LaunchScreen } from '@/components/navigation/LaunchScreen';
 import { useIsAppFocused } from '@/hooks/useIsAppFocused';
-import { useLockState } from '@/hooks/useLockState';
+import { useLockState } from '@/hooks/account/useLockState';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 import { showErrorToast } from '@/lib/toast';
 
 /**

@@ -11,11 +11,11 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useClient } from '@/hooks/useClient';
 import { useIsConnected } from '@/hooks/useIsConnected';
-import { useLockState } from '@/hooks/useLockState';
-import { useSession } from '@/hooks/useSession';
+import { useLockState } from '@/hooks/account/useLockState';
+import { useSession } from '@/hooks/account/useSession';
 
 function LockedLogo() {
 	return (

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useLockState } from '@/hooks/useLockState';
+import { useLockState } from '@/hooks/account/useLockState';
 
 const VISIBLE_STYLE = { flex: 1 };
 const HIDDEN_STYLE = { flex: 1, opacity: 0, pointerEvents: 'none' };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 // eslint-disable-next-line no-restricted-imports -- The lock screen is the only native dialog.
 import { BackHandler, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** Covers the window with `children`, above open sheets, and confines screen readers to them. */
 export function WindowOverlay({ children }) {

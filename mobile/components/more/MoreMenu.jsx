@@ -9,8 +9,8 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useSession } from '@/hooks/useSession';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useSession } from '@/hooks/account/useSession';
 
 export function MoreMenu() {
 	const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { OpeningRecorder } from '@/components/audit/OpeningRecorder';
 import { ProtectedContent } from '@/components/lock/ProtectedContent';
 import { SheetFrame } from '@/components/navigation/SheetFrame';
 import { OverlayHost } from '@/components/ui/OverlayHost';
-import { useRaiseLock } from '@/hooks/useRaiseLock';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useRaiseLock } from '@/hooks/account/useRaiseLock';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 const RECORD_ROUTE_NAME = 'patient/[patientId]';
 // Beside the patient list, a record fills a pane and does not slide over the screen.

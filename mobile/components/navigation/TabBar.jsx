@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 import { useServices } from '@/hooks/useServices';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 const TABS = [
 	{ name: 'patients', icon: 'people' },

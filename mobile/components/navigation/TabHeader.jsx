@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
 
 /**
  * The header of a tab: the space's name, which returns to Spaces, above a large `title`. With

@@ -3,7 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { DiffText } from '@/components/ui/DiffText';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useMemberName } from '@/hooks/useMemberName';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
 
 /** Says that `openedNote` was changed or deleted elsewhere. `note` is its current copy. */
 export function NoteChangeNotice({ openedNote, note }) {

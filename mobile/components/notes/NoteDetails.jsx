@@ -6,10 +6,10 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useConfirmDeletion } from '@/hooks/records/useConfirmDeletion';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useSyncMarks } from '@/hooks/sync/useSyncMarks';
 import { navigateBack } from '@/lib/navigateBack';
 
 function DeleteNoteRow({ note, hasConflict }) {

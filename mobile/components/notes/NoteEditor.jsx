@@ -8,11 +8,11 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useRecordActions } from '@/hooks/useRecordActions';
+import { useDraftForm } from '@/hooks/records/useDraftForm';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
 import { useServices } from '@/hooks/useServices';
 import { showSuccessToast } from '@/lib/toast';
 

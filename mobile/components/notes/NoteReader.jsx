@@ -4,9 +4,9 @@ import { MissingPatient } from '@/components/patients/MissingPatient';
 import { MissingRecord } from '@/components/records/MissingRecord';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 
 function MissingNote({ noteId }) {
 	const { t } = useTranslation();

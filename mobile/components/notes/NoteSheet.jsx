@@ -4,9 +4,9 @@ import { NoteEditor } from '@/components/notes/NoteEditor';
 import { NoteReader } from '@/components/notes/NoteReader';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonBody } from '@/components/ui/SkeletonList';
-import { useDraft } from '@/hooks/useDraft';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { useDraft } from '@/hooks/records/useDraft';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
 
 /** Adds a note, or shows the note `noteId`. An edit that has a draft resumes at once. */
 export function NoteSheet({ patientId, noteId }) {

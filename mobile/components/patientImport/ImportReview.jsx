@@ -12,7 +12,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { Text } from '@/components/ui/Text';
-import { useImportReview } from '@/hooks/useImportReview';
+import { useImportReview } from '@/hooks/patientImport/useImportReview';
 import { formatColumnField } from '@/lib/patientImport/formatImport';
 
 const TABS = ['preview', 'columns'];

@@ -6,10 +6,10 @@ import { EmptyState, ReadOnlyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useImportFile } from '@/hooks/useImportFile';
-import { useImportRun } from '@/hooks/useImportRun';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
+import { useImportFile } from '@/hooks/patientImport/useImportFile';
+import { useImportRun } from '@/hooks/patientImport/useImportRun';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 
 function ImportSteps() {
 	const { selection, pickFile, isPicking, pickError } = useImportFile();

@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { formatFileSize } from '@/lib/formatFile';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { formatFileSize } from '@/lib/documents/formatFile';
 import { formatFileRefusal } from '@/lib/patientImport/formatImport';
 
 const REQUIRED_COLUMN_ICONS = { name: 'person-outline', birthDate: 'calendar-outline' };

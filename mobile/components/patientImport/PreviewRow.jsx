@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatExcerpt } from '@/lib/formatExcerpt';
-import { formatPatientDetails, formatPatientName } from '@/lib/formatPatient';
+import { formatPatientDetails, formatPatientName } from '@/lib/patients/formatPatient';
 import { formatRowError } from '@/lib/patientImport/formatImport';
 
 const SKIPPED_ROW_AVATARS = {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { ALLERGY_TONES } from '@/constants/tones';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 
 const ICONS_BY_STATUS = {
 	listed: 'warning',

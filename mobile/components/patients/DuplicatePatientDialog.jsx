@@ -3,7 +3,7 @@ import { AlertDialog } from '@/components/ui/AlertDialog';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { formatPatientDetails, formatPatientName } from '@/lib/formatPatient';
+import { formatPatientDetails, formatPatientName } from '@/lib/patients/formatPatient';
 
 /** Offers each of `duplicates` (`{ patient, reason }`) and still allows the save. */
 export function DuplicatePatientDialog({ duplicates, saveLabel, onOpenRecord, onSave, onCancel }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
 
 /** The body of a screen whose patient is still loading, was deleted or is in another space. */
 export function MissingPatient() {

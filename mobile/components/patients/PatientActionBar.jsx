@@ -3,8 +3,8 @@ import { BAR_ACTIONS } from '@/components/patients/patientActions';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { usePatientActions } from '@/hooks/usePatientActions';
-import { formatPatientLabel } from '@/lib/formatPatient';
+import { usePatientActions } from '@/hooks/patients/usePatientActions';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
 
 /** Renders nothing for a member who may add nothing to the record. */
 export function PatientActionBar({ patient }) {

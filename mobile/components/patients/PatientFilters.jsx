@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
 
 export function PatientFilters({ patientsByFilter, value, onChange }) {
 	const { t } = useTranslation();

@@ -7,16 +7,16 @@ import { DuplicatePatientDialog } from '@/components/patients/DuplicatePatientDi
 import { PatientFields } from '@/components/patients/PatientFields';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useRecordActions } from '@/hooks/useRecordActions';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
-import { useSpaceRecords } from '@/hooks/useSpaceRecords';
-import { formatPatientLabel } from '@/lib/formatPatient';
-import { createPatientFormSchema, getPatientFormValues } from '@/lib/patientForm';
+import { useSpaceRecords } from '@/hooks/records/useSpaceRecords';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
+import { createPatientFormSchema, getPatientFormValues } from '@/lib/patients/patientForm';
 import { showSuccessToast } from '@/lib/toast';
 
 /** Edits `patient`, or registers a new one if it is undefined. */

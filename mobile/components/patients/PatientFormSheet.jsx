@@ -4,8 +4,8 @@ import { MissingPatient } from '@/components/patients/MissingPatient';
 import { PatientForm } from '@/components/patients/PatientForm';
 import { ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
 
 /** Opens PatientForm once the member may edit and, with `patientId`, that record is loaded. */
 export function PatientFormSheet({ patientId }) {

@@ -7,9 +7,9 @@ import { PatientBadges } from '@/components/patients/PatientBadges';
 import { Text } from '@/components/ui/Text';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { formatPatientDetails, formatPatientName } from '@/lib/formatPatient';
+import { useGetTemplate } from '@/hooks/scores/useGetTemplate';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { formatPatientDetails, formatPatientName } from '@/lib/patients/formatPatient';
 
 const MAX_LARGE_NAME_LENGTH = 24;
 

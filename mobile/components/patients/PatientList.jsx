@@ -8,12 +8,12 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { GroupedList } from '@/components/ui/VirtualList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePatientList } from '@/hooks/usePatientList';
-import { usePatientListScroll } from '@/hooks/usePatientListScroll';
-import { usePatientListState } from '@/hooks/usePatientListState';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePatientList } from '@/hooks/patients/usePatientList';
+import { usePatientListScroll } from '@/hooks/patients/usePatientListScroll';
+import { usePatientListState } from '@/hooks/patients/usePatientListState';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: ADD_BUTTON_CLEARANCE };
 

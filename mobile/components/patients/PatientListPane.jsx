@@ -10,10 +10,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useSpaceRecords } from '@/hooks/useSpaceRecords';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useSpaceRecords } from '@/hooks/records/useSpaceRecords';
 
 function openNewPatientForm() {
 	router.navigate('/patient-form');

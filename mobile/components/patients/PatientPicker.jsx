@@ -12,10 +12,10 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { GroupedList } from '@/components/ui/VirtualList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useSpaceRecords } from '@/hooks/useSpaceRecords';
-import { formatPatientDetails, formatPatientName } from '@/lib/formatPatient';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useSpaceRecords } from '@/hooks/records/useSpaceRecords';
+import { formatPatientDetails, formatPatientName } from '@/lib/patients/formatPatient';
 
 const LIST_PADDING = 16;
 

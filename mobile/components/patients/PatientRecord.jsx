@@ -12,13 +12,13 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
-import { useAttachmentPrefetch } from '@/hooks/useAttachmentPrefetch';
-import { useDeletePatientAction } from '@/hooks/useDeletePatientAction';
-import { usePatientActions } from '@/hooks/usePatientActions';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { formatPatientLabel } from '@/lib/formatPatient';
+import { useAttachmentPrefetch } from '@/hooks/documents/useAttachmentPrefetch';
+import { useDeletePatientAction } from '@/hooks/patients/useDeletePatientAction';
+import { usePatientActions } from '@/hooks/patients/usePatientActions';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
 
 /** A patient's record. The `tab` parameter of the enclosing route selects the tab. */
 export function PatientRecord({ patientId }) {

@@ -4,7 +4,7 @@ import { TabBar } from '@/components/navigation/TabBar';
 import { PatientListPane } from '@/components/patients/PatientListPane';
 import { PatientRecord } from '@/components/patients/PatientRecord';
 import { SplitView } from '@/components/ui/SplitView';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 function switchPatient(patientId) {
 	Keyboard.dismiss();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PatientAvatar } from '@/components/patients/PatientAvatar';
 import { PatientBadges } from '@/components/patients/PatientBadges';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatAge, formatLastConsultation, formatPatientName } from '@/lib/formatPatient';
+import { formatAge, formatLastConsultation, formatPatientName } from '@/lib/patients/formatPatient';
 
 /**
  * `lastConsultationDate` is null without a consultation, and undefined if hidden or still loading.

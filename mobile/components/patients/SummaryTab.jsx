@@ -6,8 +6,8 @@ import { NotSharedSection } from '@/components/patients/NotSharedSection';
 import { ActiveTreatments } from '@/components/treatments/ActiveTreatments';
 import { UnacknowledgedTreatments } from '@/components/treatments/UnacknowledgedTreatments';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 export function SummaryTab({ patientId }) {
 	const { t } = useTranslation();

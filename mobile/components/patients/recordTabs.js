@@ -4,7 +4,7 @@ import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { SummaryTab } from '@/components/patients/SummaryTab';
 import { TimelineTab } from '@/components/timeline/TimelineTab';
 import { TreatmentsTab } from '@/components/treatments/TreatmentsTab';
-import { listVisibleTimelineEntities } from '@/hooks/useTimeline';
+import { listVisibleTimelineEntities } from '@/hooks/records/useTimeline';
 
 /**
  * The tabs of a patient record, in order. `key` is the `tab` route parameter and names the label

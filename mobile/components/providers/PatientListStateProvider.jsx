@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
-import { PatientListStateContext } from '@/hooks/usePatientListState';
+import { PatientListStateContext } from '@/hooks/patients/usePatientListState';
 
 /** The Patients tab and the record each render the list, and it must look like a single one. */
 export function PatientListStateProvider({ children }) {

@@ -4,8 +4,8 @@ import { colorScheme, vars } from 'nativewind';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PALETTES } from '@/constants/palette';
-import { useAppearanceSetting } from '@/hooks/useAppearanceSetting';
-import { ThemeContext } from '@/hooks/useTheme';
+import { useAppearanceSetting } from '@/hooks/account/useAppearanceSetting';
+import { ThemeContext } from '@/hooks/ui/useTheme';
 
 function buildNavigationTheme(baseTheme, colors) {
 	const { tint, background, foreground, border } = colors;

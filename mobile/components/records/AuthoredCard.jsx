@@ -5,9 +5,9 @@ import { Avatar } from '@/components/ui/Avatar';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useMemberName } from '@/hooks/useMemberName';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
 import { useServices } from '@/hooks/useServices';
-import { useSyncMarks } from '@/hooks/useSyncMarks';
+import { useSyncMarks } from '@/hooks/sync/useSyncMarks';
 import { formatDateTime } from '@/lib/formatDate';
 
 /** The text of `record`, as `children`, under its author and `date`, above its last edit. */

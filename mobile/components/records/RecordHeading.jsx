@@ -1,5 +1,5 @@
 import { Text } from '@/components/ui/Text';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
 
 /** `title` above the name and birth date of the patient `patientId`. */
 export function RecordHeading({ title, patientId, titleClassName }) {

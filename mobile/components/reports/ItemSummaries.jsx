@@ -4,13 +4,13 @@ import { Thumbnail } from '@/components/documents/Thumbnail';
 import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Text } from '@/components/ui/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useIsOnDevice } from '@/hooks/useIsOnDevice';
-import { useMemberName } from '@/hooks/useMemberName';
-import { useTemplate } from '@/hooks/useTemplate';
+import { useIsOnDevice } from '@/hooks/documents/useIsOnDevice';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { useTemplate } from '@/hooks/scores/useTemplate';
 import { formatDate, formatFullDateTime } from '@/lib/formatDate';
 import { formatExcerpt } from '@/lib/formatExcerpt';
-import { formatEvaluationTitle } from '@/lib/formatSeries';
-import { formatTreatmentDetails, formatTreatmentTitle } from '@/lib/formatTreatment';
+import { formatEvaluationTitle } from '@/lib/evaluations/formatSeries';
+import { formatTreatmentDetails, formatTreatmentTitle } from '@/lib/treatments/formatTreatment';
 
 function Summary({ title, details, trailing }) {
 	return (

@@ -5,7 +5,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useReportActions } from '@/hooks/useReportActions';
+import { useReportActions } from '@/hooks/reports/useReportActions';
 import { navigateBack } from '@/lib/navigateBack';
 
 /** Takes the options of `useReportActions`. */

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { ReportForm } from '@/components/reports/ReportForm';
 import { ReportPreview } from '@/components/reports/ReportPreview';
 import { DraftNotice } from '@/components/sync/DraftNotice';
-import { useAttachmentPrefetch } from '@/hooks/useAttachmentPrefetch';
+import { useAttachmentPrefetch } from '@/hooks/documents/useAttachmentPrefetch';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useGetTemplate } from '@/hooks/useGetTemplate';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useReportDraft } from '@/hooks/useReportDraft';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { useGetTemplate } from '@/hooks/scores/useGetTemplate';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useReportDraft } from '@/hooks/reports/useReportDraft';
 import { useServices } from '@/hooks/useServices';
 
 /**

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
 import { useServices } from '@/hooks/useServices';
 
 /** `onChange` receives the changed fields of `selection`. */

@@ -13,7 +13,7 @@ import { GroupedCell } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 import { listItemRows } from '@/lib/reports/itemRows';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };

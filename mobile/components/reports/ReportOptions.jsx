@@ -5,8 +5,8 @@ import { GroupedCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { usePermissions } from '@/hooks/usePermissions';
-import { formatPatientName } from '@/lib/formatPatient';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { formatPatientName } from '@/lib/patients/formatPatient';
 
 export function ReportOptions({ patientId, hasScores, selection, onChange }) {
 	const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { useReportPdf } from '@/hooks/useReportPdf';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { useReportPdf } from '@/hooks/reports/useReportPdf';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 function PreviewBody({ report, onEdit, ...actionProps }) {

@@ -8,10 +8,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonBody } from '@/components/ui/SkeletonList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { useRecord } from '@/hooks/useRecord';
-import { useReportItems } from '@/hooks/useReportItems';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useReportItems } from '@/hooks/reports/useReportItems';
 import { navigateBack } from '@/lib/navigateBack';
 
 function NoItems() {

@@ -4,7 +4,7 @@ import { BandBadge } from '@/components/evaluations/BandBadge';
 import { GroupedCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { formatRange } from '@/lib/formatRange';
+import { formatRange } from '@/lib/evaluations/formatRange';
 
 function BandRow({ scale, band }) {
 	return (

@@ -1,7 +1,7 @@
 import { getFamilyId } from '@curvalis/domain/catalogue/customTemplates';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { useScorePreferences } from '@/hooks/useScorePreferences';
+import { useScorePreferences } from '@/hooks/scores/useScorePreferences';
 import { useServices } from '@/hooks/useServices';
 
 export function FavouriteButton({ template }) {

@@ -14,7 +14,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useTemplate } from '@/hooks/useTemplate';
+import { useTemplate } from '@/hooks/scores/useTemplate';
 import { showErrorToast } from '@/lib/toast';
 
 function ScoreHeading({ template }) {

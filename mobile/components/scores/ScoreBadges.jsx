@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { formatSpecialty } from '@/lib/formatTemplate';
+import { formatSpecialty } from '@/lib/templates/formatTemplate';
 
 export function ScoreBadges({ template }) {
 	const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { ScoreList } from '@/components/scores/ScoreList';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchInput } from '@/components/ui/SearchInput';
-import { useScoreGroups } from '@/hooks/useScoreGroups';
-import { useScorePreferences } from '@/hooks/useScorePreferences';
+import { useScoreGroups } from '@/hooks/scores/useScoreGroups';
+import { useScorePreferences } from '@/hooks/scores/useScorePreferences';
 
 function NoScores({ query, onShowAll }) {
 	const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScoreRow } from '@/components/scores/ScoreRow';
 import { SectionedList } from '@/components/ui/VirtualList';
-import { formatSpecialty } from '@/lib/formatTemplate';
+import { formatSpecialty } from '@/lib/templates/formatTemplate';
 
 /** Virtualised `groups` of scores. The list returns to its top when `scrollResetKey` changes. */
 export function ScoreList({ groups, scrollResetKey, bottomInset, emptyState, onSelect }) {

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MissingPatient } from '@/components/patients/MissingPatient';
 import { ScoreCatalogue } from '@/components/scores/ScoreCatalogue';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { useScoreSearch } from '@/hooks/useScoreSearch';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { useScoreSearch } from '@/hooks/scores/useScoreSearch';
 
 export function ScorePickerSheet({ patientId, consultationId }) {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { FavouriteButton } from '@/components/scores/FavouriteButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { openScoreAbout } from '@/lib/evaluationNavigation';
+import { openScoreAbout } from '@/lib/evaluations/evaluationNavigation';
 
 export function ScoreRow({ template, onSelect }) {
 	const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { RadioRow } from '@/components/ui/RadioRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SplitView } from '@/components/ui/SplitView';
-import { useScoreSearch } from '@/hooks/useScoreSearch';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useScoreSearch } from '@/hooks/scores/useScoreSearch';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 function openEvaluationForm(template) {
 	router.navigate({ pathname: '/evaluation-form', params: { templateId: template.id } });

@@ -4,7 +4,7 @@ import { addPasskey } from '@/api/passkeyApi';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { useApi } from '@/hooks/useApi';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { showSuccessToast } from '@/lib/toast';
 

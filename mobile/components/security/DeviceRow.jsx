@@ -3,7 +3,7 @@ import { revokeSession } from '@/api/sessionApi';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRevocation } from '@/hooks/useRevocation';
+import { useRevocation } from '@/hooks/account/useRevocation';
 import { useServices } from '@/hooks/useServices';
 import { formatDate, formatDateTime } from '@/lib/formatDate';
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { useRevocation } from '@/hooks/useRevocation';
+import { useRevocation } from '@/hooks/account/useRevocation';
 import { useServerList } from '@/hooks/useServerList';
 
 function SignOutOthersRow({ reloadList }) {

@@ -4,7 +4,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { useRevocation } from '@/hooks/useRevocation';
+import { useRevocation } from '@/hooks/account/useRevocation';
 import { useServices } from '@/hooks/useServices';
 import { formatDate, formatDateTime } from '@/lib/formatDate';
 

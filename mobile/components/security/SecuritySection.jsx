@@ -5,7 +5,7 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useLockState } from '@/hooks/useLockState';
+import { useLockState } from '@/hooks/account/useLockState';
 
 export function SecuritySection() {
 	const { t } = useTranslation();

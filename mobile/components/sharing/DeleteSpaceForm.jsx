@@ -12,10 +12,10 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
-import { useSpaceRecords } from '@/hooks/useSpaceRecords';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
+import { useSpaceRecords } from '@/hooks/records/useSpaceRecords';
 import { showSuccessToast } from '@/lib/toast';
 
 export function DeleteSpaceForm({ space }) {

@@ -9,9 +9,9 @@ import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormField } from '@/components/ui/FormField';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
 import { showSuccessToast } from '@/lib/toast';
 
 function PresetField({ form }) {

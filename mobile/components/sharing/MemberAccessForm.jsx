@@ -8,12 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
-import { formatMemberName, formatProfession } from '@/lib/formatMember';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
+import { formatMemberName, formatProfession } from '@/lib/spaces/formatMember';
 import { showSuccessToast } from '@/lib/toast';
 
 export function MemberAccessForm({ space, member }) {

@@ -3,7 +3,7 @@ import { MemberAccessForm } from '@/components/sharing/MemberAccessForm';
 import { EmptyState, UnloadedState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useMembers } from '@/hooks/useMembers';
+import { useMembers } from '@/hooks/spaces/useMembers';
 
 export function MemberAccessSheet({ space, userId }) {
 	const { t } = useTranslation();

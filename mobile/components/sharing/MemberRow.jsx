@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { RoleBadge } from '@/components/spaces/RoleBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSession } from '@/hooks/useSession';
-import { formatAccessSummary, formatMemberName, formatProfession } from '@/lib/formatMember';
+import { useSession } from '@/hooks/account/useSession';
+import { formatAccessSummary, formatMemberName, formatProfession } from '@/lib/spaces/formatMember';
 
 /** `member` has `permissions` only in the list that the owner loads from the server. */
 export function MemberRow({ member, onPress }) {

@@ -7,7 +7,7 @@ import { Card, GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { useLeaveSpace } from '@/hooks/useLeaveSpace';
+import { useLeaveSpace } from '@/hooks/spaces/useLeaveSpace';
 
 export function MemberSettings({ space }) {
 	const { t } = useTranslation();

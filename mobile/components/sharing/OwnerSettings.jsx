@@ -8,7 +8,7 @@ import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { Card, GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useMembers } from '@/hooks/useMembers';
+import { useMembers } from '@/hooks/spaces/useMembers';
 
 function openMemberAccess({ userId }) {
 	router.navigate({ pathname: '/member-access', params: { userId } });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { OwnerOnlyState } from '@/components/sharing/OwnerOnlyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
 
 /** Renders the sheet `children(space)` when the user owns the current space. */
 export function OwnerSheetGate({ children }) {

@@ -7,10 +7,10 @@ import { Card, GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
-import { formatMemberName } from '@/lib/formatMember';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
+import { formatMemberName } from '@/lib/spaces/formatMember';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 function PendingOffer({ spaceId, recipient }) {

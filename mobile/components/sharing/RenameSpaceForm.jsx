@@ -5,9 +5,9 @@ import { SpaceNameField } from '@/components/spaces/SpaceNameField';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
 import { showSuccessToast } from '@/lib/toast';
 
 export function RenameSpaceForm({ space }) {

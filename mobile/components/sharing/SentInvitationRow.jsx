@@ -6,9 +6,9 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useSharingRequest } from '@/hooks/useSharingRequest';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useSharingRequest } from '@/hooks/spaces/useSharingRequest';
 import { formatDate } from '@/lib/formatDate';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 

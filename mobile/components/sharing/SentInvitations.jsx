@@ -4,7 +4,7 @@ import { SentInvitationRow } from '@/components/sharing/SentInvitationRow';
 import { GroupedCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useSharingQuery } from '@/hooks/useSharingQuery';
+import { useSharingQuery } from '@/hooks/spaces/useSharingQuery';
 
 /** The space's unanswered invitations. Renders nothing until there is one, or an error. */
 export function SentInvitations({ spaceId }) {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { GroupedCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { formatMemberName } from '@/lib/formatMember';
+import { formatMemberName } from '@/lib/spaces/formatMember';
 
 /** The space's name and owner, above the rows in `children`. */
 export function SpaceCard({ space, children }) {

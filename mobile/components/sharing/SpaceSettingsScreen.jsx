@@ -4,8 +4,8 @@ import { OwnerSettings } from '@/components/sharing/OwnerSettings';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { useRefresh } from '@/hooks/records/useRefresh';
 
 export function SpaceSettingsScreen() {
 	const { t } = useTranslation();

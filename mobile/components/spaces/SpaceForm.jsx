@@ -8,9 +8,9 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { useApi } from '@/hooks/useApi';
 import { useClient } from '@/hooks/useClient';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { usePaywall } from '@/hooks/usePaywall';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { usePaywall } from '@/hooks/subscriptions/usePaywall';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
 import { showSuccessToast } from '@/lib/toast';
 

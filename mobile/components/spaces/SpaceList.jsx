@@ -6,10 +6,10 @@ import { GroupedCard } from '@/components/ui/Card';
 import { EmptyState, UnloadedState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useClient } from '@/hooks/useClient';
-import { useSpaces } from '@/hooks/useSpaces';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSpaces } from '@/hooks/spaces/useSpaces';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { showErrorToast } from '@/lib/toast';
 
 function SpaceRow({ space, onPress }) {

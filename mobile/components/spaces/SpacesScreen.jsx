@@ -11,9 +11,9 @@ import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { usePaywall } from '@/hooks/usePaywall';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useSpaces } from '@/hooks/useSpaces';
+import { usePaywall } from '@/hooks/subscriptions/usePaywall';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useSpaces } from '@/hooks/spaces/useSpaces';
 
 function openSpaceForm() {
 	router.push('/space-form');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { useScrollIntoView } from '@/components/ui/ScrollBody';
-import { useAccountStore } from '@/hooks/useAccountStore';
-import { useSubscription } from '@/hooks/useSubscription';
+import { useAccountStore } from '@/hooks/account/useAccountStore';
+import { useSubscription } from '@/hooks/subscriptions/useSubscription';
 
 const APPEARANCES = {
 	already_subscribed: { tone: 'warning' },

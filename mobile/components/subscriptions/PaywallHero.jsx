@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Polyline, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** On a shorter screen, the illustration would push the plans out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 700;

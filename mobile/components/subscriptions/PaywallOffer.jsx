@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
-import { useCheckout } from '@/hooks/useCheckout';
+import { useCheckout } from '@/hooks/subscriptions/useCheckout';
 
 const REASONS = ['spaces', 'templates', 'reports', 'readOnly'];
 

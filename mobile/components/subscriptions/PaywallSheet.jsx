@@ -8,7 +8,7 @@ import { SubscriptionSection } from '@/components/subscriptions/SubscriptionSect
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/hooks/useServices';
-import { useSubscription } from '@/hooks/useSubscription';
+import { useSubscription } from '@/hooks/subscriptions/useSubscription';
 import { navigateBack } from '@/lib/navigateBack';
 import { showSuccessToast } from '@/lib/toast';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { usePaywall } from '@/hooks/usePaywall';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { usePaywall } from '@/hooks/subscriptions/usePaywall';
 
 /** Says why the current space cannot be edited, if so, and leads its owner to the Paywall. */
 export function ReadOnlySpaceNotice({ className }) {

@@ -8,10 +8,10 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useBilling } from '@/hooks/useBilling';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useBilling } from '@/hooks/subscriptions/useBilling';
 import { useServices } from '@/hooks/useServices';
-import { useSubscription } from '@/hooks/useSubscription';
+import { useSubscription } from '@/hooks/subscriptions/useSubscription';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 
 export function SubscriptionSection() {

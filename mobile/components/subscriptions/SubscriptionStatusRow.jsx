@@ -4,7 +4,7 @@ import { ReportShareCount } from '@/components/subscriptions/ReportShareCount';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { useSubscription } from '@/hooks/useSubscription';
+import { useSubscription } from '@/hooks/subscriptions/useSubscription';
 import { formatDate } from '@/lib/formatDate';
 
 const BADGE_TONES = { active: 'success', ending: 'neutral', grace: 'warning', expired: 'neutral' };

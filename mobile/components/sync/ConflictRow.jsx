@@ -1,12 +1,12 @@
 import { FREE_TEXT_FIELDS } from '@curvalis/domain/entities';
 import { useTranslation } from 'react-i18next';
 import { SyncRow } from '@/components/sync/SyncRow';
-import { useMemberName } from '@/hooks/useMemberName';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { useRecord } from '@/hooks/useRecord';
-import { useRecordTitle } from '@/hooks/useRecordTitle';
-import { getFieldLabel } from '@/lib/fieldRows';
-import { openConflict } from '@/lib/recordNavigation';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRecordTitle } from '@/hooks/records/useRecordTitle';
+import { getFieldLabel } from '@/lib/records/fieldRows';
+import { openConflict } from '@/lib/records/recordNavigation';
 
 export function ConflictRow({ item: conflict }) {
 	const { t } = useTranslation();

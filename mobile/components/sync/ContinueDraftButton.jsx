@@ -2,11 +2,11 @@ import { ENTITIES } from '@curvalis/domain/entities';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useSpaces } from '@/hooks/useSpaces';
-import { getDraftRoute, getMergedConflictId } from '@/lib/draftNavigation';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useSpaces } from '@/hooks/spaces/useSpaces';
+import { getDraftRoute, getMergedConflictId } from '@/lib/records/draftNavigation';
 import { showErrorToast } from '@/lib/toast';
 
 function useCanContinue(draft) {

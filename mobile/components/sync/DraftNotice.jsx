@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useConfirmDiscard } from '@/hooks/ui/useConfirmDiscard';
 
 /** Says that the draft of `draftForm` (from `useDraftForm`) was restored or cannot be stored. */
 export function DraftNotice({ draftForm }) {

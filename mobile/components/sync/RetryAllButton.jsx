@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRejectedActions } from '@/hooks/useRejectedActions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useRejectedActions } from '@/hooks/sync/useRejectedActions';
 import { showErrorToast } from '@/lib/toast';
 
 /** Retries the rejected `items` in their original order, so that a patient precedes its notes. */

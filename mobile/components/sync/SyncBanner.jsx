@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
-import { useSyncSummary } from '@/hooks/useSyncSummary';
-import { formatSyncSummary, getSyncAppearance } from '@/lib/formatSyncSummary';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
+import { formatSyncSummary, getSyncAppearance } from '@/lib/sync/formatSyncSummary';
 
 /** Reports the connection and unsynced work, and opens Sync. Renders nothing when all is well. */
 export function SyncBanner({ className }) {

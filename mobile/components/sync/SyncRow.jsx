@@ -4,8 +4,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/constants/tones';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useSpaces } from '@/hooks/useSpaces';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { useSpaces } from '@/hooks/spaces/useSpaces';
 import { formatExcerpt } from '@/lib/formatExcerpt';
 
 /** A row of the Sync screen. `status` is its last line, in the colour of `tone`. */

@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { SectionedList } from '@/components/ui/VirtualList';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useSyncSections } from '@/hooks/useSyncSections';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useSyncSections } from '@/hooks/sync/useSyncSections';
 
 function SectionHeading({ section: { key, items, Action } }) {
 	const { t } = useTranslation();

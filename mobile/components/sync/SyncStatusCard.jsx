@@ -6,10 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useClient } from '@/hooks/useClient';
 import { useServices } from '@/hooks/useServices';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { formatDateTime } from '@/lib/formatDate';
-import { formatSyncSummary, getSyncAppearance } from '@/lib/formatSyncSummary';
+import { formatSyncSummary, getSyncAppearance } from '@/lib/sync/formatSyncSummary';
 
 export function SyncStatusCard() {
 	const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { ContinueDraftButton } from '@/components/sync/ContinueDraftButton';
 import { Button } from '@/components/ui/Button';
 import { CopyButton } from '@/components/ui/CopyButton';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirm } from '@/hooks/useConfirm';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useRecordActions } from '@/hooks/useRecordActions';
-import { useRejectedActions } from '@/hooks/useRejectedActions';
-import { useSessionState } from '@/hooks/useSessionState';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
+import { useRejectedActions } from '@/hooks/sync/useRejectedActions';
+import { useSessionState } from '@/hooks/account/useSessionState';
 import { navigateBack } from '@/lib/navigateBack';
 
 /** Returns whether `item` edits a deleted note, whose text the user may add to the record again. */

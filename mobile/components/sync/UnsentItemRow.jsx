@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { SyncRow } from '@/components/sync/SyncRow';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useUnsentItemText } from '@/hooks/useUnsentItemText';
-import { formatFieldRows } from '@/lib/fieldRows';
-import { openUnsentItem } from '@/lib/recordNavigation';
+import { useUnsentItemText } from '@/hooks/sync/useUnsentItemText';
+import { formatFieldRows } from '@/lib/records/fieldRows';
+import { openUnsentItem } from '@/lib/records/recordNavigation';
 
 export function UnsentItemRow({ item }) {
 	const { t } = useTranslation();

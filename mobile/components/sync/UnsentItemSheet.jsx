@@ -10,9 +10,9 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { useUnsentItems } from '@/hooks/useUnsentItems';
-import { useUnsentItemText } from '@/hooks/useUnsentItemText';
-import { formatFieldRows } from '@/lib/fieldRows';
+import { useUnsentItems } from '@/hooks/sync/useUnsentItems';
+import { useUnsentItemText } from '@/hooks/sync/useUnsentItemText';
+import { formatFieldRows } from '@/lib/records/fieldRows';
 
 function StatusNotice({ item: { status, reason, attachment } }) {
 	const { t } = useTranslation();

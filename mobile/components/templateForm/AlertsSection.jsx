@@ -4,7 +4,7 @@ import { GroupedCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirm } from '@/hooks/ui/useConfirm';
 
 /** The alerts that a copy keeps from its original. */
 export function AlertsSection({ editor: { values, setScoring } }) {

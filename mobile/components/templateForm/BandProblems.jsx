@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { formatBandProblem } from '@/lib/formatTemplate';
+import { formatBandProblem } from '@/lib/templates/formatTemplate';
 
 /** Pressing a gap passes it to `onFillGap`. The parent sets the spacing. */
 export function BandProblems({ problems, onFillGap }) {

@@ -4,7 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { PRIORITY_FILL_CLASSES } from '@/constants/tones';
-import { formatRange } from '@/lib/formatRange';
+import { formatRange } from '@/lib/evaluations/formatRange';
 
 export function BandRow({ band, isValid, onPress }) {
 	const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useTemplateEntry } from '@/hooks/useTemplateEntry';
-import { formatTotalRange } from '@/lib/formatTemplate';
+import { useTemplateEntry } from '@/hooks/templates/useTemplateEntry';
+import { formatTotalRange } from '@/lib/templates/formatTemplate';
 
 export function BandStep({ editor, index, newEntry, onClose }) {
 	const { t } = useTranslation();

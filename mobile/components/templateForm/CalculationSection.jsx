@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirm } from '@/hooks/ui/useConfirm';
 
 /** The formula, subscales and conditional bands that a copy keeps from its original. */
 export function CalculationSection({ editor: { values, setItems, setBands, setScoring } }) {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { formatTotalRange } from '@/lib/formatTemplate';
+import { formatTotalRange } from '@/lib/templates/formatTemplate';
 
 /**
  * The reachable range and the state of the bands, on every tab. `check` is of `checkFormValues`.

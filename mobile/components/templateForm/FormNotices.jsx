@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { DraftNotice } from '@/components/sync/DraftNotice';
 import { Notice } from '@/components/ui/Notice';
-import { useMemberName } from '@/hooks/useMemberName';
-import { formatRange } from '@/lib/formatRange';
-import { formatTotalRange } from '@/lib/formatTemplate';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { formatRange } from '@/lib/evaluations/formatRange';
+import { formatTotalRange } from '@/lib/templates/formatTemplate';
 
 /** Says that `template`, the latest version, is not the one being edited. */
 export function NewerVersionNotice({ template }) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { EvaluationForm } from '@/components/evaluationForm/EvaluationForm';
 import { BandStep } from '@/components/templateForm/BandStep';
 import { ItemStep } from '@/components/templateForm/ItemStep';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useBackButton } from '@/hooks/ui/useBackButton';
 
 function PreviewStep({ template, onClose }) {
 	return <EvaluationForm template={template} onClosePreview={onClose} />;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomDialog } from '@/components/ui/BottomDialog';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useServices } from '@/hooks/useServices';
 
 export function ItemMenu({ editor: { values, setItems }, index, canDelete }) {

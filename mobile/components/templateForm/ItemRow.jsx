@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { ItemMenu } from '@/components/templateForm/ItemMenu';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatTotalRange } from '@/lib/formatTemplate';
+import { formatTotalRange } from '@/lib/templates/formatTemplate';
 
 function ItemSummary({ editor: { values, check }, index }) {
 	const { t } = useTranslation();

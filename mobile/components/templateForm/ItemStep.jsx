@@ -10,8 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { useNewItemStep } from '@/hooks/useNewItemStep';
-import { useTemplateEntry } from '@/hooks/useTemplateEntry';
+import { useNewItemStep } from '@/hooks/templates/useNewItemStep';
+import { useTemplateEntry } from '@/hooks/templates/useTemplateEntry';
 
 /**
  * Returns the key, under `templateForm.item.notices`, of what a copy's scoring means for `item`.

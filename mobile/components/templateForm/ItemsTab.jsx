@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { GroupedList } from '@/components/ui/VirtualList';
-import { useNewItemStep } from '@/hooks/useNewItemStep';
+import { useNewItemStep } from '@/hooks/templates/useNewItemStep';
 
 export function ItemsTab({ editor, notices, onOpenStep }) {
 	const { t } = useTranslation();

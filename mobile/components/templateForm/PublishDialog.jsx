@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { NewerVersionNotice, ScoringWarnings } from '@/components/templateForm/FormNotices';
 import { AlertDialog } from '@/components/ui/AlertDialog';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
 
 /** `latest` is the family's latest version, if there is one. */
 export function PublishDialog({ editor, latest, newerVersion, onConfirm, onCancel }) {

@@ -5,7 +5,7 @@ import { twMerge } from 'tailwind-merge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { PRIORITY_FILL_CLASSES } from '@/constants/tones';
-import { formatTotalRange } from '@/lib/formatTemplate';
+import { formatTotalRange } from '@/lib/templates/formatTemplate';
 
 /** The reachable totals, above a bar that the bands fill. */
 export function RangeCard({ check: { definition } }) {

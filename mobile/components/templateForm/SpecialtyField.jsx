@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { PickerField } from '@/components/ui/PickerField';
-import { useSession } from '@/hooks/useSession';
-import { formatSpecialty } from '@/lib/formatTemplate';
+import { useSession } from '@/hooks/account/useSession';
+import { formatSpecialty } from '@/lib/templates/formatTemplate';
 
 export function SpecialtyField({ value, onChange, ...fieldProps }) {
 	const { t } = useTranslation();

@@ -11,10 +11,10 @@ import { ScoringTab } from '@/components/templateForm/ScoringTab';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TabStrip } from '@/components/ui/TabStrip';
-import { usePaywall } from '@/hooks/usePaywall';
+import { usePaywall } from '@/hooks/subscriptions/usePaywall';
 import { useServices } from '@/hooks/useServices';
-import { useTemplateFamily } from '@/hooks/useTemplateFamilies';
-import { useTemplateForm } from '@/hooks/useTemplateForm';
+import { useTemplateFamily } from '@/hooks/templates/useTemplateFamilies';
+import { useTemplateForm } from '@/hooks/templates/useTemplateForm';
 
 const TABS = {
 	details: { Content: DetailsTab, fields: ['title', 'description', 'population', 'instructions'] },

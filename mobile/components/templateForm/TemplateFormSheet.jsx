@@ -3,9 +3,9 @@ import { TemplateForm } from '@/components/templateForm/TemplateForm';
 import { MissingTemplate } from '@/components/templates/MissingTemplate';
 import { ReadOnlyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
-import { useTemplate } from '@/hooks/useTemplate';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useTemplate } from '@/hooks/scores/useTemplate';
 
 /** Opens TemplateForm once its templates are loaded and the member may use it. */
 export function TemplateFormSheet({ templateId, sourceId, draftKey }) {

@@ -2,7 +2,7 @@ import { SCORE_DIRECTIONS } from '@curvalis/domain/schemas/templateParts';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { TextField } from '@/components/ui/TextField';
-import { formatFormError } from '@/lib/formatTemplate';
+import { formatFormError } from '@/lib/templates/formatTemplate';
 
 const DECIMAL_PLACE_OPTIONS = [0, 1, 2].map((value) => ({ value, label: String(value) }));
 

@@ -6,12 +6,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { SectionedList } from '@/components/ui/VirtualList';
-import { useAccountStore } from '@/hooks/useAccountStore';
-import { useCurrentSpaceId } from '@/hooks/useCurrentSpaceId';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useSubscription } from '@/hooks/useSubscription';
-import { useTemplateFamilies } from '@/hooks/useTemplateFamilies';
+import { useAccountStore } from '@/hooks/account/useAccountStore';
+import { useCurrentSpaceId } from '@/hooks/spaces/useCurrentSpaceId';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useSubscription } from '@/hooks/subscriptions/useSubscription';
+import { useTemplateFamilies } from '@/hooks/templates/useTemplateFamilies';
 
 function useSections() {
 	const { t } = useTranslation();

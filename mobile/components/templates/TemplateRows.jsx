@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/useServices';
-import { getDraftRoute } from '@/lib/draftNavigation';
+import { getDraftRoute } from '@/lib/records/draftNavigation';
 import { formatDateTime } from '@/lib/formatDate';
-import { openTemplate } from '@/lib/templateNavigation';
+import { openTemplate } from '@/lib/templates/templateNavigation';
 
 /** `draft` is a stored item of `useDraft`. */
 export function TemplateDraftRow({ draft }) {

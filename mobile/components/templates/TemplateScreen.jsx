@@ -14,10 +14,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useTemplateActions } from '@/hooks/useTemplateActions';
-import { useTemplateFamily } from '@/hooks/useTemplateFamilies';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useTemplateActions } from '@/hooks/templates/useTemplateActions';
+import { useTemplateFamily } from '@/hooks/templates/useTemplateFamilies';
 
 function TemplateMenu({ template, actions }) {
 	const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScoreCatalogue } from '@/components/scores/ScoreCatalogue';
 import { Sheet } from '@/components/ui/Sheet';
-import { useScoreSearch } from '@/hooks/useScoreSearch';
+import { useScoreSearch } from '@/hooks/scores/useScoreSearch';
 import { useServices } from '@/hooks/useServices';
-import { getTemplateFormRoute } from '@/lib/templateNavigation';
+import { getTemplateFormRoute } from '@/lib/templates/templateNavigation';
 
 /** Chooses the score that a new template starts as a copy of. */
 export function TemplateSourceSheet() {

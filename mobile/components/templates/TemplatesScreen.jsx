@@ -9,10 +9,10 @@ import { AddButton } from '@/components/ui/AddButton';
 import { NotSharedState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { usePaywall } from '@/hooks/usePaywall';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePaywall } from '@/hooks/subscriptions/usePaywall';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 import { useServices } from '@/hooks/useServices';
-import { openTemplateForm } from '@/lib/templateNavigation';
+import { openTemplateForm } from '@/lib/templates/templateNavigation';
 
 export function TemplatesScreen() {
 	const { t } = useTranslation();

@@ -8,10 +8,10 @@ import { GroupedCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useMemberName } from '@/hooks/useMemberName';
-import { openScoreAbout } from '@/lib/evaluationNavigation';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { openScoreAbout } from '@/lib/evaluations/evaluationNavigation';
 import { formatDate } from '@/lib/formatDate';
-import { formatTemplateSize } from '@/lib/formatTemplate';
+import { formatTemplateSize } from '@/lib/templates/formatTemplate';
 
 function VersionRow({ template, latest, actions, canEdit }) {
 	const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { usePermissions } from '@/hooks/usePermissions';
-import { openRecord } from '@/lib/recordNavigation';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { openRecord } from '@/lib/records/recordNavigation';
 
 /** `filter` is 'all' or an entity. */
 export function EmptyTimeline({ patientId, filter }) {

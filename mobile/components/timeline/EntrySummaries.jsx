@@ -5,10 +5,10 @@ import { BandBadge } from '@/components/evaluations/BandBadge';
 import { ScoreValue } from '@/components/evaluations/ScoreValue';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { useMemberName } from '@/hooks/useMemberName';
-import { useTemplate } from '@/hooks/useTemplate';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { useTemplate } from '@/hooks/scores/useTemplate';
 import { formatExcerpt } from '@/lib/formatExcerpt';
-import { formatEvaluationTitle } from '@/lib/formatSeries';
+import { formatEvaluationTitle } from '@/lib/evaluations/formatSeries';
 
 function Title({ children }) {
 	return (

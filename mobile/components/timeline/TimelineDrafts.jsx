@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useDraft } from '@/hooks/useDraft';
-import { NEW_RECORD_DRAFT_KEY } from '@/hooks/useDraftForm';
-import { openRecord } from '@/lib/recordNavigation';
+import { useDraft } from '@/hooks/records/useDraft';
+import { NEW_RECORD_DRAFT_KEY } from '@/hooks/records/useDraftForm';
+import { openRecord } from '@/lib/records/recordNavigation';
 
 function NewRecordDraft({ entity, patientId }) {
 	const { t } = useTranslation();

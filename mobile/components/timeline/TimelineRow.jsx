@@ -11,9 +11,9 @@ import { Badge } from '@/components/ui/Badge';
 import { GroupedCell } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ENTITY_ICONS } from '@/constants/entityIcons';
-import { useMemberName } from '@/hooks/useMemberName';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
 import { formatRelativeDate, formatTime } from '@/lib/formatDate';
-import { openRecord } from '@/lib/recordNavigation';
+import { openRecord } from '@/lib/records/recordNavigation';
 
 /** An entry of `buildTimeline` with its marks from `useSyncMarks`, under its day's heading. */
 export const TimelineRow = memo(function TimelineRow({

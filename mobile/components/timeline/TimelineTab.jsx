@@ -11,11 +11,11 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useSyncMarks } from '@/hooks/useSyncMarks';
-import { listVisibleTimelineEntities, useTimeline } from '@/hooks/useTimeline';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useSyncMarks } from '@/hooks/sync/useSyncMarks';
+import { listVisibleTimelineEntities, useTimeline } from '@/hooks/records/useTimeline';
 
 /** Names the hidden kinds, so that their absence never reads as "there are none". */
 function HiddenKinds({ visibleEntities }) {

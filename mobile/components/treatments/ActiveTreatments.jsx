@@ -6,10 +6,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useTreatments } from '@/hooks/useTreatments';
-import { openTreatment } from '@/lib/recordNavigation';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useTreatments } from '@/hooks/treatments/useTreatments';
+import { openTreatment } from '@/lib/records/recordNavigation';
 
 /** The row that adds a treatment shows while there is none, or always with `hasAddRow`. */
 export function ActiveTreatments({ patientId, hasAddRow = false }) {

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useMemberName } from '@/hooks/useMemberName';
-import { usePermissions } from '@/hooks/usePermissions';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
 import {
 	formatAcknowledgement,
 	formatWarningReasons,
 	formatWarningTitle,
-} from '@/lib/formatAllergyWarning';
+} from '@/lib/treatments/formatAllergyWarning';
 
 function WarningNotice({ review: { warnings, mustAcknowledge }, treatment }) {
 	const { t } = useTranslation();

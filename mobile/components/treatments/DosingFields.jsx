@@ -4,7 +4,7 @@ import { FrequencyField } from '@/components/treatments/FrequencyField';
 import { RouteField } from '@/components/treatments/RouteField';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/FormField';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 // Two fields share a row, except on the narrowest phones and with large text.
 const ROW_CLASSES = 'flex-row flex-wrap gap-2.5';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AllergyCheck } from '@/components/treatments/AllergyCheck';
 import { DrugSuggestions } from '@/components/treatments/DrugSuggestions';
 import { TextField } from '@/components/ui/TextField';
-import { useDrugSuggestions } from '@/hooks/useDrugSuggestions';
+import { useDrugSuggestions } from '@/hooks/treatments/useDrugSuggestions';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { getValidationMessage } from '@/lib/errorMessages';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useMemberName } from '@/hooks/useMemberName';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
 
 const PHASE_TONES = { planned: 'tint', ongoing: 'success', ended: 'neutral', stopped: 'neutral' };
 

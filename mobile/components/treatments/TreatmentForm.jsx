@@ -7,8 +7,8 @@ import { TreatmentActions } from '@/components/treatments/TreatmentActions';
 import { TreatmentByline } from '@/components/treatments/TreatmentByline';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { useTreatmentForm } from '@/hooks/useTreatmentForm';
-import { formatPatientLabel } from '@/lib/formatPatient';
+import { useTreatmentForm } from '@/hooks/treatments/useTreatmentForm';
+import { formatPatientLabel } from '@/lib/patients/formatPatient';
 
 /** Edits `treatment`, or adds one to `patient` if it is undefined. */
 export function TreatmentForm({ patient, treatment }) {

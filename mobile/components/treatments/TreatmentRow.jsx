@@ -9,12 +9,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useMemberName } from '@/hooks/useMemberName';
-import { useRecord } from '@/hooks/useRecord';
-import { useSyncMarks } from '@/hooks/useSyncMarks';
-import { formatAcknowledgement, formatWarningTitle } from '@/lib/formatAllergyWarning';
-import { formatTreatmentDetails, formatTreatmentTitle } from '@/lib/formatTreatment';
-import { openTreatment } from '@/lib/recordNavigation';
+import { useMemberName } from '@/hooks/spaces/useMemberName';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useSyncMarks } from '@/hooks/sync/useSyncMarks';
+import { formatAcknowledgement, formatWarningTitle } from '@/lib/treatments/formatAllergyWarning';
+import { formatTreatmentDetails, formatTreatmentTitle } from '@/lib/treatments/formatTreatment';
+import { openTreatment } from '@/lib/records/recordNavigation';
 
 /** Uses the patient's current allergies, so that one added later flags the treatment too. */
 function AllergyFlag({ treatment }) {

@@ -6,11 +6,11 @@ import { EmptyState, NotSharedState, ReadOnlyState } from '@/components/ui/Empty
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePatientLabel } from '@/hooks/usePatientLabel';
-import { usePatientRecords } from '@/hooks/usePatientRecords';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecord';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePatientLabel } from '@/hooks/patients/usePatientLabel';
+import { usePatientRecords } from '@/hooks/records/usePatientRecords';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRecord } from '@/hooks/records/useRecord';
 
 /**
  * The editor of the treatment `treatmentId` or of a new one, or whatever the member may see

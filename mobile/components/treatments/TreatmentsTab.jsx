@@ -5,11 +5,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonBody } from '@/components/ui/SkeletonList';
 import { SectionedList } from '@/components/ui/VirtualList';
-import { useIsLoaded } from '@/hooks/useIsLoaded';
-import { usePermissions } from '@/hooks/usePermissions';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useTreatments } from '@/hooks/useTreatments';
-import { openTreatment } from '@/lib/recordNavigation';
+import { useIsLoaded } from '@/hooks/records/useIsLoaded';
+import { usePermissions } from '@/hooks/spaces/usePermissions';
+import { useRefresh } from '@/hooks/records/useRefresh';
+import { useTreatments } from '@/hooks/treatments/useTreatments';
+import { openTreatment } from '@/lib/records/recordNavigation';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
 

@@ -3,9 +3,9 @@ import upperFirst from 'lodash/upperFirst.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { useRecord } from '@/hooks/useRecord';
-import { useTreatments } from '@/hooks/useTreatments';
-import { openTreatment } from '@/lib/recordNavigation';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useTreatments } from '@/hooks/treatments/useTreatments';
+import { openTreatment } from '@/lib/records/recordNavigation';
 
 /**
  * Opens the Summary with each unacknowledged allergy match, which the scores would push off screen.

@@ -6,7 +6,7 @@ import { twMerge } from 'tailwind-merge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 const MAX_HEIGHT_RATIO = 0.65;
 

@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { FILLED_TONE, TONES } from '@/constants/tones';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 const VARIANTS = {
 	primary: FILLED_TONE,

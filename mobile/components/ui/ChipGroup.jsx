@@ -1,7 +1,7 @@
 import { Pressable, ScrollView, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
-import { useScrollToSelected } from '@/hooks/useScrollToSelected';
+import { useScrollToSelected } from '@/hooks/ui/useScrollToSelected';
 import { useServices } from '@/hooks/useServices';
 
 function Chip({ label, isSelected, onPress, onLayout }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 
 /** Copies `text` and confirms in its own label, since a toast would be behind a sheet. */

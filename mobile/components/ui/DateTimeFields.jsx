@@ -5,7 +5,7 @@ import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { TimeField } from '@/components/ui/TimeField';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 import { getValidationMessage } from '@/lib/errorMessages';
 
 /** The fields of `dateTimeSchema` side by side. The time's error takes the width of both. */

@@ -4,7 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { useScrollIntoView } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 export function FieldError({ label, message }) {
 	useAnnouncement(label ? `${label}: ${message}` : message);

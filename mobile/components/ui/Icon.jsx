@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 // The largest glyph still fits a 44 pt button.
 const MAX_FONT_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** A text box without a visible label; TextField adds one. */
 export function Input({ hasError = false, multiline = false, className, ...props }) {

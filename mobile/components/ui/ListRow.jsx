@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { TONES } from '@/constants/tones';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 px-3.5 py-2.5';
 

@@ -3,7 +3,7 @@ import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/constants/tones';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 const DEFAULT_ICONS = {

@@ -3,7 +3,7 @@ import { useCallback, useId, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { AlertDialog } from '@/components/ui/AlertDialog';
 import { OverlayHostContext } from '@/components/ui/Overlay';
-import { ConfirmContext } from '@/hooks/useConfirm';
+import { ConfirmContext } from '@/hooks/ui/useConfirm';
 
 /** Hosts one screen's dialogs. A single host at the root would be behind native sheets. */
 export function OverlayHost({ children }) {

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 export function SearchInput({ placeholder, value, onChange, ...props }) {
 	const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 // The minimum fits the seven 44 pt columns of a month.
 const SIDEBAR_STYLE = { width: '33%', minWidth: 340, borderRightWidth: 1 };

@@ -1,6 +1,6 @@
 import { Switch } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** The whole row is the touch target. A screen reader and a keyboard use the switch itself. */
 export function SwitchRow({ title, subtitle, value, onChange }) {

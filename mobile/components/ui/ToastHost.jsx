@@ -4,9 +4,9 @@ import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCheckIn } from '@/hooks/useCheckIn';
-import { useLockState } from '@/hooks/useLockState';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useCheckIn } from '@/hooks/checkIn/useCheckIn';
+import { useLockState } from '@/hooks/account/useLockState';
 
 function ToastContent({ icon, message, isVisible }) {
 	useAnnouncement(isVisible && message);

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowLayout } from '@/hooks/ui/useWindowLayout';
 
 /**
  * Text with `trailing` beside it. With large text, a wide `trailing` moves to a line of its own.

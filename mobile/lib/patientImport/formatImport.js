@@ -5,7 +5,7 @@ import {
 } from '@curvalis/domain/import/limits';
 import truncate from 'lodash/truncate';
 import { formatExcerpt } from '@/lib/formatExcerpt';
-import { formatFileSize } from '@/lib/formatFile';
+import { formatFileSize } from '@/lib/documents/formatFile';
 import { i18n } from '@/lib/i18n';
 
 const MAX_CELL_LENGTH = 60;

@@ -3,9 +3,9 @@ import { isPatientStub } from '@curvalis/domain/patients/patientStub';
 import { format } from 'date-fns';
 import { ALLERGY_TONES } from '@/constants/tones';
 import { formatDate, formatIsoDate, formatTime } from '@/lib/formatDate';
-import { formatProfession } from '@/lib/formatMember';
-import { formatPatientName } from '@/lib/formatPatient';
-import { formatEvaluationTitle } from '@/lib/formatSeries';
+import { formatProfession } from '@/lib/spaces/formatMember';
+import { formatPatientName } from '@/lib/patients/formatPatient';
+import { formatEvaluationTitle } from '@/lib/evaluations/formatSeries';
 import { i18n } from '@/lib/i18n';
 import {
 	formatConsultationSection,

@@ -4,8 +4,12 @@ import { formatDecimal } from '@curvalis/domain/scoring/formatAnswer';
 import { formatTotal, formatTotalSuffix } from '@curvalis/domain/scoring/formatTotal';
 import { PRIORITY_TONES } from '@/constants/tones';
 import { formatDate } from '@/lib/formatDate';
-import { appendOutcome, formatChangeAmount, formatMeasuredValue } from '@/lib/formatScoreChange';
-import { getChartFormatters } from '@/lib/formatSeries';
+import {
+	appendOutcome,
+	formatChangeAmount,
+	formatMeasuredValue,
+} from '@/lib/evaluations/formatScoreChange';
+import { getChartFormatters } from '@/lib/evaluations/formatSeries';
 import { i18n } from '@/lib/i18n';
 
 function addTone(band) {

@@ -1,5 +1,5 @@
 import { formatFullDateTime } from '@/lib/formatDate';
-import { formatEvaluationTitle } from '@/lib/formatSeries';
+import { formatEvaluationTitle } from '@/lib/evaluations/formatSeries';
 import { i18n } from '@/lib/i18n';
 import { formatAnswerTable } from '@/lib/reports/formatAnswerTable';
 import { formatMeasurement, formatResults, formatValue } from '@/lib/reports/formatResults';

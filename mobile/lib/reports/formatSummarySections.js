@@ -1,5 +1,5 @@
 import { formatDate } from '@/lib/formatDate';
-import { formatEvaluationTitle } from '@/lib/formatSeries';
+import { formatEvaluationTitle } from '@/lib/evaluations/formatSeries';
 import { i18n } from '@/lib/i18n';
 import { formatResults, formatValue } from '@/lib/reports/formatResults';
 

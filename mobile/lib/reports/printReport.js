@@ -3,7 +3,7 @@ import { REPORT_PHOTO_SIDE } from '@curvalis/domain/reports/reportItems';
 import { MAX_ATTACHMENT_BYTES } from '@curvalis/domain/schemas/attachment';
 import base64 from 'base64-js';
 import { PALETTES } from '@/constants/palette';
-import { formatFileSize } from '@/lib/formatFile';
+import { formatFileSize } from '@/lib/documents/formatFile';
 import { formatLetter } from '@/lib/reports/formatLetter';
 import { ReportError } from '@/lib/reports/ReportError';
 import { resizeImage } from '@/storage/resizeImage';

@@ -2,9 +2,9 @@ import { Redirect } from 'expo-router';
 import { AppStack } from '@/components/navigation/AppStack';
 import { LaunchScreen } from '@/components/navigation/LaunchScreen';
 import { PatientListStateProvider } from '@/components/providers/PatientListStateProvider';
-import { useAccountStore } from '@/hooks/useAccountStore';
-import { useCurrentSpace } from '@/hooks/useCurrentSpace';
-import { useSpaces } from '@/hooks/useSpaces';
+import { useAccountStore } from '@/hooks/account/useAccountStore';
+import { useCurrentSpace } from '@/hooks/spaces/useCurrentSpace';
+import { useSpaces } from '@/hooks/spaces/useSpaces';
 
 export { SpaceCrashScreen as ErrorBoundary } from '@/components/navigation/SpaceCrashScreen';
 

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar } from '@/components/navigation/TabBar';
-import { useResumePhotoRequest } from '@/hooks/usePhotoRequest';
+import { useResumePhotoRequest } from '@/hooks/documents/usePhotoRequest';
 
 function renderTabBar({ state, navigation }) {
 	return (

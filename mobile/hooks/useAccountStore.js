@@ -1,9 +1,0 @@
-import { useStore } from 'zustand';
-
-import { useSessionState } from '@/hooks/useSessionState';
-
-/** Selects from the store `storeName` of `createAccountStores`. All are empty when signed out. */
-export function useAccountStore(storeName, selector) {
-	const store = useSessionState(({ stores }) => stores[storeName]);
-	return useStore(store, selector);
-}

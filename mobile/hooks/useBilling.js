@@ -1,6 +1,0 @@
-import { useSessionState } from '@/hooks/useSessionState';
-
-/** Returns the signed-in account's Billing interface: see `createBilling`. */
-export function useBilling() {
-	return useSessionState(({ account }) => account?.billing);
-}

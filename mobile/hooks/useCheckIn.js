@@ -1,6 +1,0 @@
-import { useAccountStore } from '@/hooks/useAccountStore';
-
-/** Returns the running check-in, as `loadCheckIn` describes it, or null. */
-export function useCheckIn() {
-	return useAccountStore('checkIn', ({ current }) => current);
-}

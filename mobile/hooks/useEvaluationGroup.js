@@ -1,9 +1,0 @@
-import { useEvaluationGroups } from '@/hooks/useEvaluationGroups';
-import { useRecord } from '@/hooks/useRecord';
-
-/** Returns the group of `groupEvaluations` that contains `evaluationId`, or undefined. */
-export function useEvaluationGroup(evaluationId) {
-	const evaluation = useRecord('evaluation', evaluationId);
-	const groups = useEvaluationGroups(evaluation?.patientId);
-	return groups.find((group) => group.evaluations.some(({ id }) => id === evaluationId));
-}

@@ -1,6 +1,0 @@
-import { useAccountStore } from '@/hooks/useAccountStore';
-
-/** Returns `{ isLocked, isInBackground, hasPasscode }`. A signed-out app is never locked. */
-export function useLockState() {
-	return useAccountStore('lock', (state) => state);
-}

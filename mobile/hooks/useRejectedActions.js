@@ -1,6 +1,0 @@
-import { useSessionState } from '@/hooks/useSessionState';
-
-/** Returns `retryItem(id)` and `discardItem(id)` for the items under "Not sent". */
-export function useRejectedActions() {
-	return useSessionState(({ account }) => account?.rejectedActions) ?? {};
-}

@@ -1,8 +1,0 @@
-import { useRecordTable } from '@/hooks/useRecordTable';
-
-/**
- * Returns the current space's records of `entity`, unordered. The array is shared: copy to sort.
- */
-export function useSpaceRecords(entity) {
-	return useRecordTable(entity, (table) => table.listRecords());
-}

@@ -1,7 +1,0 @@
-import { useGetTemplate } from '@/hooks/useGetTemplate';
-
-/** Returns `version` of a template (by default the current one), or undefined. */
-export function useTemplate(templateId, version) {
-	const getTemplate = useGetTemplate();
-	return getTemplate(templateId, version);
-}
