@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+const MAX_WORKER_COUNT = 8;
 
 /** With these, the Expo CLI makes no request to the internet. */
 const OFFLINE_ENVIRONMENT = {
@@ -23,9 +26,10 @@ export function spawnExpo({ workspace, args, environment, stdout = 'inherit' }) 
 /** Writes the production bundles of `workspace` for `platforms` to `outputDirectory`. */
 export async function exportBundles({ workspace, platforms, outputDirectory, extraArgs = [] }) {
 	const platformArgs = platforms.flatMap((platform) => ['--platform', platform]);
+	const workerArgs = ['--max-workers', String(Math.min(availableParallelism(), MAX_WORKER_COUNT))];
 	const expoProcess = spawnExpo({
 		workspace,
-		args: ['export', ...platformArgs, '--output-dir', outputDirectory, ...extraArgs],
+		args: ['export', ...platformArgs, ...workerArgs, '--output-dir', outputDirectory, ...extraArgs],
 		environment: { NODE_ENV: 'production' },
 		stdout: 'ignore',
 	});

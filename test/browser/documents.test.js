@@ -8,8 +8,6 @@ import { startBrowserStack } from '../support/browser/startBrowserStack.js';
 import { LATITUDE_BYTES, buildExifJpeg } from '../support/buildExifJpeg.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const START_TIMEOUT_MS = 240_000;
-
 let stack;
 let owner;
 let page;
@@ -17,7 +15,7 @@ let page;
 beforeAll(async () => {
 	stack = await startBrowserStack();
 	owner = await signInUser(stack.server, TEST_LOGINS.owner);
-}, START_TIMEOUT_MS);
+});
 beforeEach(async () => {
 	const location = `/patient/${getPatientId('weiss')}?tab=documents`;
 	page = await stack.openDevice({ login: owner, location, size: 'tablet' });

@@ -2,13 +2,11 @@ import { createUniqueEmail } from '../support/apiUsers.js';
 import { startBrowserStack } from '../support/browser/startBrowserStack.js';
 import { buildPhq9Answers } from '../support/factories.js';
 
-const TIMEOUT_MS = 240_000;
-
 let stack;
 
 beforeAll(async () => {
 	stack = await startBrowserStack();
-}, TIMEOUT_MS);
+});
 afterAll(() => stack.stop());
 
 function pressButton(page, name) {
@@ -47,33 +45,29 @@ async function completePhq9(page, total) {
 	await page.getByTestId('score-total').getByText(`${total} / 27`).waitFor();
 }
 
-test(
-	'two PHQ-9 results of a new patient appear as a curve on a second device',
-	async () => {
-		const email = createUniqueEmail();
-		const pageErrors = [];
-		const onError = (message) => pageErrors.push(message);
-		const firstDevice = await stack.openDevice({ onError });
-		await signIn(firstDevice, email);
-		await createProfileAndSpace(firstDevice);
-		await pressButton(firstDevice, /Clinic A/);
-		await addPatient(firstDevice);
+test('two PHQ-9 results of a new patient appear as a curve on a second device', async () => {
+	const email = createUniqueEmail();
+	const pageErrors = [];
+	const onError = (message) => pageErrors.push(message);
+	const firstDevice = await stack.openDevice({ onError });
+	await signIn(firstDevice, email);
+	await createProfileAndSpace(firstDevice);
+	await pressButton(firstDevice, /Clinic A/);
+	await addPatient(firstDevice);
 
-		await pressButton(firstDevice, 'Choose a score');
-		await firstDevice.getByRole('searchbox').fill('phq9');
-		await pressButton(firstDevice, /^PHQ-9/);
-		await completePhq9(firstDevice, 8);
-		await pressButton(firstDevice, 'Repeat');
-		await completePhq9(firstDevice, 16);
+	await pressButton(firstDevice, 'Choose a score');
+	await firstDevice.getByRole('searchbox').fill('phq9');
+	await pressButton(firstDevice, /^PHQ-9/);
+	await completePhq9(firstDevice, 8);
+	await pressButton(firstDevice, 'Repeat');
+	await completePhq9(firstDevice, 16);
 
-		const secondDevice = await stack.openDevice({ onError });
-		await signIn(secondDevice, email);
-		await pressButton(secondDevice, /Clinic A/);
-		await pressButton(secondDevice, /Moreau, Hélène/);
-		await secondDevice.getByRole('tab', { name: 'Charts' }).click();
-		const curve = secondDevice.getByRole('img', { name: /^PHQ-9 curve/ });
-		expect(await curve.getAttribute('aria-label')).toMatch(/2 points, from 8 on .+ to 16 on/);
-		expect(pageErrors).toEqual([]);
-	},
-	TIMEOUT_MS,
-);
+	const secondDevice = await stack.openDevice({ onError });
+	await signIn(secondDevice, email);
+	await pressButton(secondDevice, /Clinic A/);
+	await pressButton(secondDevice, /Moreau, Hélène/);
+	await secondDevice.getByRole('tab', { name: 'Charts' }).click();
+	const curve = secondDevice.getByRole('img', { name: /^PHQ-9 curve/ });
+	expect(await curve.getAttribute('aria-label')).toMatch(/2 points, from 8 on .+ to 16 on/);
+	expect(pageErrors).toEqual([]);
+});

@@ -3,13 +3,11 @@ import { startBrowserStack } from '../support/browser/startBrowserStack.js';
 import { readPdfPages } from '../support/readPdfPages.js';
 import { createReportPractice } from '../support/reportPractice.js';
 
-const TIMEOUT_MS = 240_000;
-
 let stack;
 
 beforeAll(async () => {
 	stack = await startBrowserStack();
-}, TIMEOUT_MS);
+});
 afterAll(() => stack.stop());
 
 function pressButton(page, name) {
@@ -22,26 +20,22 @@ async function readSharedPdf(page) {
 	return readPdfPages(await readFile(await (await download).path()));
 }
 
-test(
-	'the PDF that a consultation saves under Documents has the score and the labels of its curve',
-	async () => {
-		const { owner, patient } = await createReportPractice(stack.server);
-		const location = `/patient/${patient.id}?tab=timeline`;
-		const page = await stack.openDevice({ login: owner, location });
+test('the PDF that a consultation saves under Documents has the score and the labels of its curve', async () => {
+	const { owner, patient } = await createReportPractice(stack.server);
+	const location = `/patient/${patient.id}?tab=timeline`;
+	const page = await stack.openDevice({ login: owner, location });
 
-		await pressButton(page, /Consultation · Follow-up/);
-		await pressButton(page, 'Generate report');
-		await pressButton(page, 'Preview report');
-		await pressButton(page, 'Save');
-		await pressButton(page, 'Done');
-		await pressButton(page, 'Back');
-		await page.getByRole('tab', { name: 'Documents' }).click();
-		await pressButton(page, /^Report \d+ /);
-		const [firstPage] = await readSharedPdf(page);
+	await pressButton(page, /Consultation · Follow-up/);
+	await pressButton(page, 'Generate report');
+	await pressButton(page, 'Preview report');
+	await pressButton(page, 'Save');
+	await pressButton(page, 'Done');
+	await pressButton(page, 'Back');
+	await page.getByRole('tab', { name: 'Documents' }).click();
+	await pressButton(page, /^Report \d+ /);
+	const [firstPage] = await readSharedPdf(page);
 
-		const curveLabels = ['7', '13', '3 Aug', '2 Nov', 'Minimal', 'Mild', 'Severe'];
-		expect(firstPage.text).toMatch(/PHQ-9 .* 13 \/ 27 Moderate Up 6 · worse/);
-		expect(firstPage.runs.map(({ text }) => text)).toEqual(expect.arrayContaining(curveLabels));
-	},
-	TIMEOUT_MS,
-);
+	const curveLabels = ['7', '13', '3 Aug', '2 Nov', 'Minimal', 'Mild', 'Severe'];
+	expect(firstPage.text).toMatch(/PHQ-9 .* 13 \/ 27 Moderate Up 6 · worse/);
+	expect(firstPage.runs.map(({ text }) => text)).toEqual(expect.arrayContaining(curveLabels));
+});

@@ -6,14 +6,12 @@ import {
 } from '../support/browser/securityActions.js';
 import { startBrowserStack } from '../support/browser/startBrowserStack.js';
 
-const START_TIMEOUT_MS = 240_000;
-
 let stack;
 let page;
 
 beforeAll(async () => {
 	stack = await startBrowserStack();
-}, START_TIMEOUT_MS);
+});
 beforeEach(async () => {
 	page = await stack.openDevice({ login: await signInUser(stack.server), location: '/account' });
 });

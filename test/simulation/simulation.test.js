@@ -8,13 +8,9 @@ import { runHistory } from './runHistory.js';
 
 // Shrinking a failing history takes minutes, so it is left to `npm run simulate`.
 const OPTIONS = { seed: 1, endOnFailure: true };
-const TIMEOUT_MS = 180_000;
 
-test(
-	'the invariants hold in 200 histories against the in-memory server',
-	() => checkMemoryHistories({ ...OPTIONS, numRuns: 200 }),
-	TIMEOUT_MS,
-);
+test('the invariants hold in 200 histories against the in-memory server', () =>
+	checkMemoryHistories({ ...OPTIONS, numRuns: 200 }));
 
 describe('against the real server and PostgreSQL', () => {
 	let server;
@@ -27,11 +23,8 @@ describe('against the real server and PostgreSQL', () => {
 		runHistory(await createPostgresSpace(server), history),
 	);
 
-	test(
-		'the invariants hold in 12 histories',
-		() => fc.assert(property, { ...OPTIONS, numRuns: 12 }),
-		TIMEOUT_MS,
-	);
+	test('the invariants hold in 12 histories', () =>
+		fc.assert(property, { ...OPTIONS, numRuns: 12 }));
 });
 
 describe('with a deliberately broken server', () => {

@@ -23,7 +23,8 @@ export async function startPreview() {
 	const server = await startHttpServer(app);
 
 	return {
-		url: server.url,
+		// A passkey's relying party cannot be an IP address.
+		url: server.url.replace('127.0.0.1', 'localhost'),
 		async stop() {
 			await server.stop();
 			await rm(outputDirectory, { recursive: true });

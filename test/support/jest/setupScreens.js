@@ -31,7 +31,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 	};
 });
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 20_000 });
+
+// React's development build captures a stack for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
 
 beforeEach(() => setWindowSize(PHONE_SIZE));
 
