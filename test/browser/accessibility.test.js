@@ -13,6 +13,10 @@ beforeAll(async () => {
 afterEach(() => page.context().close());
 afterAll(() => stack.stop());
 
+function waitForFocus(label) {
+	return page.getByLabel(label).and(page.locator(':focus')).waitFor();
+}
+
 test.each([
 	['the patient list and a record', `/patient/${PATIENT_ID}`, 'Needs review'],
 	['the calendar', '/calendar', 'Everyone'],
@@ -29,10 +33,11 @@ test.each([
 
 test('registers a patient with the keyboard alone', async () => {
 	page = await stack.openDevice({ login: 'owner', size: 'tablet', location: '/patient-form' });
-	await page.getByLabel('Last name').waitFor();
+	await waitForFocus('Last name');
 
 	await page.keyboard.type('Abara');
 	await page.keyboard.press('Enter');
+	await waitForFocus('First name');
 	await page.keyboard.type('Nneka');
 	await page.keyboard.press('Tab');
 	await page.keyboard.type('02051990');

@@ -45,7 +45,7 @@ function DayHeading({ date, count, currentDate }) {
 	);
 }
 
-/** Lists the `items` of lib/agendaItems. Without a `header`, it opens at the current time. */
+/** Lists the `items` of lib/calendar/agendaItems. Without a `header`, it opens at the current time. */
 export function AgendaList({ items, overlappingIds, currentTime, header }) {
 	const refreshProps = useRefresh();
 	const listRef = useRef(null);
