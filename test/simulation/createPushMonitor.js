@@ -17,6 +17,7 @@ export function createPushMonitor({ server, ledger }) {
 	const sentChanges = new Map();
 	const seenTexts = new Set();
 	let previousTexts = [];
+	let preRestoreChangeIds = new Set();
 
 	const isSentOnce = (text) => !ledger.resentTexts.has(text);
 
@@ -25,6 +26,8 @@ export function createPushMonitor({ server, ledger }) {
 			violations.push(`Change ${change.id} was modified after it was sent`);
 		}
 		sentChanges.set(change.id, change);
+		// A restore can erase a create with its outcome, and a colleague can then recover the record.
+		if (preRestoreChangeIds.has(change.id)) return;
 		if (result.error?.code === 'already_exists' && findTexts(change.payload).every(isSentOnce)) {
 			violations.push(`The create of ${findTexts(change.payload)} was applied twice`);
 		}
@@ -57,6 +60,9 @@ export function createPushMonitor({ server, ledger }) {
 		},
 
 		/** A database restore brings older texts back. */
-		clearHistory: () => seenTexts.clear(),
+		clearHistory() {
+			seenTexts.clear();
+			preRestoreChangeIds = new Set(sentChanges.keys());
+		},
 	};
 }
